@@ -1,0 +1,7 @@
+import { createHash } from 'node:crypto';
+import type { CreateHasher } from '@tuckloft/core/ports/hashing';
+
+export const createNodeHasher: CreateHasher = async () => {
+  const hash = createHash('sha256');
+  return { update: (bytes) => hash.update(bytes), digestHex: () => hash.digest('hex') };
+};

@@ -1,0 +1,16 @@
+import type { EndpointTable } from './endpoint';
+import { catalogRoutes } from './node/catalog-routes';
+import { historyRoutes } from './node/history-routes';
+import { mediaRoutes } from './node/media-routes';
+import { uploadRoutes } from './node/upload-routes';
+
+/** Every request that a node answers over the link. */
+export const nodeRoutes = {
+  ...catalogRoutes,
+  ...uploadRoutes,
+  ...historyRoutes,
+  ...mediaRoutes,
+} satisfies EndpointTable;
+
+export type NodeRoutes = typeof nodeRoutes;
+export type NodeRouteName = keyof NodeRoutes;

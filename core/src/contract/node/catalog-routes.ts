@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { MAX_BATCH_SIZE } from '../../rules/limits';
+import { idInput, type EndpointTable } from '../endpoint';
+import { byteCountSchema, contentHashSchema, pathSchema } from '../models/fields';
+import { fileEntrySchema, fileResultSchema } from '../models/file-entry';
+import { fileOperationSchema } from '../models/file-operation';
+import { filePageSchema, fileQuerySchema } from '../models/file-query';
+
+const hashLookupSchema = z.discriminatedUnion('state', [
+  z.object({ state: z.literal('present'), fileId: z.uuid() }),
+  /** A user deleted this content from the space, so a backup must not send it again. */
+  z.object({ state: z.literal('deleted') }),
+  z.object({ state: z.literal('missing') }),
+]);
+export type HashLookup = z.infer<typeof hashLookupSchema>;
+
+export const catalogRoutes = {
+  'GET /spaces/:id/files': { input: fileQuerySchema.extend(idInput.shape), output: filePageSchema },
+  'GET /spaces/:id/entry': {
+    input: idInput.extend({ path: pathSchema }),
+    output: z.object({ file: fileEntrySchema.nullable() }),
+  },
+  /** Repeating an `operationId` returns the first result and changes nothing. */
+  'POST /operations': {
+    input: z.object({ operationId: z.uuid(), operation: fileOperationSchema }),
+    output: fileResultSchema,
+  },
+  /** The response body is the requested range. `file` describes the version that is being read. */
+  'GET /files/:id/content': {
+    input: idInput.extend({
+      offset: byteCountSchema.default(0),
+      length: byteCountSchema.optional(),
+      version: z.int().positive().optional(),
+    }),
+    output: fileResultSchema,
+  },
+  /** Hashes the bytes that are on the disk now. */
+  'GET /files/:id/hash': { input: idInput, output: z.object({ contentHash: contentHashSchema }) },
+  /** Results are in request order. */
+  'POST /spaces/:id/hashes': {
+    input: idInput.extend({
+      contentHashes: z.array(contentHashSchema).max(MAX_BATCH_SIZE),
+      /** `stat` compares size and time on the disk; `read` hashes every byte again. */
+      check: z.enum(['stat', 'read']),
+    }),
+    output: z.object({
+      results: z.array(hashLookupSchema),
+      /** False when the node cannot flush its writes, so its copy must not become the only one. */
+      isDurable: z.boolean(),
+    }),
+  },
+} satisfies EndpointTable;

@@ -1,0 +1,66 @@
+import type { FileEntry } from '../contract/models/file-entry';
+import type { FileChange } from '../contract/models/sync-event';
+import { migrateDatabase, type Migration } from '../database/migrate-database';
+import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
+import { FILE_COLUMNS, toFileRow } from './file-row';
+
+const MIGRATIONS: Migration[] = [
+  [
+    `CREATE TABLE files (
+      id TEXT PRIMARY KEY, spaceId TEXT NOT NULL, parentId TEXT,
+      path TEXT NOT NULL, pathKey TEXT NOT NULL,
+      name TEXT NOT NULL, nameKey TEXT NOT NULL, sortKey TEXT NOT NULL,
+      isFolder INTEGER NOT NULL, sizeBytes INTEGER NOT NULL,
+      mimeType TEXT NOT NULL, category TEXT NOT NULL, contentHash TEXT NOT NULL,
+      version INTEGER NOT NULL, modifiedAt TEXT NOT NULL, modifiedByDevice TEXT NOT NULL,
+      takenAt TEXT, width INTEGER, height INTEGER, durationMs INTEGER,
+      groupId TEXT, isCompanion INTEGER NOT NULL
+    )`,
+    'CREATE INDEX files_by_path ON files (spaceId, pathKey)',
+    'CREATE INDEX files_by_parent ON files (spaceId, parentId, isFolder DESC, sortKey, id)',
+  ],
+];
+
+const UPSERT_SQL = `
+  INSERT INTO files (${FILE_COLUMNS.join(', ')}) VALUES (${FILE_COLUMNS.map(() => '?').join(', ')})
+  ON CONFLICT (id) DO UPDATE SET
+  ${FILE_COLUMNS.filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`)
+    .join(', ')}`;
+
+// `child.id <> ?` ends the recursion if a replica that is still catching up holds a cycle.
+const UPDATE_DESCENDANT_PATHS_SQL = `
+  WITH RECURSIVE moved (id, spaceId, isFolder, path, pathKey) AS (
+    SELECT id, spaceId, isFolder, path, pathKey FROM files WHERE id = ?
+    UNION ALL
+    SELECT child.id, child.spaceId, child.isFolder,
+      moved.path || '/' || child.name, moved.pathKey || '/' || child.nameKey
+    FROM moved JOIN files AS child ON child.spaceId = moved.spaceId AND child.parentId = moved.id
+    WHERE moved.isFolder AND child.id <> ?
+  )
+  UPDATE files SET path = moved.path, pathKey = moved.pathKey FROM moved WHERE files.id = moved.id`;
+
+/** Creates the `files` table of live entries, which a node's index and an app's replica share. */
+export function migrateFileTable(database: SqlDatabase): Promise<void> {
+  return migrateDatabase(database, 'files', MIGRATIONS);
+}
+
+export function buildUpsertStatement(file: FileEntry): SqlStatement {
+  const row = toFileRow(file);
+  return { sql: UPSERT_SQL, params: FILE_COLUMNS.map((column) => row[column]) };
+}
+
+/** Returns the statements that apply `change`. Applying a change twice has no further effect. */
+export function buildChangeStatements(change: FileChange): SqlStatement[] {
+  const { file } = change.payload;
+  if (change.op === 'delete') {
+    return [
+      { sql: 'DELETE FROM files WHERE id = ? AND spaceId = ?', params: [file.id, change.spaceId] },
+    ];
+  }
+  const statements = [buildUpsertStatement(file)];
+  if (change.op === 'move' && file.isFolder) {
+    statements.push({ sql: UPDATE_DESCENDANT_PATHS_SQL, params: [file.id, file.id] });
+  }
+  return statements;
+}

@@ -1,0 +1,35 @@
+import { concat } from 'uint8arrays/concat';
+import { TuckloftError } from '../contract/errors';
+import type { CreateHasher } from '../ports/hashing';
+
+/** Bytes with backpressure. A producer never reuses a buffer after yielding it. */
+export type ByteStream = AsyncIterable<Uint8Array>;
+
+export async function* streamBytes(bytes: Uint8Array): ByteStream {
+  yield bytes;
+}
+
+/** Reads a whole stream into memory. Throws `request_too_large` past `maxBytes`. */
+export async function collectBytes(stream: ByteStream, maxBytes: number): Promise<Uint8Array> {
+  const buffers: Uint8Array[] = [];
+  let byteCount = 0;
+  for await (const buffer of stream) {
+    byteCount += buffer.byteLength;
+    if (byteCount > maxBytes) throw new TuckloftError('request_too_large');
+    buffers.push(buffer);
+  }
+  return concat(buffers, byteCount);
+}
+
+export async function hashStream(
+  stream: ByteStream,
+  createHasher: CreateHasher,
+): Promise<{ contentHash: string; sizeBytes: number }> {
+  const hasher = await createHasher();
+  let sizeBytes = 0;
+  for await (const buffer of stream) {
+    hasher.update(buffer);
+    sizeBytes += buffer.byteLength;
+  }
+  return { contentHash: hasher.digestHex(), sizeBytes };
+}
