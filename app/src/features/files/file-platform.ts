@@ -1,0 +1,42 @@
+import type { ContentGateway, ContentSource } from '@tuckloft/core/gateway/content-gateway';
+import type { LocalFiles } from '@tuckloft/core/ports/local-files';
+import type { DesktopInput } from './desktop-input';
+
+export interface PickedFile {
+  /** Opened with `LocalFiles.openSource`, and freed with `releaseSource`. */
+  localUri: string;
+  /** The name, preceded by its folders when a folder was picked: `Trip/Day 1/a.jpg`. */
+  relativePath: string;
+  sizeBytes: number;
+  mimeType?: string;
+}
+
+export interface PickedItems {
+  files: PickedFile[];
+  /** Relative paths of the picked folders that contain nothing. */
+  emptyFolderPaths: string[];
+}
+
+export interface ArchiveItem {
+  relativePath: string;
+  modifiedAt: string | null;
+  /** Null for a folder. */
+  content: ContentSource | null;
+}
+
+/** What the file manager needs from the device that it runs on. */
+export interface FilePlatform {
+  localFiles: LocalFiles;
+  gateway: ContentGateway;
+  /** Opens the system's picker. Resolves to no items when the user cancels. */
+  pickItems(kind: 'files' | 'folder'): Promise<PickedItems>;
+  /** Hands a finished download, named by the URI from `FileSink.commit`, to another app. */
+  openDownload?(localUri: string, mimeType: string): Promise<void>;
+  /** Present where downloads stream to the system's own download manager. */
+  downloadManager?: {
+    saveContent(source: ContentSource): Promise<void>;
+    saveArchive(name: string, items: AsyncIterable<ArchiveItem>): Promise<void>;
+  };
+  /** Present where there is a mouse and a keyboard. */
+  desktopInput?: DesktopInput;
+}
