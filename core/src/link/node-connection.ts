@@ -7,6 +7,7 @@ export type LinkMode = 'direct' | 'relay';
 export interface NodeCallOptions {
   /** Sent with backpressure. It keeps flowing after the response has begun. */
   body?: ByteStream;
+  /** Aborting fails the request with `connection_lost`. */
   signal?: AbortSignal;
 }
 
@@ -14,9 +15,13 @@ export interface NodeStream<Name extends NodeRouteName> {
   output: EndpointOutput<NodeRoutes[Name]>;
   /** Throws the handler's error, or `connection_lost`, when the stream does not end cleanly. */
   body: ByteStream;
+  /** The mode of the link that carries this request. */
+  mode: LinkMode;
+  /** True once new requests take a better route. A long transfer then continues in a new request. */
+  hasBetterRoute(): boolean;
 }
 
-/** The calling side of the link. Failures are `TuckloftError`s. */
+/** The calling side of the link. Failures are `TuckloftError`s, or what `options.body` threw. */
 export interface NodeConnection {
   /** Sends a request whose response has no body. */
   call<Name extends NodeRouteName>(
