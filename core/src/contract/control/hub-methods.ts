@@ -13,6 +13,7 @@ import { hubSessionMethods } from './session-methods';
 /** Path of the WebSocket that each node keeps open to the hub. */
 export const CONTROL_SOCKET_PATH = '/control';
 export const MAX_PUBLISH_BATCH_SIZE = 1000;
+export const MAX_CONTROL_MESSAGE_BYTES = 8_000_000;
 
 /** The text that a node signs with its key to authenticate to the hub at `hubOrigin`. */
 export function formatChallenge(hubOrigin: string, nonce: string): string {
@@ -35,6 +36,8 @@ export const hubMethods = {
   authenticateNode: {
     input: z.object({
       publicKey: publicKeySchema,
+      /** Origin of the hub's URL as the node was given it, such as `https://hub.example.com`. */
+      hubOrigin: z.string().max(300),
       /** Ed25519 signature of `formatChallenge`, in base64url. */
       signature: z.string().max(200),
       name: displayNameSchema,
@@ -60,6 +63,7 @@ export const hubMethods = {
   /**
    * Appends outbox entries that follow `previousChangeId`; entries that the hub already has are
    * skipped. `diverged` means the hub's last change is none of these: the node sends a snapshot.
+   * A node calls this, with no changes if need be, after connecting and after each new access list.
    */
   publishChanges: {
     input: z.object({

@@ -52,6 +52,8 @@ export const fileRoutes = {
       after: queryIntegerSchema.default(0),
       /** Seconds to hold the request while nothing is new. The hub caps it. */
       wait: queryIntegerSchema.default(0),
+      /** The previous response's `nodesVersion`, so that a change between two polls is reported. */
+      nodesVersion: z.string().max(100).optional(),
     }),
     output: z.object({
       events: z.array(syncEventSchema),
@@ -62,6 +64,7 @@ export const fileRoutes = {
       reset: z.boolean(),
       /** The wait ended because the result of `GET /nodes` changed. */
       nodesChanged: z.boolean(),
+      nodesVersion: z.string(),
     }),
   },
 } satisfies EndpointTable;

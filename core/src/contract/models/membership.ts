@@ -23,6 +23,8 @@ export const grantSchema = z.object({
   lastBackupAt: timestampSchema.nullable(),
   /** When the owner may erase a revoked member's private space. Null until the member is emailed. */
   erasableAt: timestampSchema.nullable(),
+  /** The member's private space, named to the owner only once `erasableAt` has passed. */
+  erasableSpaceId: z.uuid().nullable(),
 });
 export type Grant = z.infer<typeof grantSchema>;
 
