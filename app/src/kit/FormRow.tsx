@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { sizes, spacing } from '../theme/metrics';
+import { Icon } from './Icon';
+import type { IconName } from './icon-names';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface FormRowProps {
+  label: string;
+  detail?: string;
+  value?: string;
+  icon?: IconName;
+  /** Makes the row an action: its label takes this colour, and it has no chevron. */
+  tone?: 'accent' | 'danger';
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  isDisabled?: boolean;
+  onPress?: (event: GestureResponderEvent) => void;
+}
+
+/** A row of a `FormGroup`: the label first, then a value, control or chevron. */
+export function FormRow({
+  label,
+  detail,
+  value,
+  icon,
+  tone,
+  isDisabled,
+  onPress,
+  trailing = onPress && !tone ? <Icon name="chevronRight" size={20} color="muted" /> : null,
+}: FormRowProps) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={22} color={tone ?? 'muted'} />}
+      <View style={styles.text}>
+        <Text color={tone}>{label}</Text>
+        {detail ? (
+          <Text variant="detail" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="muted" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable disabled={isDisabled} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.minRowHeight,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '60%' },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useColors } from '../theme/use-colors';
+
+interface OverlayProps {
+  /** The accessible name of the dialog. */
+  label: string;
+  isDimmed?: boolean;
+  /** Called on Escape and on Android's Back, and on a press outside the content. */
+  onClose(): void;
+  /** Ignores presses outside the content, so that a stray tap cannot discard typed text. */
+  isPersistent?: boolean;
+  /** Positions the content. */
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The modal layer under sheets, menus and dialogs. */
+export function Overlay({
+  label,
+  isDimmed = true,
+  isPersistent,
+  onClose,
+  style,
+  children,
+}: OverlayProps) {
+  const colors = useColors();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isDimmed ? 'fade' : 'none'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={isPersistent ? undefined : onClose}
+        style={[styles.backdrop, isDimmed && { backgroundColor: colors.scrim }]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, cursor: 'auto' },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});
