@@ -1,0 +1,49 @@
+import { fileEntrySchema, type FileEntry } from '@tuckloft/core/contract/models/file-entry';
+import { FILE_COLUMNS, fromFileRow, type FileRow } from '@tuckloft/core/file-index/file-row';
+import { z } from 'zod';
+
+const storageFieldsSchema = z.object({
+  /** The name on the disk. It differs from `name` when the disk forbids or already uses that. */
+  diskName: z.string().regex(/^(?!\.\.?$)[^/\0]+$/),
+  /** The disk's time when `contentHash` was taken. Another time or size means an outside edit. */
+  diskModifiedAtMs: z.number(),
+  inode: z.string().nullable(),
+  /** Who added the content, for member caps. Empty when another program did. */
+  userId: z.string(),
+  /** The date that the sender's gallery gave. */
+  galleryDate: z.string().nullable(),
+  /** Set when the bytes changed but size and time did not: their hash, or empty if unreadable. */
+  damagedHash: z.string().nullable(),
+});
+type StorageFields = z.infer<typeof storageFieldsSchema>;
+
+export const storedFileSchema = fileEntrySchema.extend(storageFieldsSchema.shape);
+/** An entry with the fields that never leave the node. Answer a peer with `toFileEntry`. */
+export type StoredFile = z.infer<typeof storedFileSchema>;
+export type StoredFileRow = FileRow & StorageFields;
+
+export const STORAGE_COLUMNS = storageFieldsSchema.keyof().options;
+export const STORED_FILE_COLUMNS = [...FILE_COLUMNS, ...STORAGE_COLUMNS];
+
+export function fromStoredFileRow(row: StoredFileRow): StoredFile {
+  const { diskName, diskModifiedAtMs, inode, userId, galleryDate, damagedHash } = row;
+  return {
+    ...fromFileRow(row),
+    diskName,
+    diskModifiedAtMs,
+    inode,
+    userId,
+    galleryDate,
+    damagedHash,
+  };
+}
+
+/** Reads a row of `files` that the trash, the versions or the outbox keep as JSON. */
+export function parseRowJson(rowJson: string): StoredFile {
+  return fromStoredFileRow(JSON.parse(rowJson) as StoredFileRow);
+}
+
+export function toFileEntry(file: StoredFile): FileEntry {
+  const { diskName, diskModifiedAtMs, inode, userId, galleryDate, damagedHash, ...entry } = file;
+  return entry;
+}
