@@ -6,7 +6,7 @@ const LATEST_YEAR = 2099;
 const UNSET_TIMES = ['1904-01-01T00:00:00', '1970-01-01T00:00:00'];
 
 const METADATA_DATE_PATTERN =
-  /^(\d{4})[:-](\d\d)[:-](\d\d)(?:[T ](\d\d):(\d\d)(?::(\d\d))?(?:\.\d+)? ?(Z|UTC|[+-]\d\d:?\d\d)?)?/;
+  /^(\d{4})[:-](\d\d)[:-](\d\d)[T ](\d\d):(\d\d)(?::(\d\d))?(?:\.\d+)? ?(?:GMT)?(Z|UTC|[+-]\d\d:?\d\d)?/;
 const NAME_DATE_PATTERN =
   /(?:^|[^a-z\d]|img|vid)((?:19|20)\d\d)([-_.]?)(\d\d)\2(\d\d)(?:(?:[-_ T]| at )?(\d\d)[-_.:]?(\d\d)[-_.:]?(\d\d)(?!\s?[ap]m)|(?![a-z\d]))/i;
 
@@ -22,7 +22,7 @@ export interface TakenAtSources {
 export function parseMetadataDate(text: string): string | undefined {
   const match = METADATA_DATE_PATTERN.exec(text.trim());
   if (!match) return undefined;
-  const [, year, month, day, hour = '12', minute = '00', second = '00', zone = ''] = match;
+  const [, year, month, day, hour, minute, second = '00', zone = ''] = match;
   const offset = zone.replace('UTC', 'Z').replace(/^([+-]\d\d)(\d\d)$/, '$1:$2');
   return validateTakenAt(`${year}-${month}-${day}T${hour}:${minute}:${second}${offset}`);
 }
