@@ -1,0 +1,160 @@
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { NodeDirectory } from '../client/node-directory';
+import { SLOW_RESPONSE_MS } from '../client/observed-hub-client';
+import type { EndpointOutput } from '../contract/endpoint';
+import type { HubRoutes } from '../contract/hub-routes';
+import type { HubClient } from '../hub-client/hub-client';
+import type { ChangeFeed } from './change-feed';
+import type { Replica } from './replica';
+
+const POLL_WAIT_SECONDS = 20;
+
+type EventPage = EndpointOutput<HubRoutes['GET /sync']>;
+
+export interface SyncState {
+  /** Spaces whose whole listing is in the `files` table. */
+  completeSpaceIds: string[];
+  /** True while a snapshot or a backlog of events is being fetched. */
+  isCatchingUp: boolean;
+}
+
+export interface SyncService {
+  store: StoreApi<SyncState>;
+  /** Refreshes the nodes and brings the replica up to date. For pull-to-refresh and foregrounding. */
+  syncNow(): Promise<void>;
+}
+
+export interface Synchronizer extends SyncService {
+  /** Applies the events that the hub has now. */
+  pullEvents(): Promise<void>;
+  /** Waits for the next events or change of nodes, and applies the events. */
+  pollEvents(signal: AbortSignal): Promise<void>;
+  /** Drops the spaces that no node lists any more, and fetches a snapshot of each new one. */
+  reconcileSpaces(): Promise<void>;
+  needsReconciliation(): boolean;
+  waitUntilIdle(): Promise<void>;
+}
+
+interface SynchronizerParts {
+  hub: HubClient;
+  nodes: NodeDirectory;
+  replica: Replica;
+  changeFeed: ChangeFeed;
+  /** Aborts when the account closes. */
+  signal: AbortSignal;
+}
+
+export function createSynchronizer(parts: SynchronizerParts): Synchronizer {
+  const { hub, nodes, replica, changeFeed, signal } = parts;
+  const runExclusive = pLimit(1);
+  const isSpaceComplete = (spaceId: string) => replica.findSpace(spaceId)?.snapshotCursor === null;
+  const listReplicaSpaceIds = () => replica.listSpaces().map(({ id }) => id);
+  const store = createStore<SyncState>(() => ({
+    completeSpaceIds: listReplicaSpaceIds().filter(isSpaceComplete),
+    isCatchingUp: false,
+  }));
+
+  function publishSpaces(spaceIds: string[]): void {
+    store.setState({ completeSpaceIds: listReplicaSpaceIds().filter(isSpaceComplete) });
+    changeFeed.publishChange({ spaceIds, events: [] });
+  }
+
+  function compareSpaces() {
+    const listedSpaces = nodes.store.getState().nodes.flatMap((node) => node.spaces);
+    const staleSpaceIds = replica
+      .listSpaces()
+      .filter(({ id, listingId }) => nodes.findSpace(id)?.space.listingId !== listingId)
+      .map(({ id }) => id);
+    const incompleteSpaceIds = listedSpaces
+      .map(({ id }) => id)
+      .filter((id) => staleSpaceIds.includes(id) || !isSpaceComplete(id));
+    return { staleSpaceIds, incompleteSpaceIds };
+  }
+
+  async function runCatchUp(task: () => Promise<void>): Promise<void> {
+    store.setState({ isCatchingUp: true });
+    try {
+      await task();
+    } finally {
+      store.setState({ isCatchingUp: false });
+    }
+  }
+
+  async function fetchSnapshot(id: string): Promise<void> {
+    while (!isSpaceComplete(id)) {
+      const cursor = replica.findSpace(id)?.snapshotCursor ?? undefined;
+      const page = await hub.call('GET /spaces/:id/snapshot', { id, cursor }, { signal });
+      await replica.applySnapshotPage(id, page);
+      publishSpaces([id]);
+    }
+  }
+
+  async function reconcileSpaces(): Promise<void> {
+    const { staleSpaceIds, incompleteSpaceIds } = compareSpaces();
+    if (staleSpaceIds.length > 0) {
+      await replica.dropSpaces(staleSpaceIds);
+      publishSpaces(staleSpaceIds);
+    }
+    for (const spaceId of incompleteSpaceIds) await runCatchUp(() => fetchSnapshot(spaceId));
+  }
+
+  async function applyEventPage(page: EventPage): Promise<void> {
+    if (page.reset) {
+      const spaceIds = listReplicaSpaceIds();
+      await replica.dropSpaces(spaceIds, page.seq);
+      publishSpaces(spaceIds);
+      return reconcileSpaces();
+    }
+    const events = await replica.applyEvents(page.events, page.seq);
+    const spaceIds = [...new Set(events.map(({ spaceId }) => spaceId))];
+    changeFeed.publishChange({ spaceIds, events });
+  }
+
+  const fetchEventPage = (after: number) => hub.call('GET /sync', { after }, { signal });
+
+  async function applyEventPages(firstPage: EventPage): Promise<void> {
+    if (!firstPage.more) return applyEventPage(firstPage);
+    await runCatchUp(async () => {
+      let page = firstPage;
+      while (page.more && !page.reset) {
+        // The hub prepares the next page while this one is written.
+        const [nextPage, write] = await Promise.allSettled([
+          fetchEventPage(page.seq),
+          applyEventPage(page),
+        ]);
+        if (write.status === 'rejected') throw write.reason;
+        if (nextPage.status === 'rejected') throw nextPage.reason;
+        page = nextPage.value;
+      }
+      await applyEventPage(page);
+    });
+  }
+
+  const pullEvents = async () => applyEventPages(await fetchEventPage(replica.getSeq()));
+
+  return {
+    store,
+    async syncNow() {
+      await nodes.refreshNodes();
+      await runExclusive(reconcileSpaces);
+      await runExclusive(pullEvents);
+    },
+    pullEvents: () => runExclusive(pullEvents),
+    async pollEvents(pollSignal) {
+      const after = replica.getSeq();
+      const page = await hub.call(
+        'GET /sync',
+        { after, wait: POLL_WAIT_SECONDS },
+        { signal: pollSignal, timeoutMs: POLL_WAIT_SECONDS * 1000 + SLOW_RESPONSE_MS },
+      );
+      await runExclusive(async () => {
+        // A concurrent pull has made this page obsolete when the position has moved.
+        if (replica.getSeq() === after) await applyEventPages(page);
+      });
+    },
+    reconcileSpaces: () => runExclusive(reconcileSpaces),
+    needsReconciliation: () => Object.values(compareSpaces()).some((ids) => ids.length > 0),
+    waitUntilIdle: () => runExclusive(async () => {}),
+  };
+}
