@@ -1,0 +1,50 @@
+import type { DatabaseStore } from '@tuckloft/core/client/client-parts';
+import type { SqlDatabase, SqlStatement } from '@tuckloft/core/ports/sql-database';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
+import pLimit from 'p-limit';
+
+/** expo-sqlite on phones and in browsers. `pragmas` runs once on each new connection. */
+export function createSqliteDatabases(pragmas: string): DatabaseStore {
+  return {
+    async openDatabase(name) {
+      const database = await openDatabaseAsync(getFileName(name));
+      await database.execAsync(`PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; ${pragmas}`);
+      return wrapDatabase(database);
+    },
+    deleteDatabase: (name) => deleteDatabaseAsync(getFileName(name)),
+  };
+}
+
+function getFileName(name: string): string {
+  return `${name}.db`;
+}
+
+function wrapDatabase(database: SQLiteDatabase): SqlDatabase {
+  // A transaction includes every query that runs on its connection, so calls run one at a time.
+  const runExclusive = pLimit(1);
+  return {
+    queryRows: (sql, params = []) => runExclusive(() => database.getAllAsync(sql, params)),
+    runBatch: (statements) =>
+      runExclusive(() => database.withTransactionAsync(() => runStatements(database, statements))),
+    close: () => runExclusive(() => database.closeAsync()),
+  };
+}
+
+async function runStatements(database: SQLiteDatabase, statements: SqlStatement[]): Promise<void> {
+  const preparedStatements = new Map<string, SQLiteStatement>();
+  try {
+    for (const { sql, params = [] } of statements) {
+      const prepared = preparedStatements.get(sql) ?? (await database.prepareAsync(sql));
+      preparedStatements.set(sql, prepared);
+      await prepared.executeAsync(params);
+    }
+  } finally {
+    // Finalizing a statement that failed only repeats the error that is already propagating.
+    await Promise.allSettled([...preparedStatements.values()].map((each) => each.finalizeAsync()));
+  }
+}

@@ -1,0 +1,37 @@
+import type { SpaceLocation } from '@tuckloft/core/client/node-directory';
+import type { Space, SpaceKind } from '@tuckloft/core/contract/models/space';
+import type { StorageNode } from '@tuckloft/core/contract/models/storage-node';
+
+export function getSpaceLabel(space: Pick<Space, 'kind'>): string {
+  return space.kind === 'private' ? 'Private' : 'Shared';
+}
+
+export function getSpaceIcon(space: Pick<Space, 'kind'>): 'lock' | 'people' {
+  return space.kind === 'private' ? 'lock' : 'people';
+}
+
+/** "Attic laptop · Private" */
+export function getLocationLabel({ node, space }: SpaceLocation): string {
+  return `${node.name} · ${getSpaceLabel(space)}`;
+}
+
+/** Lists the spaces of `node`, starting with the one of `firstKind`. */
+export function listSpaces(node: StorageNode, firstKind: SpaceKind = 'private'): Space[] {
+  return [
+    ...node.spaces.filter(({ kind }) => kind === firstKind),
+    ...node.spaces.filter(({ kind }) => kind !== firstKind),
+  ];
+}
+
+export function listSpaceLocations(nodes: StorageNode[]): SpaceLocation[] {
+  return nodes.flatMap((node) => listSpaces(node).map((space) => ({ node, space })));
+}
+
+/** Returns the space `spaceId`, or the first space when that one is no longer listed. */
+export function resolveSelection(
+  nodes: StorageNode[],
+  spaceId: string | null,
+): SpaceLocation | null {
+  const locations = listSpaceLocations(nodes);
+  return locations.find(({ space }) => space.id === spaceId) ?? locations[0] ?? null;
+}

@@ -1,0 +1,54 @@
+import { getTimestamp, type Clock } from '@tuckloft/core/ports/clock';
+import type { Logger } from '@tuckloft/core/ports/logger';
+import { formatLogLine } from './log-line';
+
+const STORAGE_KEY = 'app-log';
+const SAVE_DELAY_MS = 2_000;
+export const MAX_LINE_COUNT = 500;
+
+/** Keeps the latest entries on this device, for the user to export. Debug entries are dropped. */
+export interface AppLog extends Logger {
+  readText(): string;
+  clearEntries(): void;
+}
+
+interface LogStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+export async function openAppLog(storage: LogStorage, clock: Clock): Promise<AppLog> {
+  const savedText = await storage.getItem(STORAGE_KEY);
+  let lines = savedText ? savedText.split('\n') : [];
+  let isSaveScheduled = false;
+
+  const readText = () => lines.join('\n');
+
+  function setLines(nextLines: string[]): void {
+    lines = nextLines.slice(-MAX_LINE_COUNT);
+    if (isSaveScheduled) return;
+    isSaveScheduled = true;
+    clock.setTimeout(() => {
+      isSaveScheduled = false;
+      // A failure to save the log cannot be logged. The lines stay in memory for the next save.
+      storage.setItem(STORAGE_KEY, readText()).catch(() => undefined);
+    }, SAVE_DELAY_MS);
+  }
+
+  function createLogMethod(level: string): Logger['info'] {
+    return (fields, message) =>
+      setLines([
+        ...lines,
+        formatLogLine({ timestamp: getTimestamp(clock), level, message, fields }),
+      ]);
+  }
+
+  return {
+    debug: () => undefined,
+    info: createLogMethod('INFO'),
+    warn: createLogMethod('WARN'),
+    error: createLogMethod('ERROR'),
+    readText,
+    clearEntries: () => setLines([]),
+  };
+}
