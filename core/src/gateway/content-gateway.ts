@@ -19,7 +19,7 @@ export type ContentDisposition = 'inline' | 'attachment';
 
 export interface PublishedContent {
   url: string;
-  /** Invalidates `url` for new requests. Responses that have begun run to their end. */
+  /** Invalidates `url`. Call it once nothing reads the content any more. */
   release(): void;
 }
 

@@ -1,24 +1,36 @@
+import type { MenuAnchor } from '../../kit/menu/use-menu';
 import type { PickedItems } from './file-platform';
 
-type Unsubscribe = () => void;
-
-export interface KeyPress {
-  /** A `KeyboardEvent.key` value. */
-  key: string;
-  /** Ctrl, or Command on a Mac. */
-  hasCommandKey: boolean;
-  hasShiftKey: boolean;
+/**
+ * `targetKey` names the innermost view under the pointer whose id comes from `getTargetViewId`.
+ * It is null over the rest of the scope.
+ */
+export interface DesktopListener {
+  /**
+   * Reports keys pressed outside text fields and dialogs, as in `Mod+a` or `Shift+ArrowDown`.
+   * `Mod` is Ctrl, or Command on a Mac. Returning true prevents the key's default action.
+   */
+  onShortcut(shortcut: string): boolean;
+  /** Replaces the press of a target that is clicked with Shift or `Mod` held. */
+  onModifiedClick(targetKey: string, modifier: 'Shift' | 'Mod'): void;
+  onContextMenu(targetKey: string | null, anchor: MenuAnchor): void;
+  /** Returning false prevents the drag. */
+  onDragStart(targetKey: string): boolean;
+  /** Returns whether a drop here is accepted. */
+  onDragOver(targetKey: string | null, origin: DragOrigin): boolean;
+  onDragEnd(): void;
+  /** `items` is null when the drag began inside the scope. */
+  onDrop(targetKey: string | null, items: Promise<PickedItems> | null): void;
 }
 
-export interface DropListener {
-  /** `targetId` is the `id` of the innermost drop target under the pointer, or null outside any. */
-  onDragOver(targetId: string | null): void;
-  onDropItems(targetId: string, items: Promise<PickedItems>): void;
-}
+export type DragOrigin = 'scope' | 'system';
 
 /** Mouse and keyboard input that React Native's components do not report. */
 export interface DesktopInput {
-  /** Reports keys pressed outside text fields and dialogs. `listener` returns true to consume one. */
-  subscribeToKeys(listener: (keyPress: KeyPress) => boolean): Unsubscribe;
-  subscribeToDrops(listener: DropListener): Unsubscribe;
+  /** Observes the view whose `id` is `scopeId`. Returns a function that stops observing. */
+  observeScope(scopeId: string, getListener: () => DesktopListener): () => void;
+}
+
+export function getTargetViewId(scopeId: string, targetKey: string): string {
+  return `${scopeId}/${encodeURIComponent(targetKey)}`;
 }

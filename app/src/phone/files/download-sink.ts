@@ -1,0 +1,78 @@
+import { TuckloftError } from '@tuckloft/core/contract/errors';
+import type { FileSink } from '@tuckloft/core/ports/local-files';
+import { getNumberedName } from '@tuckloft/core/rules/alternative-names';
+import { foldCase, getBaseName, splitPath } from '@tuckloft/core/rules/paths';
+import { Directory, File, Paths } from 'expo-file-system';
+import type { LimitFunction } from 'p-limit';
+import { getDownloadDirectory } from './download-directory';
+import { appendFileStream, deleteIfPresent, readFileStream } from './file-streams';
+
+/** Children of a `content:` directory cannot be addressed by path, so each level is listed. */
+function openSubdirectory(parent: Directory, name: string): Directory {
+  const existing = parent.list().find((child) => foldCase(child.name) === foldCase(name));
+  return existing instanceof Directory ? existing : parent.createDirectory(name);
+}
+
+function getAvailableName(directory: Directory, name: string): string {
+  const takenNames = new Set(directory.list().map((child) => foldCase(child.name)));
+  let candidate = name;
+  for (let number = 2; takenNames.has(foldCase(candidate)); number++) {
+    candidate = getNumberedName(name, number);
+  }
+  return candidate;
+}
+
+/** `runExclusive` serializes commits, so that two downloads never choose the same name. */
+export function createDownloadSink(
+  transferId: string,
+  relativePath: string,
+  runExclusive: LimitFunction,
+): FileSink {
+  const stagingDirectory = new Directory(Paths.document, '.downloads', transferId);
+
+  /** The directory holds one file, whose name changes during `commit`. */
+  function getPartialFile(): File {
+    const [existing] = stagingDirectory.exists ? stagingDirectory.list() : [];
+    return existing instanceof File ? existing : new File(stagingDirectory, transferId);
+  }
+
+  function getSize(): number {
+    const file = getPartialFile();
+    return file.exists ? file.size : 0;
+  }
+
+  /** expo-file-system cannot shorten a file, so the bytes to keep are copied. */
+  async function truncate(sizeBytes: number) {
+    const prefix = new File(Paths.cache, `${transferId}.prefix`);
+    deleteIfPresent(prefix);
+    await appendFileStream(prefix, readFileStream(getPartialFile(), 0, sizeBytes));
+    await prefix.move(getPartialFile(), { overwrite: true });
+  }
+
+  async function commit(): Promise<string> {
+    const root = await getDownloadDirectory();
+    if (!root) {
+      throw new TuckloftError('not_found', 'The download folder is gone. Download the file again');
+    }
+    const directory = splitPath(relativePath).slice(0, -1).reduce(openSubdirectory, root);
+    const name = getAvailableName(directory, getBaseName(relativePath));
+    const file = getPartialFile();
+    if (file.name !== name) file.rename(name);
+    await file.move(directory);
+    deleteIfPresent(stagingDirectory);
+    return file.uri;
+  }
+
+  return {
+    getSize: async () => getSize(),
+    async *read() {
+      if (getSize() > 0) yield* readFileStream(getPartialFile(), 0);
+    },
+    async write(offset, content) {
+      if (offset < getSize()) await truncate(offset);
+      await appendFileStream(getPartialFile(), content);
+    },
+    commit: () => runExclusive(commit),
+    discard: async () => deleteIfPresent(stagingDirectory),
+  };
+}

@@ -1,0 +1,82 @@
+import type { DownloadManager } from '@tuckloft/app/src/features/files/file-platform';
+import { TuckloftError } from '@tuckloft/core/contract/errors';
+import type { FileSink } from '@tuckloft/core/ports/local-files';
+import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
+import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
+import { promisifyRequest, set, type UseStore } from 'idb-keyval';
+import { readStream } from './read-stream';
+
+interface StagedDownloadParts {
+  /** Holds one `Blob` per part, keyed by `[transferId, offset]`. */
+  partStore: UseStore;
+  downloadManager: DownloadManager;
+}
+
+/** A partial download that survives a reload. `commit` hands it to the browser's download manager. */
+export function createStagedDownload(
+  { partStore, downloadManager }: StagedDownloadParts,
+  transferId: string,
+  name: string,
+): FileSink {
+  const keyRange = IDBKeyRange.bound([transferId, 0], [transferId, Infinity]);
+
+  async function getStagedBlob(): Promise<Blob> {
+    const parts = await partStore('readonly', (store) =>
+      promisifyRequest<Blob[]>(store.getAll(keyRange)),
+    );
+    return new Blob(parts);
+  }
+
+  async function savePart(offset: number, part: Blob) {
+    try {
+      await set([transferId, offset], part, partStore);
+    } catch (cause) {
+      throw new TuckloftError('disk_full', 'This browser has no room for the download', { cause });
+    }
+  }
+
+  async function discard() {
+    await partStore('readwrite', (store) => promisifyRequest(store.delete(keyRange)));
+  }
+
+  async function truncate(sizeBytes: number) {
+    const stagedBlob = await getStagedBlob();
+    if (stagedBlob.size === sizeBytes) return;
+    await discard();
+    await savePart(0, stagedBlob.slice(0, sizeBytes));
+  }
+
+  async function write(offset: number, content: ByteStream) {
+    await truncate(offset);
+    let partOffset = offset;
+    let part = new Blob();
+    for await (const bytes of content) {
+      part = new Blob([part, bytes.slice()]);
+      if (part.size < CHUNK_BYTES) continue;
+      await savePart(partOffset, part);
+      partOffset += part.size;
+      part = new Blob();
+    }
+    await savePart(partOffset, part);
+  }
+
+  async function* read(): ByteStream {
+    yield* readStream((await getStagedBlob()).stream());
+  }
+
+  const getSize = async () => (await getStagedBlob()).size;
+
+  return {
+    getSize,
+    read,
+    write,
+    discard,
+    async commit({ mimeType }) {
+      const sizeBytes = await getSize();
+      await downloadManager.saveContent({ name, mimeType, sizeBytes, readRange: read });
+      await discard();
+      // The browser does not tell a page where it saved a download.
+      return '';
+    },
+  };
+}
