@@ -1,0 +1,66 @@
+import type { WebRtcEvents, WebRtcPipe } from '@tuckloft/core/link/network-parts';
+import { PeerConnection } from 'node-datachannel';
+import { isLoopbackHost } from './addresses';
+import { MAX_QUEUED_BYTES } from './websocket';
+
+const CANDIDATE_ADDRESS_INDEX = 4;
+
+/** Keeps a peer that is bound to loopback from resolving or probing any other address. */
+function removeExternalCandidates(sdp: string): string {
+  return sdp.replace(/^a=candidate:.*\r?\n/gm, (line) =>
+    isLoopbackHost(line.split(' ')[CANDIDATE_ADDRESS_INDEX] ?? '') ? line : '',
+  );
+}
+
+export function openDataChannel(
+  { stunUrl, bindAddress }: { stunUrl: string | null; bindAddress: string | undefined },
+  events: WebRtcEvents,
+): WebRtcPipe {
+  const connection = new PeerConnection('link', {
+    iceServers: stunUrl ? [stunUrl] : [],
+    disableAutoNegotiation: true,
+    ...(bindAddress && { bindAddress }),
+  });
+  const channel = connection.createDataChannel('link', { negotiated: true, id: 0 });
+  const isLoopbackOnly = bindAddress !== undefined && isLoopbackHost(bindAddress);
+  const filterSdp = (sdp: string) => (isLoopbackOnly ? removeExternalCandidates(sdp) : sdp);
+
+  connection.onGatheringStateChange((state) => {
+    if (state === 'complete') events.onGatheringComplete();
+  });
+  connection.onStateChange((state) => {
+    if (state === 'failed' || state === 'closed') events.onClose();
+  });
+  channel.onOpen(() => events.onOpen());
+  channel.onMessage((message) => {
+    if (message instanceof Uint8Array) events.onMessage(message);
+    else events.onClose();
+  });
+  channel.onClosed(() => events.onClose());
+  channel.onError(() => events.onClose());
+
+  return {
+    createOffer: async () => connection.setLocalDescription('offer'),
+    async acceptOffer(offerSdp) {
+      connection.setRemoteDescription(filterSdp(offerSdp), 'offer');
+      connection.setLocalDescription('answer');
+    },
+    acceptAnswer: async (answerSdp) =>
+      connection.setRemoteDescription(filterSdp(answerSdp), 'answer'),
+    getLocalSdp: () => connection.localDescription()?.sdp,
+    send(bytes) {
+      try {
+        // A false result means that the message was queued.
+        const isSent = channel.sendMessageBinary(bytes);
+        if (!isSent && channel.bufferedAmount() > MAX_QUEUED_BYTES) channel.close();
+      } catch {
+        // The channel closes on another thread, so a send can fail before the close event arrives.
+        queueMicrotask(() => events.onClose());
+      }
+    },
+    close() {
+      channel.close();
+      connection.close();
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import {
+  BASE64_SUBPROTOCOL,
+  MAX_PIPE_MESSAGE_BYTES,
+} from '@tuckloft/core/contract/hub/session-routes';
+import type { BytePipe, PipeEvents, Socket, SocketEvents } from '@tuckloft/core/link/network-parts';
+import { MAX_WINDOW_BYTES } from '@tuckloft/core/link/send-window';
+import { WebSocket } from 'ws';
+
+/** Only a peer that acknowledges bytes without reading them can make this much queue up. */
+export const MAX_QUEUED_BYTES = 8 * MAX_WINDOW_BYTES;
+
+function forwardEvents(socket: WebSocket, events: SocketEvents<Buffer>): void {
+  socket.on('open', () => events.onOpen());
+  socket.on('message', (message: Buffer) => events.onMessage(message));
+  socket.on('close', () => events.onClose());
+  socket.on('error', () => events.onClose());
+}
+
+export function createWebSocketPipe(socket: WebSocket, events: PipeEvents): BytePipe {
+  const isBase64 = socket.protocol === BASE64_SUBPROTOCOL;
+  forwardEvents(socket, {
+    ...events,
+    onMessage: (message) =>
+      events.onMessage(isBase64 ? Buffer.from(message.toString('latin1'), 'base64') : message),
+  });
+  if (socket.readyState === WebSocket.OPEN) queueMicrotask(() => events.onOpen());
+  return {
+    send(bytes) {
+      if (socket.bufferedAmount > MAX_QUEUED_BYTES) socket.terminate();
+      else socket.send(isBase64 ? Buffer.from(bytes).toString('base64') : bytes);
+    },
+    close: () => socket.terminate(),
+  };
+}
+
+export function openWebSocketPipe(url: string, events: PipeEvents): BytePipe {
+  const socket = new WebSocket(url, {
+    maxPayload: MAX_PIPE_MESSAGE_BYTES,
+    perMessageDeflate: false,
+    // Masking keeps chosen plaintext from proxies. The payload is ciphertext, and with a zero
+    // mask `ws` skips a pass over every byte.
+    generateMask: (mask) => mask.fill(0),
+  });
+  return createWebSocketPipe(socket, events);
+}
+
+export function openTextSocket(url: string, events: SocketEvents<string>): Socket<string> {
+  const socket = new WebSocket(url, { perMessageDeflate: false });
+  forwardEvents(socket, {
+    ...events,
+    onMessage: (message) => events.onMessage(message.toString()),
+  });
+  return { send: (text) => socket.send(text), close: () => socket.terminate() };
+}
