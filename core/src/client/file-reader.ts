@@ -40,8 +40,7 @@ export function createFileReader(parts: FileReaderParts): FileReader {
       return isHubReachable ? ['hub', 'node'] : ['node', 'hub'];
 
     const isLinked = connections.store.getState().statuses[node.id]?.phase === 'connected';
-    const areEventsFlowing = isHubReachable && node.status === 'online';
-    if (isLinked && !areEventsFlowing) return ['node', 'replica'];
+    if (isLinked && !nodes.isReachableThroughHub(node.id)) return ['node', 'replica'];
     return isCatchingUp && isHubReachable ? ['hub', 'replica'] : ['replica'];
   }
 

@@ -29,7 +29,9 @@ export interface SpaceLocation {
 export interface NodeDirectory {
   store: StoreApi<NodesState>;
   /** Fetches the list. Await it after a claim, rename or removal, so that screens show the change. */
-  refreshNodes(): Promise<void>;
+  refreshNodes(options?: { signal?: AbortSignal }): Promise<void>;
+  /** True while the node's changes arrive as sync events. */
+  isReachableThroughHub(nodeId: string): boolean;
   findSpace(spaceId: string): SpaceLocation | null;
   /** Like `findSpace`, but throws `access_removed`. */
   getSpace(spaceId: string): SpaceLocation;
@@ -49,6 +51,8 @@ export async function openNodeDirectory(parts: {
   store: StoreApi<NodesState>;
   hub: HubClient;
   database: SqlDatabase;
+  /** Aborts when the account closes. */
+  signal: AbortSignal;
 }): Promise<NodeDirectory> {
   const { store, hub, database } = parts;
   const savedCache = await openSavedValue(database, 'nodes', cacheSchema);
@@ -74,9 +78,9 @@ export async function openNodeDirectory(parts: {
 
   return {
     store,
-    async refreshNodes() {
+    async refreshNodes({ signal = parts.signal } = {}) {
       const requestNumber = ++requestCount;
-      const { nodes, revokedNodeIds } = await hub.call('GET /nodes', {});
+      const { nodes, revokedNodeIds } = await hub.call('GET /nodes', {}, { signal });
       if (requestNumber < appliedRequestNumber) return;
       appliedRequestNumber = requestNumber;
       const previous = store.getState();
@@ -84,6 +88,10 @@ export async function openNodeDirectory(parts: {
         .filter(({ id }) => revokedNodeIds.includes(id))
         .map(({ id, name }) => ({ id, name }));
       await updateCache({ nodes, revokedNodes });
+    },
+    isReachableThroughHub(nodeId) {
+      const { isHubReachable, nodes } = store.getState();
+      return isHubReachable && nodes.some(({ id, status }) => id === nodeId && status === 'online');
     },
     findSpace,
     getSpace(spaceId) {

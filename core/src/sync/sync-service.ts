@@ -28,7 +28,7 @@ export interface SyncService {
 export interface Synchronizer extends SyncService {
   /** Applies the events that the hub has now. */
   pullEvents(): Promise<void>;
-  /** Waits for the next events or change of nodes, and applies the events. */
+  /** Waits for the next events or change of nodes, and applies them. */
   pollEvents(signal: AbortSignal): Promise<void>;
   /** Drops the spaces that no node lists any more, and fetches a snapshot of each new one. */
   reconcileSpaces(): Promise<void>;
@@ -48,6 +48,7 @@ interface SynchronizerParts {
 export function createSynchronizer(parts: SynchronizerParts): Synchronizer {
   const { hub, nodes, replica, changeFeed, signal } = parts;
   const runExclusive = pLimit(1);
+  let nodesVersion: string | undefined;
   const isSpaceComplete = (spaceId: string) => replica.findSpace(spaceId)?.snapshotCursor === null;
   const listReplicaSpaceIds = () => replica.listSpaces().map(({ id }) => id);
   const store = createStore<SyncState>(() => ({
@@ -143,15 +144,19 @@ export function createSynchronizer(parts: SynchronizerParts): Synchronizer {
     pullEvents: () => runExclusive(pullEvents),
     async pollEvents(pollSignal) {
       const after = replica.getSeq();
+      // The first poll returns at once to learn `nodesVersion`.
+      const wait = nodesVersion ? POLL_WAIT_SECONDS : 0;
       const page = await hub.call(
         'GET /sync',
-        { after, wait: POLL_WAIT_SECONDS },
-        { signal: pollSignal, timeoutMs: POLL_WAIT_SECONDS * 1000 + SLOW_RESPONSE_MS },
+        { after, wait, nodesVersion },
+        { signal: pollSignal, timeoutMs: wait > 0 ? wait * 1000 + SLOW_RESPONSE_MS : undefined },
       );
       await runExclusive(async () => {
         // A concurrent pull has made this page obsolete when the position has moved.
         if (replica.getSeq() === after) await applyEventPages(page);
       });
+      if (page.nodesChanged || page.nodesVersion !== nodesVersion) await nodes.refreshNodes();
+      nodesVersion = page.nodesVersion;
     },
     reconcileSpaces: () => runExclusive(reconcileSpaces),
     needsReconciliation: () => Object.values(compareSpaces()).some((ids) => ids.length > 0),

@@ -17,6 +17,8 @@ export interface Transfer {
   spaceId: string;
   /** Null until an upload is stored. */
   fileId: string | null;
+  /** The version that a finished upload stored, which is the base of the next edit. */
+  fileVersion?: number;
   /** The source of an upload, or the final URI of a finished download. Otherwise empty. */
   localUri: string;
   sourceNodeId: string | null;

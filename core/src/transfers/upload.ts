@@ -1,5 +1,6 @@
 import type { FileEntry } from '../contract/models/file-entry';
 import type { UploadRequestInput } from '../contract/node/upload-routes';
+import type { LinkMode } from '../link/node-connection';
 import type { FileSource, LocalFileStat } from '../ports/local-files';
 
 export interface Upload extends Omit<UploadRequestInput, 'uploadId' | 'sizeBytes' | 'modifiedAt'> {
@@ -15,8 +16,12 @@ export interface Upload extends Omit<UploadRequestInput, 'uploadId' | 'sizeBytes
 export interface UploadOptions {
   /** Aborting rejects the upload and keeps its confirmed chunks on the node. */
   signal?: AbortSignal;
-  /** The node reserved quota. Pass `uploadId` to `POST /uploads/cancel` to release it early. */
-  onAdmitted?(upload: { uploadId: string; sizeBytes: number }): void;
+  /** The node reserved quota, and holds `offset` bytes from earlier attempts. */
+  onAdmitted?(upload: { uploadId: string; sizeBytes: number; offset: number }): void;
+  /** Content has begun to flow. It is called again when the upload moves to a better route. */
+  onStarted?(mode: LinkMode): void;
+  /** Bytes were handed to the link. They are not confirmed yet. */
+  onBytesSent?(byteCount: number): void;
   /** Every byte before `confirmedBytes` is flushed to the node's disk. */
   onProgress?(confirmedBytes: number): void;
 }
@@ -39,4 +44,6 @@ export interface Uploader {
    * the uploader limits how many of them send at once.
    */
   uploadFile(upload: Upload, options?: UploadOptions): Promise<UploadResult>;
+  /** Releases an upload's staged bytes and quota. It never rejects: the node also expires them. */
+  cancelUpload(spaceId: string, uploadId: string): Promise<void>;
 }

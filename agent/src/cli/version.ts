@@ -1,0 +1,3 @@
+import packageJson from '../../package.json';
+
+export const AGENT_VERSION = packageJson.version;

@@ -1,0 +1,67 @@
+import type { NodeDirectory } from '../../client/node-directory';
+import type { FileEntry } from '../../contract/models/file-entry';
+import type { HubClient } from '../../hub-client/hub-client';
+import type { NodeConnection } from '../../link/node-connection';
+import { isConnectivityError } from '../retries';
+import type { ActionJob, JobAttempt, JobHandler } from './transfer-job';
+
+/** A copy answers only after the node has written and verified every byte. */
+const COPY_TIMEOUT_MS = 10 * 60_000;
+
+async function runThroughHub(hub: HubClient, { transfer, job, signal }: JobAttempt<ActionJob>) {
+  const { operation } = job;
+  const operationId = transfer.id;
+  if (operation.type === 'createFolder') {
+    const input = { id: operation.spaceId, path: operation.path, operationId };
+    return hub.call('POST /spaces/:id/folders', input, { signal });
+  }
+  const { type, fileId, ...fields } = operation;
+  const input = { ...fields, id: fileId, operationId };
+  switch (operation.type) {
+    case 'move':
+      return hub.call('PATCH /files/:id', input, { signal });
+    case 'copy':
+      return hub.call(
+        'POST /files/:id/copy',
+        { ...input, parentPath: operation.parentPath },
+        { signal, timeoutMs: COPY_TIMEOUT_MS },
+      );
+    case 'delete':
+      return hub.call('DELETE /files/:id', input, { signal });
+    case 'restore':
+      return hub.call('POST /files/:id/restore', input, { signal });
+  }
+}
+
+/** The transfer id is the operation id, so the node applies an action once on whichever path it comes. */
+export function createActionHandler(parts: {
+  hub: HubClient;
+  nodes: NodeDirectory;
+  getSpaceConnection(spaceId: string): NodeConnection;
+}): JobHandler<ActionJob> {
+  const { hub, nodes, getSpaceConnection } = parts;
+
+  async function runOperation(attempt: JobAttempt<ActionJob>): Promise<{ file: FileEntry } | null> {
+    const { transfer, job, signal } = attempt;
+    if (nodes.store.getState().isHubReachable) {
+      try {
+        return await runThroughHub(hub, attempt);
+      } catch (error) {
+        if (signal.aborted || !isConnectivityError(error)) throw error;
+      }
+    }
+    const input = { operationId: transfer.id, operation: job.operation };
+    return getSpaceConnection(transfer.spaceId).call('POST /operations', input, { signal });
+  }
+
+  return {
+    async runJob(attempt) {
+      const { job } = attempt;
+      attempt.updateTransfer({ state: 'running' });
+      const result = await runOperation(attempt);
+      const resultFile = job.operation.type === 'delete' ? null : result?.file;
+      attempt.updateJob({ ...job, resultFile });
+      return resultFile ? { fileId: resultFile.id } : {};
+    },
+  };
+}

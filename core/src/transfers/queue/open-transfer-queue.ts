@@ -1,0 +1,221 @@
+import type { FileReader } from '../../client/file-reader';
+import { TuckloftError } from '../../contract/errors';
+import { sleep } from '../../ports/clock';
+import type { SqlDatabase } from '../../ports/sql-database';
+import { isTransferActive, type Transfer } from '../transfer';
+import type { QueuedUpload, TransferQueue } from '../transfer-queue';
+import { createRecordFactory } from './record-factory';
+import { getJobHandler, type TransferRecord } from './transfer-job';
+import { createTransferRecords } from './transfer-records';
+import { createTransferScheduler, NO_FAILURE, type SchedulerParts } from './transfer-scheduler';
+
+/** An action that takes longer is reported as queued, and stays listed in Transfers. */
+const ACTION_TIMEOUT_MS = 8_000;
+/** Records saved per transaction. The event loop runs between transactions. */
+const ENQUEUE_BATCH_SIZE = 2_000;
+
+export interface TransferQueueParts extends Omit<SchedulerParts, 'records' | 'onRunEnded'> {
+  database: SqlDatabase;
+  files: FileReader;
+  /** False leaves saved transfers alone, for a process that shares the database with others. */
+  resumesSavedTransfers: boolean;
+  /** A transfer has changed a space. */
+  onSpaceWritten(spaceId: string): void;
+  /** Resolves once listings show every change that was made so far. It never rejects. */
+  refreshListings(): Promise<void>;
+}
+
+export interface OpenTransferQueue extends TransferQueue {
+  /** With `discardsTransfers`, also frees the sources and partial files of unfinished transfers. */
+  close(options: { discardsTransfers: boolean }): Promise<void>;
+}
+
+const isFinished = ({ transfer }: TransferRecord) =>
+  transfer.state === 'done' || transfer.state === 'cancelled';
+const isActive = ({ transfer }: TransferRecord) => isTransferActive(transfer);
+
+/** True when `upload` is a later save of the same edit, which replaces the unsent one in `record`. */
+function isSupersededEdit({ job }: TransferRecord, upload: QueuedUpload): boolean {
+  if (job.type !== 'upload' || !job.base || !upload.base) return false;
+  return job.base.fileId === upload.base.fileId && job.base.version === upload.base.version;
+}
+
+/** Returns at once. Saved transfers load in the background, and each method waits for them. */
+export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue {
+  const { handlers, clock, logger } = parts;
+  const records = createTransferRecords(parts);
+  const factory = createRecordFactory(parts);
+  const scheduler = createTransferScheduler({ ...parts, records, onRunEnded: handleRunEnd });
+  const actionWaiters = new Map<TransferRecord, AbortController>();
+  let isClosed = false;
+
+  const loading = parts.resumesSavedTransfers ? resumeSavedTransfers() : Promise.resolve();
+  loading.catch((err: unknown) => logger.error({ err }, 'failed to load the transfer queue'));
+
+  async function resumeSavedTransfers(): Promise<void> {
+    await records.loadRecords();
+    scheduleRecords(records.listRecords().filter(isActive));
+    await records.flushUpdates();
+  }
+
+  function scheduleRecords(queuedRecords: TransferRecord[]): void {
+    if (!isClosed) scheduler.scheduleRecords(queuedRecords);
+  }
+
+  async function releaseRecord(record: TransferRecord): Promise<void> {
+    try {
+      await getJobHandler(handlers, record.job).releaseJob?.(record);
+    } catch (err) {
+      logger.warn({ err }, 'failed to release the resources of a finished transfer');
+    }
+  }
+
+  function handleRunEnd(record: TransferRecord): void {
+    for (const [action, waiter] of actionWaiters) {
+      if (!isActive(action) || action.transfer.waitReason) waiter.abort();
+    }
+    if (record.transfer.state !== 'done') return;
+    if (record.job.type !== 'download') parts.onSpaceWritten(record.transfer.spaceId);
+    // After a crash an upload that is not saved as done runs again, and needs its source.
+    records.runAfterSave(() => releaseRecord(record));
+  }
+
+  async function enqueueItems<Item>(items: Item[], buildRecord: (item: Item) => TransferRecord) {
+    await loading;
+    const transferIds: string[] = [];
+    for (let index = 0; index < items.length; index += ENQUEUE_BATCH_SIZE) {
+      if (index > 0) await sleep(clock, 0);
+      const batch = items.slice(index, index + ENQUEUE_BATCH_SIZE).map(buildRecord);
+      await records.addRecords(batch);
+      scheduleRecords(batch);
+      transferIds.push(...batch.map(({ transfer }) => transfer.id));
+    }
+    await records.flushUpdates();
+    return transferIds;
+  }
+
+  async function stopRecord(record: TransferRecord, state: 'paused' | 'cancelled'): Promise<void> {
+    const wasActive = isActive(record);
+    await scheduler.unscheduleRecord(record);
+    try {
+      await getJobHandler(handlers, record.job).stopRemoteWork?.(record, state);
+    } catch (error) {
+      if (wasActive && !isFinished(record)) scheduleRecords([record]);
+      throw error;
+    }
+    if (isFinished(record)) return;
+    records.updateTransfer(record, { ...NO_FAILURE, state });
+    if (state === 'cancelled') records.runAfterSave(() => releaseRecord(record));
+  }
+
+  async function stopRecords(stoppedRecords: TransferRecord[], state: 'paused' | 'cancelled') {
+    const results = await Promise.allSettled(
+      stoppedRecords.map((record) => stopRecord(record, state)),
+    );
+    await records.flushUpdates();
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+
+  async function findRecords(transferIds: string[]): Promise<TransferRecord[]> {
+    await loading;
+    return records.findRecords(transferIds);
+  }
+
+  async function waitForAction(record: TransferRecord): Promise<void> {
+    if (record.transfer.waitReason) return;
+    const waiter = new AbortController();
+    actionWaiters.set(record, waiter);
+    await sleep(clock, ACTION_TIMEOUT_MS, waiter.signal);
+    actionWaiters.delete(record);
+  }
+
+  return {
+    store: records.store,
+
+    async enqueueUploads(spaceId, uploads) {
+      await loading;
+      const edits = uploads.filter(({ base }) => base);
+      const supersededRecords = edits.flatMap((edit) =>
+        records
+          .listRecords()
+          .filter((record) => !isFinished(record) && isSupersededEdit(record, edit)),
+      );
+      const transferIds = await enqueueItems(uploads, (upload) =>
+        factory.buildUpload(spaceId, upload),
+      );
+      if (supersededRecords.length > 0) await stopRecords(supersededRecords, 'cancelled');
+      return transferIds;
+    },
+    enqueueDownloads: async (files) =>
+      enqueueItems(await factory.buildDownloads(files), (record) => record),
+    enqueueSends: (files, target) => enqueueItems(files, (file) => factory.buildSend(file, target)),
+
+    async runFileAction(action) {
+      await loading;
+      const record = factory.buildAction(action);
+      await records.addRecords([record]);
+      scheduleRecords([record]);
+      await waitForAction(record);
+
+      const { transfer, job } = record;
+      if (transfer.state !== 'done' && transfer.state !== 'failed') {
+        await records.flushUpdates();
+        return { state: 'queued', transferId: transfer.id };
+      }
+      records.removeRecord(record);
+      if (transfer.errorCode)
+        throw new TuckloftError(transfer.errorCode, transfer.error ?? undefined);
+      await parts.refreshListings();
+      return { state: 'done', file: job.type === 'action' ? (job.resultFile ?? null) : null };
+    },
+
+    pauseTransfers: async (ids) => stopRecords((await findRecords(ids)).filter(isActive), 'paused'),
+    async cancelTransfers(ids) {
+      const unfinishedRecords = (await findRecords(ids)).filter((record) => !isFinished(record));
+      await stopRecords(unfinishedRecords, 'cancelled');
+    },
+    async resumeTransfers(ids) {
+      const stoppedRecords = (await findRecords(ids)).filter(
+        (record) => !isActive(record) && !isFinished(record),
+      );
+      for (const record of stoppedRecords)
+        records.updateTransfer(record, { ...NO_FAILURE, state: 'queued' });
+      scheduleRecords(stoppedRecords);
+      await records.flushUpdates();
+    },
+    async clearFinishedTransfers() {
+      await loading;
+      records.listRecords().filter(isFinished).forEach(records.removeRecord);
+      await records.flushUpdates();
+    },
+
+    async waitForTransfers(ids) {
+      const awaitedRecords = await findRecords(ids);
+      return new Promise<Transfer[]>((resolve) => {
+        const unsubscribe = records.store.subscribe(resolveWhenSettled);
+        resolveWhenSettled();
+
+        function resolveWhenSettled(): void {
+          if (!isClosed && awaitedRecords.some(isActive)) return;
+          unsubscribe();
+          resolve(awaitedRecords.map(({ transfer }) => transfer));
+        }
+      });
+    },
+
+    async close({ discardsTransfers }) {
+      isClosed = true;
+      await Promise.allSettled([loading]);
+      await scheduler.close();
+      actionWaiters.forEach((waiter) => waiter.abort());
+      await records.close();
+      if (!discardsTransfers) return;
+      for (const { transfer, job } of records
+        .listRecords()
+        .filter((record) => !isFinished(record))) {
+        await releaseRecord({ transfer: { ...transfer, state: 'cancelled' }, job });
+      }
+    },
+  };
+}

@@ -1,0 +1,146 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import type { CancelTimer, Clock } from '../../ports/clock';
+import type { Logger } from '../../ports/logger';
+import type { SqlDatabase } from '../../ports/sql-database';
+import { createSpeedMeter, type SpeedMeter } from '../speed-meter';
+import { summarizeTransfers, type Transfer } from '../transfer';
+import type { TransferQueueState } from '../transfer-queue';
+import type { TransferJob, TransferRecord } from './transfer-job';
+import { buildDeleteStatement, buildSaveStatement, loadTransferRecords } from './transfer-table';
+
+const FLUSH_INTERVAL_MS = 250;
+
+export type TransferRecords = ReturnType<typeof createTransferRecords>;
+
+/** Holds the queue in memory. Updates reach the store and the database together, once per interval. */
+export function createTransferRecords(parts: {
+  database: SqlDatabase;
+  clock: Clock;
+  logger: Logger;
+}) {
+  const { database, clock, logger } = parts;
+  const records = new Map<string, TransferRecord>();
+  const unsavedIds = new Set<string>();
+  const afterSaveTasks: (() => Promise<void>)[] = [];
+  const queueMeter = createSpeedMeter(clock);
+  const transferMeters = new Map<TransferRecord, SpeedMeter>();
+  const runExclusive = pLimit(1);
+  const store = createStore<TransferQueueState>(buildState);
+  let cancelFlushTimer: CancelTimer | null = null;
+  let isClosed = false;
+
+  function buildState(): TransferQueueState {
+    const transfers = Array.from(records.values(), ({ transfer }) => transfer);
+    const totals = summarizeTransfers(transfers);
+    const bytesPerSecond = totals.remainingBytes > 0 ? queueMeter.getBytesPerSecond() : 0;
+    return { transfers, summary: { ...totals, bytesPerSecond } };
+  }
+
+  function publishState(): void {
+    for (const [record, meter] of transferMeters) {
+      const isRunning = record.transfer.state === 'running';
+      const bytesPerSecond = isRunning ? meter.getBytesPerSecond() : 0;
+      record.transfer = { ...record.transfer, bytesPerSecond };
+      if (bytesPerSecond === 0) transferMeters.delete(record);
+    }
+    store.setState(buildState());
+    // A stalled transfer causes no update, yet its speed must fall to zero.
+    if (transferMeters.size > 0) scheduleFlush();
+  }
+
+  async function writeUnsavedRecords(): Promise<void> {
+    const ids = [...unsavedIds];
+    const tasks = afterSaveTasks.splice(0);
+    if (ids.length === 0 && tasks.length === 0) return;
+    unsavedIds.clear();
+    try {
+      await database.runBatch(
+        ids.map((id) => {
+          const record = records.get(id);
+          return record ? buildSaveStatement(record) : buildDeleteStatement(id);
+        }),
+      );
+    } catch (error) {
+      for (const id of ids) unsavedIds.add(id);
+      for (const task of tasks) afterSaveTasks.push(task);
+      throw error;
+    }
+    await Promise.all(tasks.map((task) => task()));
+  }
+
+  const saveUpdates = () => runExclusive(writeUnsavedRecords);
+
+  function flushUpdates(): Promise<void> {
+    cancelFlushTimer?.();
+    cancelFlushTimer = null;
+    publishState();
+    return saveUpdates();
+  }
+
+  function scheduleFlush(): void {
+    if (isClosed) return;
+    cancelFlushTimer ??= clock.setTimeout(() => {
+      flushUpdates().catch((err: unknown) =>
+        logger.error({ err }, 'failed to save the transfer queue'),
+      );
+    }, FLUSH_INTERVAL_MS);
+  }
+
+  function markUnsaved(transferId: string): void {
+    unsavedIds.add(transferId);
+    scheduleFlush();
+  }
+
+  return {
+    store,
+    saveUpdates,
+    flushUpdates,
+    listRecords: () => [...records.values()],
+    findRecords: (transferIds: string[]) => transferIds.flatMap((id) => records.get(id) ?? []),
+    async loadRecords(): Promise<void> {
+      for (const record of await loadTransferRecords(database))
+        records.set(record.transfer.id, record);
+    },
+    /** Rejects without adding anything when the records cannot be saved. */
+    async addRecords(newRecords: TransferRecord[]): Promise<void> {
+      await runExclusive(() => database.runBatch(newRecords.map(buildSaveStatement)));
+      for (const record of newRecords) records.set(record.transfer.id, record);
+      scheduleFlush();
+    },
+    /** Runs `task`, which must not reject, once the updates made so far are durable. */
+    runAfterSave(task: () => Promise<void>): void {
+      afterSaveTasks.push(task);
+      scheduleFlush();
+    },
+    removeRecord({ transfer }: TransferRecord): void {
+      records.delete(transfer.id);
+      markUnsaved(transfer.id);
+    },
+    updateTransfer(record: TransferRecord, changes: Partial<Transfer>): void {
+      record.transfer = { ...record.transfer, ...changes };
+      markUnsaved(record.transfer.id);
+    },
+    updateJob(record: TransferRecord, job: TransferJob): void {
+      record.job = job;
+      markUnsaved(record.transfer.id);
+    },
+    /** The wait reason is not saved, so an outage rewrites no row. */
+    setWaitReason(record: TransferRecord, waitReason: Transfer['waitReason']): void {
+      if (record.transfer.waitReason === waitReason) return;
+      record.transfer = { ...record.transfer, waitReason };
+      scheduleFlush();
+    },
+    countBytes(record: TransferRecord, byteCount: number): void {
+      const meter = transferMeters.get(record) ?? createSpeedMeter(clock);
+      transferMeters.set(record, meter);
+      meter.addBytes(byteCount);
+      queueMeter.addBytes(byteCount);
+      scheduleFlush();
+    },
+    close(): Promise<void> {
+      isClosed = true;
+      return flushUpdates();
+    },
+  };
+}

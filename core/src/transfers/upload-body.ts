@@ -1,0 +1,67 @@
+import { fromString } from 'uint8arrays';
+import { TuckloftError } from '../contract/errors';
+import type { CreateHasher } from '../ports/hashing';
+import type { FileSource, LocalFileStat } from '../ports/local-files';
+import { CHUNK_BYTES } from '../rules/limits';
+import { hashStream, type ByteStream } from '../streams/byte-stream';
+import { throwIfAborted } from './abort';
+
+/** A source as it was when its upload began. */
+export interface PinnedSource {
+  source: FileSource;
+  stat: LocalFileStat;
+  /** Set once known, so that the source is hashed at most once. */
+  contentHash?: string;
+  createHasher: CreateHasher;
+  signal?: AbortSignal;
+}
+
+/** Throws `source_changed` rather than finish a file whose size or time is not the pinned one. */
+async function* readPinnedSource(
+  { source, stat, signal }: PinnedSource,
+  offset: number,
+): ByteStream {
+  let position = offset;
+  for await (const buffer of source.read(offset)) {
+    throwIfAborted(signal);
+    position += buffer.byteLength;
+    if (position > stat.sizeBytes) break;
+    yield buffer;
+  }
+  const { sizeBytes, modifiedAtMs } = await source.stat();
+  const isUnchanged = sizeBytes === stat.sizeBytes && modifiedAtMs === stat.modifiedAtMs;
+  if (!isUnchanged || position !== stat.sizeBytes) throw new TuckloftError('source_changed');
+}
+
+export async function hashPinnedSource(pinned: PinnedSource): Promise<string> {
+  const { contentHash } = await hashStream(readPinnedSource(pinned, 0), pinned.createHasher);
+  return contentHash;
+}
+
+/**
+ * Yields the content from `offset`, then the hash trailer. When `shouldEndEarly` is true at a chunk
+ * boundary, the body ends there without a trailer.
+ */
+export async function* createUploadBody(
+  pinned: PinnedSource,
+  offset: number,
+  hooks: { shouldEndEarly(): boolean; onBytesSent?(byteCount: number): void },
+): ByteStream {
+  const hasher = offset === 0 && !pinned.contentHash ? await pinned.createHasher() : null;
+  let position = offset;
+  for await (const buffer of readPinnedSource(pinned, offset)) {
+    const chunkEnd = position - (position % CHUNK_BYTES) + CHUNK_BYTES;
+    const completesChunk = position + buffer.byteLength >= chunkEnd;
+    if (completesChunk && chunkEnd < pinned.stat.sizeBytes && hooks.shouldEndEarly()) {
+      yield buffer.subarray(0, chunkEnd - position);
+      return;
+    }
+    hasher?.update(buffer);
+    position += buffer.byteLength;
+    yield buffer;
+    hooks.onBytesSent?.(buffer.byteLength);
+  }
+  // A resumed upload hashes last, so that a short background run spends its time on new chunks.
+  pinned.contentHash ??= hasher?.digestHex() ?? (await hashPinnedSource(pinned));
+  yield fromString(pinned.contentHash);
+}
