@@ -2,6 +2,9 @@ import type { EndpointTable } from './endpoint';
 import { catalogRoutes } from './node/catalog-routes';
 import { historyRoutes } from './node/history-routes';
 import { mediaRoutes } from './node/media-routes';
+import { remoteRoutes } from './node/remote-routes';
+import { sendRoutes } from './node/send-routes';
+import { storageRoutes } from './node/storage-routes';
 import { uploadRoutes } from './node/upload-routes';
 
 /** Every request that a node answers over the link. */
@@ -9,7 +12,10 @@ export const nodeRoutes = {
   ...catalogRoutes,
   ...uploadRoutes,
   ...historyRoutes,
+  ...storageRoutes,
   ...mediaRoutes,
+  ...sendRoutes,
+  ...remoteRoutes,
 } satisfies EndpointTable;
 
 export type NodeRoutes = typeof nodeRoutes;

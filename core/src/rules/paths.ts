@@ -76,3 +76,20 @@ export function isWithinPath(path: string, ancestorPath: string): boolean {
     ancestorPath === ROOT_PATH || `${foldCase(path)}/`.startsWith(`${foldCase(ancestorPath)}/`)
   );
 }
+
+/** Inserts `suffix` before the extension, and shortens the name as needed to fit `maxBytes`. */
+export function addNameSuffix(name: string, suffix: string, maxBytes = MAX_NAME_BYTES): string {
+  const parts = splitExtension(name);
+  const isExtensionKept = countUtf8Bytes(suffix + parts.extension) < maxBytes;
+  const ending = isExtensionKept ? suffix + parts.extension : suffix;
+  const characters = [...(isExtensionKept ? parts.stem : name)];
+  while (characters.length > 0 && countUtf8Bytes(characters.join('') + ending) > maxBytes) {
+    characters.pop();
+  }
+  return characters.join('') + ending;
+}
+
+/** The names that keep both files: `a.txt` for number 1, then `a (2).txt` and so on. */
+export function getNumberedName(name: string, number: number, maxBytes?: number): string {
+  return number === 1 ? name : addNameSuffix(name, ` (${number})`, maxBytes);
+}
