@@ -4,10 +4,12 @@ function defineSuite(
   name: string,
   directories: string[],
   timeoutMs: number,
+  globalSetup: string[] = [],
 ): TestProjectInlineConfiguration {
   return {
     test: {
       name,
+      globalSetup,
       include: directories.map((directory) => `test/${directory}/**/*.test.ts`),
       testTimeout: timeoutMs,
       hookTimeout: timeoutMs,
@@ -20,7 +22,7 @@ export default defineConfig({
   test: {
     projects: [
       defineSuite('unit', ['core', 'vault', 'hub', 'agent', 'app', 'system'], 60_000),
-      defineSuite('acceptance', ['acceptance'], 180_000),
+      defineSuite('acceptance', ['acceptance'], 180_000, ['test/support/dev-app-export.ts']),
       defineSuite('interop', ['interop'], 240_000),
       defineSuite('network', ['network'], 120_000),
       defineSuite('faults', ['faults'], 60 * 60_000),

@@ -1,11 +1,28 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 
-/** Returns a loopback port that is free now, for programs that cannot listen on port 0. */
+// Below the ephemeral range, so that no outgoing connection takes the port before it is used.
+const MIN_PORT = 12_000;
+const MAX_PORT = 32_000;
+const MAX_ATTEMPT_COUNT = 50;
+
+/** Returns a loopback port that is free now, for programs that must know their port in advance. */
 export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
+    const port = randomInt(MIN_PORT, MAX_PORT);
+    if (await isPortFree(port)) return port;
+  }
+  throw new Error(`no free port between ${MIN_PORT} and ${MAX_PORT}`);
+}
+
+export async function isPortFree(port: number): Promise<boolean> {
+  const server = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(server, 'listening');
+  } catch {
+    return false;
+  }
   await once(server.close(), 'close');
-  return port;
+  return true;
 }

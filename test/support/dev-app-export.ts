@@ -1,0 +1,20 @@
+import { join } from 'node:path';
+import { runExpo } from '@tuckloft/dev/server/expo-cli';
+import { CACHE_DIRECTORY, DEV_APP_DIRECTORY } from '@tuckloft/dev/server/repository-paths';
+
+export const DEV_APP_EXPORT_DIRECTORY = join(CACHE_DIRECTORY, 'dev-app');
+
+/** Builds the dev app for browser tests and benchmarks, unless `METRO_URL` names a running Metro. */
+export async function exportDevApp(): Promise<void> {
+  if (process.env.METRO_URL) return;
+  await runExpo([
+    'export',
+    DEV_APP_DIRECTORY,
+    '--platform',
+    'web',
+    '--output-dir',
+    DEV_APP_EXPORT_DIRECTORY,
+  ]);
+}
+
+export { exportDevApp as setup };
