@@ -1,6 +1,8 @@
+import { createPipeCodec } from '@tuckloft/core/contract/pipe-codec';
 import type { WebRtcEvents, WebRtcPipe } from '@tuckloft/core/link/network-parts';
 import { PeerConnection } from 'node-datachannel';
 import { isLoopbackHost } from './addresses';
+import { nodeBase64 } from './base64';
 import { MAX_QUEUED_BYTES } from './websocket';
 
 const CANDIDATE_ADDRESS_INDEX = 4;
@@ -22,6 +24,7 @@ export function openDataChannel(
     ...(bindAddress && { bindAddress }),
   });
   const channel = connection.createDataChannel('link', { negotiated: true, id: 0 });
+  const codec = createPipeCodec(nodeBase64);
   const isLoopbackOnly = bindAddress !== undefined && isLoopbackHost(bindAddress);
   const filterSdp = (sdp: string) => (isLoopbackOnly ? removeExternalCandidates(sdp) : sdp);
 
@@ -32,10 +35,7 @@ export function openDataChannel(
     if (state === 'failed' || state === 'closed') events.onClose();
   });
   channel.onOpen(() => events.onOpen());
-  channel.onMessage((message) => {
-    if (message instanceof Uint8Array) events.onMessage(message);
-    else events.onClose();
-  });
+  channel.onMessage((message) => events.onMessage(codec.decodeMessage(message)));
   channel.onClosed(() => events.onClose());
   channel.onError(() => events.onClose());
 
@@ -49,9 +49,13 @@ export function openDataChannel(
       connection.setRemoteDescription(filterSdp(answerSdp), 'answer'),
     getLocalSdp: () => connection.localDescription()?.sdp,
     send(bytes) {
+      const message = codec.encodeMessage(bytes);
       try {
         // A false result means that the message was queued.
-        const isSent = channel.sendMessageBinary(bytes);
+        const isSent =
+          typeof message === 'string'
+            ? channel.sendMessage(message)
+            : channel.sendMessageBinary(message);
         if (!isSent && channel.bufferedAmount() > MAX_QUEUED_BYTES) channel.close();
       } catch {
         // The channel closes on another thread, so a send can fail before the close event arrives.

@@ -1,33 +1,33 @@
-import {
-  BASE64_SUBPROTOCOL,
-  MAX_PIPE_MESSAGE_BYTES,
-} from '@tuckloft/core/contract/hub/session-routes';
+import { MAX_PIPE_MESSAGE_BYTES } from '@tuckloft/core/contract/hub/session-routes';
+import { createPipeCodec } from '@tuckloft/core/contract/pipe-codec';
 import type { BytePipe, PipeEvents, Socket, SocketEvents } from '@tuckloft/core/link/network-parts';
 import { MAX_WINDOW_BYTES } from '@tuckloft/core/link/send-window';
 import { WebSocket } from 'ws';
+import { nodeBase64 } from './base64';
 
 /** Only a peer that acknowledges bytes without reading them can make this much queue up. */
 export const MAX_QUEUED_BYTES = 8 * MAX_WINDOW_BYTES;
 
-function forwardEvents(socket: WebSocket, events: SocketEvents<Buffer>): void {
+function forwardEvents(socket: WebSocket, events: SocketEvents<Buffer | string>): void {
   socket.on('open', () => events.onOpen());
-  socket.on('message', (message: Buffer) => events.onMessage(message));
+  socket.on('message', (message: Buffer, isBinary) => {
+    events.onMessage(isBinary ? message : message.toString());
+  });
   socket.on('close', () => events.onClose());
   socket.on('error', () => events.onClose());
 }
 
 export function createWebSocketPipe(socket: WebSocket, events: PipeEvents): BytePipe {
-  const isBase64 = socket.protocol === BASE64_SUBPROTOCOL;
+  const codec = createPipeCodec(nodeBase64);
   forwardEvents(socket, {
     ...events,
-    onMessage: (message) =>
-      events.onMessage(isBase64 ? Buffer.from(message.toString('latin1'), 'base64') : message),
+    onMessage: (message) => events.onMessage(codec.decodeMessage(message)),
   });
   if (socket.readyState === WebSocket.OPEN) queueMicrotask(() => events.onOpen());
   return {
     send(bytes) {
       if (socket.bufferedAmount > MAX_QUEUED_BYTES) socket.terminate();
-      else socket.send(isBase64 ? Buffer.from(bytes).toString('base64') : bytes);
+      else socket.send(codec.encodeMessage(bytes));
     },
     close: () => socket.terminate(),
   };

@@ -4,8 +4,8 @@ import type { BytePipe, NetworkParts, PipeEvents } from './network-parts';
 
 /** A STUN server that has not answered by then is unreachable; host candidates may still work. */
 const GATHERING_TIMEOUT_MS = 1_500;
-/** The largest message that every data channel implementation accepts. */
-const MAX_MESSAGE_BYTES = 64 * 1024;
+/** As base64 this is 64 KiB, the largest message that every data channel accepts. */
+const MAX_MESSAGE_BYTES = 48 * 1024;
 
 /** A data channel whose descriptions include their candidates, so one round trip negotiates it. */
 export interface WebRtcNegotiation {

@@ -8,8 +8,6 @@ export const LINK_SOCKET_PATH = '/link';
 export const RELAY_SOCKET_PATH = '/relay';
 /** Largest WebSocket message that a node's listener and the relay accept. */
 export const MAX_PIPE_MESSAGE_BYTES = 1024 * 1024;
-/** WebSocket subprotocol in which both directions carry their bytes as base64 text. */
-export const BASE64_SUBPROTOCOL = 'tuckloft-base64';
 export const MAX_DIRECT_URL_COUNT = 16;
 
 /** An IP address and a port, so that a node cannot point its callers at any other resource. */
