@@ -2,16 +2,14 @@ import { hasErrorCode } from '../contract/errors';
 import { sleep, type Clock } from '../ports/clock';
 import { RETRY_DELAYS_MS } from '../rules/limits';
 
+/** True when there is no path to the node. A queued transfer then waits, and uses no retry. */
+export function isUnreachableError(error: unknown): boolean {
+  return hasErrorCode(error, 'hub_unreachable', 'node_offline', 'unavailable');
+}
+
 /** True when the request may not have reached its peer, so it says nothing about the request itself. */
 export function isConnectivityError(error: unknown): boolean {
-  return hasErrorCode(
-    error,
-    'connection_lost',
-    'hub_unreachable',
-    'node_offline',
-    'timeout',
-    'unavailable',
-  );
+  return isUnreachableError(error) || hasErrorCode(error, 'connection_lost', 'timeout');
 }
 
 export function isRetryableError(error: unknown): boolean {

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
-import { createAbortError, throwIfAborted } from './abort';
+import { createCancelledError, subscribeToAbort } from '../link/cancellation';
+import { throwIfAborted } from './abort';
 
 const SMALL_FILE_BYTES = 128 * 1024;
 /** Small files are bound by round trips and flushes, which many concurrent files share. */
@@ -20,12 +21,10 @@ export function createStreamLimiter(): StreamLimiter {
   const limitLargeStreams = pLimit(MAX_LARGE_STREAMS);
   return (sizeBytes, signal, task) =>
     new Promise((resolve, reject) => {
-      throwIfAborted(signal);
-      const rejectTask = () => reject(createAbortError());
-      signal?.addEventListener('abort', rejectTask);
+      const unsubscribe = subscribeToAbort(signal, () => reject(createCancelledError()));
       const limitStreams = sizeBytes <= SMALL_FILE_BYTES ? limitSmallStreams : limitLargeStreams;
       limitStreams(() => {
-        signal?.removeEventListener('abort', rejectTask);
+        unsubscribe();
         throwIfAborted(signal);
         return task();
       }).then(resolve, reject);

@@ -14,7 +14,7 @@ import type { Logger } from '../ports/logger';
 import { MAX_BATCH_SIZE } from '../rules/limits';
 import { normalizePath } from '../rules/paths';
 import { decodeJsonLines } from '../streams/json-lines';
-import { rejectOnAbort } from './abort';
+import { rejectOnAbort } from '../link/cancellation';
 import { createBatcher } from './batcher';
 import { createStreamLimiter } from './stream-limiter';
 import type { Upload, Uploader, UploadOptions, UploadResult } from './upload';

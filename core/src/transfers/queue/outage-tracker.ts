@@ -1,9 +1,8 @@
 import type { NodeDirectory } from '../../client/node-directory';
-import { hasErrorCode } from '../../contract/errors';
 import type { CancelTimer, Clock } from '../../ports/clock';
 import type { NetworkMonitor } from '../../ports/network-monitor';
 import type { ConnectionManager } from '../../routing/connection-manager';
-import { isConnectivityError } from '../retries';
+import { isConnectivityError, isUnreachableError } from '../retries';
 
 const PROBE_INTERVAL_MS = 10_000;
 
@@ -68,7 +67,7 @@ export function createOutageTracker(parts: OutageParts, onChange: () => void) {
   return {
     /** True when `error` means that there was no path to the node, so no retry is used. */
     isOutageError: (error: unknown) =>
-      hasErrorCode(error, 'hub_unreachable', 'node_offline', 'unavailable') ||
+      isUnreachableError(error) ||
       (isConnectivityError(error) && !networkMonitor.getState().isConnected),
     getWaitReason(nodeId: string): 'network' | 'node' | null {
       if (!networkMonitor.getState().isConnected) return 'network';

@@ -4,7 +4,8 @@ import type { SendStatus } from '../../contract/node/send-routes';
 import type { NodeConnection } from '../../link/node-connection';
 import { sleep, type Clock } from '../../ports/clock';
 import { MAX_BATCH_SIZE } from '../../rules/limits';
-import { rejectOnAbort, throwIfAborted } from '../abort';
+import { rejectOnAbort } from '../../link/cancellation';
+import { throwIfAborted } from '../abort';
 import { createBatcher } from '../batcher';
 import type { JobAttempt, JobHandler, SendJob, TransferRecord } from './transfer-job';
 

@@ -1,0 +1,99 @@
+import { lstatSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+import type { Account } from '@tuckloft/core/client/account';
+import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
+import { iterateFiles } from '@tuckloft/core/file-index/file-pages';
+import { getNumberedName, splitPath } from '@tuckloft/core/rules/paths';
+import { hashStream } from '@tuckloft/core/streams/byte-stream';
+import { downloadFile } from '@tuckloft/core/transfers/download-file';
+import { createStreamLimiter, type StreamLimiter } from '@tuckloft/core/transfers/stream-limiter';
+import { createNodeHasher } from '../../adapters/hasher';
+import { copyFiles, type CopyTask } from '../copy-files';
+import { createDownloadDirectory, type DownloadDirectory } from '../local/download-directory';
+import { readLocalFile } from '../local/file-source';
+import { getRemoteEntry, resolveRemotePath, type RemotePath } from '../remote-path';
+import { withAccount } from '../with-account';
+
+interface GetContext {
+  account: Account;
+  directory: DownloadDirectory;
+  limitStreams: StreamLimiter;
+  /** Leading path segments that are not recreated locally. */
+  skippedDepth: number;
+}
+
+/** Also checks the numbered names, under which an earlier run may have kept both files. */
+async function hasLocalCopy(preferredPath: string, file: FileEntry): Promise<boolean> {
+  for (let number = 1; ; number++) {
+    const path = join(dirname(preferredPath), getNumberedName(basename(preferredPath), number));
+    const stat = lstatSync(path, { throwIfNoEntry: false });
+    if (!stat) return false;
+    if (!stat.isFile() || stat.size !== file.sizeBytes) continue;
+    const { contentHash } = await hashStream(readLocalFile(path), createNodeHasher);
+    if (contentHash === file.contentHash) return true;
+  }
+}
+
+function createTask(
+  { account, directory, limitStreams, skippedDepth }: GetContext,
+  file: FileEntry,
+): CopyTask {
+  const relativePath = splitPath(file.path).slice(skippedDepth).join('/');
+
+  const copyEntry: CopyTask['run'] = async ({ setDoneBytes, resetRetries }) => {
+    if (file.isFolder) {
+      await directory.createDirectory(relativePath);
+      return {};
+    }
+    const preferredPath = await directory.prepareFilePath(relativePath);
+    if (await hasLocalCopy(preferredPath, file)) return { state: 'skipped' };
+    const path = await downloadFile({
+      connection: account.getSpaceConnection(file.spaceId),
+      file,
+      // The same version finds its partial file again in the next run.
+      sink: await directory.openSink(`${file.id}-${file.version}`, relativePath),
+      createHasher: createNodeHasher,
+      onProgress: setDoneBytes,
+      onChunkWritten: resetRetries,
+    });
+    return { state: 'copied', newName: path === preferredPath ? undefined : basename(path) };
+  };
+
+  return {
+    label: relativePath,
+    sizeBytes: file.isFolder ? 0 : file.sizeBytes,
+    run: (hooks) => limitStreams(file.sizeBytes, undefined, () => copyEntry(hooks)),
+  };
+}
+
+async function* iterateTree(account: Account, remotePath: RemotePath): AsyncGenerator<FileEntry> {
+  const { space, path } = remotePath;
+  const entry = await getRemoteEntry(account, remotePath);
+  if (entry) yield entry;
+  if (entry && !entry.isFolder) return;
+  const connection = account.getSpaceConnection(space.id);
+  yield* iterateFiles(
+    (query) => connection.call('GET /spaces/:id/files', { ...query, id: space.id }),
+    {
+      path,
+      recursive: true,
+    },
+  );
+}
+
+export function runGet(source: string, outputDirectory: string): Promise<void> {
+  return withAccount(async (account) => {
+    const remotePath = await resolveRemotePath(account, source);
+    const context = {
+      account,
+      directory: createDownloadDirectory(outputDirectory),
+      limitStreams: createStreamLimiter(),
+      skippedDepth: Math.max(splitPath(remotePath.path).length - 1, 0),
+    };
+    const tasks: CopyTask[] = [];
+    for await (const file of iterateTree(account, remotePath))
+      tasks.push(createTask(context, file));
+    await context.directory.createDirectory('');
+    await copyFiles(tasks, account.clock);
+  });
+}

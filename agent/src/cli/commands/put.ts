@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { resolve } from 'node:path';
+import type { Account } from '@tuckloft/core/client/account';
+import { TuckloftError } from '@tuckloft/core/contract/errors';
+import { foldCase, normalizePath, ROOT_PATH } from '@tuckloft/core/rules/paths';
+import { copyFiles, type CopyTask } from '../copy-files';
+import { createFileSource } from '../local/file-source';
+import { walkSource, type SourceEntry } from '../local/walk-source';
+import { parseRemotePath, resolveRemotePath } from '../remote-path';
+import { toTerminalText } from '../terminal-text';
+import { withAccount } from '../with-account';
+
+interface PutContext {
+  account: Account;
+  spaceId: string;
+  replacesFiles: boolean;
+}
+
+async function findBase({ account, spaceId }: PutContext, path: string) {
+  const connection = account.getSpaceConnection(spaceId);
+  const { file } = await connection.call('GET /spaces/:id/entry', { id: spaceId, path });
+  return file && !file.isFolder ? { fileId: file.id, version: file.version } : undefined;
+}
+
+function createTask(context: PutContext, entry: SourceEntry): CopyTask {
+  const { account, spaceId } = context;
+  return {
+    label: entry.localPath,
+    sizeBytes: entry.kind === 'file' ? entry.sizeBytes : 0,
+    async run({ setDoneBytes, resetRetries }) {
+      if (entry.kind === 'unreadable') throw entry.error;
+      const path = normalizePath(entry.remotePath);
+      if (path === ROOT_PATH) return {};
+      if (entry.kind === 'emptyDirectory') {
+        const operation = { type: 'createFolder', spaceId, path } as const;
+        await account
+          .getSpaceConnection(spaceId)
+          .call('POST /operations', { operationId: randomUUID(), operation });
+        return {};
+      }
+      const { file, isDuplicate } = await account.uploader.uploadFile(
+        {
+          spaceId,
+          path,
+          source: createFileSource(entry.localPath),
+          resumeKey: `${account.installId}:${resolve(entry.localPath)}`,
+          base: context.replacesFiles ? await findBase(context, path) : undefined,
+        },
+        {
+          onProgress(confirmedBytes) {
+            resetRetries();
+            setDoneBytes(confirmedBytes);
+          },
+        },
+      );
+      if (isDuplicate) return { state: 'skipped' };
+      return {
+        state: 'copied',
+        newName: foldCase(file.path) === foldCase(path) ? undefined : file.name,
+      };
+    },
+  };
+}
+
+export async function runPut(
+  localPaths: string[],
+  destination: string,
+  options: { replace?: boolean },
+): Promise<void> {
+  const parentPath = parseRemotePath(destination).path;
+  const entries = localPaths.flatMap((localPath) => walkSource(localPath, parentPath));
+  for (const { localPath } of entries.filter(({ kind }) => kind === 'special')) {
+    const message = `${localPath}: not a regular file or folder`;
+    if (localPaths.includes(localPath)) throw new TuckloftError('file_unreadable', message);
+    console.error(toTerminalText(`Skipped ${message}`));
+  }
+
+  await withAccount(async (account) => {
+    const { node, space } = await resolveRemotePath(account, destination);
+    // An offline node fails here at once, rather than after every retry.
+    await account.connections.connect(node.id);
+    const context = { account, spaceId: space.id, replacesFiles: options.replace ?? false };
+    const tasks = entries
+      .filter(({ kind }) => kind !== 'special')
+      .map((entry) => createTask(context, entry));
+    await copyFiles(tasks, account.clock);
+  });
+}

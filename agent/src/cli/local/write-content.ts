@@ -1,0 +1,68 @@
+import { constants } from 'node:fs';
+import { open, type FileHandle } from 'node:fs/promises';
+import { TuckloftError } from '@tuckloft/core/contract/errors';
+import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
+
+const WRITE_BLOCK_BYTES = 1024 * 1024;
+/** Flushing while content still arrives keeps the final flush short. */
+const FLUSH_INTERVAL_BYTES = 32 * 1024 * 1024;
+
+async function writeBlock(
+  handle: FileHandle,
+  buffers: Uint8Array[],
+  position: number,
+): Promise<void> {
+  if (buffers.length === 0) return;
+  const { bytesWritten } = await handle.writev(buffers, position);
+  // libuv repeats a partial write until it fails, so a short count means that no space is left.
+  if (bytesWritten < buffers.reduce((sum, buffer) => sum + buffer.byteLength, 0)) {
+    throw new TuckloftError('disk_full', 'The disk of this computer is full');
+  }
+}
+
+/** Marks the rejection of `operation` as handled until a later `await` receives it. */
+function deferRejection(operation: Promise<void>): Promise<void> {
+  operation.catch(() => {});
+  return operation;
+}
+
+/** Replaces everything from `offset` with `content`, and flushes. Receiving and writing overlap. */
+export async function writeContent(
+  path: string,
+  offset: number,
+  content: ByteStream,
+): Promise<void> {
+  const { O_WRONLY, O_CREAT, O_TRUNC, O_NOFOLLOW } = constants;
+  const handle = await open(path, O_WRONLY | O_CREAT | O_NOFOLLOW | (offset === 0 ? O_TRUNC : 0));
+  let pendingWrite = Promise.resolve();
+  let pendingFlush = Promise.resolve();
+  let buffers: Uint8Array[] = [];
+  let blockStart = offset;
+  let position = offset;
+  let flushedPosition = offset;
+  try {
+    if (offset > 0) await handle.truncate(offset);
+    try {
+      for await (const buffer of content) {
+        buffers.push(buffer);
+        position += buffer.byteLength;
+        if (position - blockStart < WRITE_BLOCK_BYTES) continue;
+        await pendingWrite;
+        pendingWrite = deferRejection(writeBlock(handle, buffers, blockStart));
+        buffers = [];
+        blockStart = position;
+        if (position - flushedPosition < FLUSH_INTERVAL_BYTES) continue;
+        await pendingFlush;
+        pendingFlush = deferRejection(handle.datasync());
+        flushedPosition = position;
+      }
+    } finally {
+      // Also after an interruption, so that the next attempt resumes after every received chunk.
+      await Promise.all([pendingWrite, pendingFlush]);
+      await writeBlock(handle, buffers, blockStart);
+    }
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
