@@ -54,6 +54,13 @@ const variablesSchema = z.object({
   STUN_PORT: portSchema.optional(),
   REDIS_URL: createUrlSchema(/^rediss?:\/\//, 'redis://host:6379').optional(),
   INSTANCE_URL: createUrlSchema(/^https?:\/\//, 'https://hub-1.example.com').optional(),
+  APPS_URL: z
+    .string()
+    .regex(
+      /^https?:\/\/\*\.[a-z0-9.-]+(:\d+)?$/,
+      'expected a URL such as https://*.apps.example.com',
+    )
+    .optional(),
   DATABASE_POOL_SIZE: createIntegerSchema(2, 500).default(10),
   TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
   CORS_ORIGINS: createListSchema(originSchema).default([]),
@@ -106,6 +113,8 @@ function toSettings(variables: Variables) {
     publicUrl: variables.PUBLIC_URL,
     /** Reaches this instance and no other, without a trailing slash. Relay routes name it. */
     instanceUrl: variables.INSTANCE_URL?.replace(/\/$/, '') ?? variables.PUBLIC_URL,
+    /** An origin with a wildcard first label, under which each remote web app is framed. */
+    appsUrl: variables.APPS_URL ?? null,
     host: variables.HOST,
     port: variables.PORT ?? Number(new URL(variables.PUBLIC_URL).port || DEFAULT_PORT),
     stunPort: variables.STUN_PORT ?? null,

@@ -50,8 +50,6 @@ export const nodeReportSchema = z.object({
   usedBytes: byteCountSchema,
   spaceUsage: z.array(spaceUsageSchema).max(1000),
   userUsage: z.array(z.object({ userId: z.uuid(), usedBytes: byteCountSchema })).max(1000),
-  /** WebSocket URLs on which the node accepts direct links. */
-  directUrls: z.array(z.url({ protocol: /^ws$/ })).max(16),
   health: nodeHealthSchema,
 });
 export type NodeReport = z.infer<typeof nodeReportSchema>;
