@@ -1,0 +1,24 @@
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+import { runExpo } from '@tuckloft/dev/server/expo-cli';
+import {
+  PUBLIC_SCRIPTS_DIRECTORY,
+  REPOSITORY_DIRECTORY,
+} from '@tuckloft/dev/server/repository-paths';
+
+/** Builds the browser app into `hub/public` below `distDirectory`, where the hub serves it from. */
+export async function buildBrowserApp(distDirectory: string): Promise<void> {
+  const outputDirectory = join(distDirectory, 'hub/public');
+  const projectDirectory = join(REPOSITORY_DIRECTORY, 'browser');
+  await runExpo([
+    'export',
+    projectDirectory,
+    '--platform',
+    'web',
+    '--source-maps',
+    'external',
+    '--output-dir',
+    outputDirectory,
+  ]);
+  await cp(PUBLIC_SCRIPTS_DIRECTORY, outputDirectory, { recursive: true });
+}
