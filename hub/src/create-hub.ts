@@ -1,4 +1,5 @@
 import { CONTROL_SOCKET_PATH } from '@tuckloft/core/contract/control/hub-methods';
+import { RELAY_SOCKET_PATH } from '@tuckloft/core/contract/hub/session-routes';
 import type { Clock } from '@tuckloft/core/ports/clock';
 import type { Logger } from 'pino';
 import { Registry } from 'prom-client';
@@ -20,7 +21,10 @@ import { createBackgroundTasks } from './maintenance/background-tasks';
 import { startMaintenance } from './maintenance/maintenance-schedule';
 import { createMemberHandlers } from './members/member-handlers';
 import { createNodeHandlers } from './nodes/node-handlers';
+import { createPlanHandlers } from './plans/plan-handlers';
 import { createRateLimiter } from './rate-limits/rate-limiter';
+import { createRemoteAppHandlers } from './remote-apps/remote-app-handlers';
+import { startSessions } from './sessions/start-sessions';
 import type { HubSettings } from './settings/hub-settings';
 
 export interface HubParts {
@@ -102,11 +106,16 @@ async function startFeatures(
   { publicDirectory }: HubParts,
   addShutdownStep: AddShutdownStep,
 ): Promise<number> {
-  const controlServer = createControlServer(context, {});
+  const sessions = await startSessions(context);
+  addShutdownStep(sessions.close);
+  const controlServer = createControlServer(context, sessions.controlHandlers);
   addShutdownStep(controlServer.close);
   const httpServer = await startHttpServer(context, {
     publicDirectory,
-    upgrades: { [CONTROL_SOCKET_PATH]: controlServer.handleUpgrade },
+    upgrades: {
+      [CONTROL_SOCKET_PATH]: controlServer.handleUpgrade,
+      [RELAY_SOCKET_PATH]: sessions.handleRelayUpgrade,
+    },
     handlers: {
       async 'GET /health'() {
         await context.database.sequelize.authenticate();
@@ -116,6 +125,9 @@ async function startFeatures(
       ...createNodeHandlers(context),
       ...createMemberHandlers(context),
       ...createFileHandlers(context),
+      ...createPlanHandlers(context),
+      ...createRemoteAppHandlers(context),
+      ...sessions.routeHandlers,
     },
   });
   addShutdownStep(httpServer.drainRequests);

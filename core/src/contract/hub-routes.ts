@@ -4,6 +4,7 @@ import { accountRoutes } from './hub/account-routes';
 import { fileRoutes } from './hub/file-routes';
 import { memberRoutes } from './hub/member-routes';
 import { planRoutes } from './hub/plan-routes';
+import { remoteAppRoutes } from './hub/remote-app-routes';
 import { sessionRoutes } from './hub/session-routes';
 import { storageNodeRoutes } from './hub/storage-node-routes';
 
@@ -15,6 +16,7 @@ export const hubRoutes = {
   ...memberRoutes,
   ...fileRoutes,
   ...planRoutes,
+  ...remoteAppRoutes,
   ...sessionRoutes,
 } satisfies EndpointTable;
 

@@ -6,6 +6,7 @@ import type { HubRoutes } from '@tuckloft/core/contract/hub-routes';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import type { HubContext } from '../hub-context';
+import { createAppOriginMiddleware } from '../remote-apps/app-origin-middleware';
 import { createActiveRequests, type ActiveRequests } from './active-requests';
 import { createApiRouter } from './api-router';
 import { createBrowserBuildRouter } from './browser-build';
@@ -44,6 +45,7 @@ function createApp(
   const { settings, metrics, logger } = context;
   const app = express().set('etag', false);
   app.use(createRequestTelemetry(context));
+  app.use(createAppOriginMiddleware(settings));
   app.use(createSecurityHeaders(settings));
   app.use(cors({ origin: settings.corsOrigins, maxAge: PREFLIGHT_CACHE_SECONDS }));
   if (settings.metricsToken)

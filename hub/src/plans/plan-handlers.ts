@@ -2,17 +2,11 @@ import type { planRoutes, PlanStatus } from '@tuckloft/core/contract/hub/plan-ro
 import { loadUser } from '../accounts/users';
 import type { RouteHandlers } from '../http/route-handlers';
 import type { HubContext } from '../hub-context';
+import { getMonthlyRelayBytes } from '../relay/relay-usage';
 import { redeemReceipt } from './redeem-receipt';
 import { getCurrentPlan } from './user-plan';
 
-interface RelayUsage {
-  getRelayBytesThisMonth(userId: string): Promise<number>;
-}
-
-export function createPlanHandlers(
-  context: HubContext,
-  relayUsage: RelayUsage,
-): RouteHandlers<typeof planRoutes> {
+export function createPlanHandlers(context: HubContext): RouteHandlers<typeof planRoutes> {
   const { settings, clock } = context;
   const stores: PlanStatus['stores'] = [];
   if (settings.appleStore) stores.push('apple');
@@ -24,7 +18,7 @@ export function createPlanHandlers(
     return {
       plan,
       expiresAt: plan === 'plus' && user.plusExpiresAt ? user.plusExpiresAt.toISOString() : null,
-      relayBytesThisMonth: await relayUsage.getRelayBytesThisMonth(userId),
+      relayBytesThisMonth: await getMonthlyRelayBytes(context, userId),
       relayBytesPerSecond: settings.relayBytesPerSecond,
       productId: settings.plusProductId,
       stores,

@@ -17,7 +17,7 @@ const planStatusSchema = z.object({
 });
 export type PlanStatus = z.infer<typeof planStatusSchema>;
 
-const receiptSchema = z.discriminatedUnion('store', [
+export const receiptSchema = z.discriminatedUnion('store', [
   z.object({ store: z.literal('apple'), signedTransaction: z.string().max(20_000) }),
   z.object({
     store: z.literal('google'),
