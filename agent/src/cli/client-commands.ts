@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import type { LoginOptions } from './commands/login';
 import type { ListOptions } from './commands/ls';
+import { parsePort } from './port-option';
 
 export const REMOTE_PATH_HELP = 'DEVICE:private/path or DEVICE:shared/path';
 
@@ -49,5 +50,14 @@ export function registerClientCommands(program: Command): void {
     .argument('<local>', 'local folder, which is created if needed')
     .action(async (remotePath: string, outputDirectory: string) =>
       (await import('./commands/get')).runGet(remotePath, outputDirectory),
+    );
+
+  program
+    .command('mount')
+    .description('serve a folder of a device as a WebDAV drive on this computer')
+    .argument('<place>', REMOTE_PATH_HELP)
+    .option('--port <port>', 'loopback port (default: any free port)', parsePort)
+    .action(async (remotePath: string, { port = 0 }: { port?: number }) =>
+      (await import('../mount/run-mount')).runMount(remotePath, port),
     );
 }

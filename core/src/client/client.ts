@@ -32,6 +32,8 @@ export interface Client {
   verifyCode(input: { email: string; code: string; inviteCode?: string }): Promise<Account>;
   /** Erases the account's secrets and database from this device, also while offline. */
   signOut(): Promise<void>;
+  /** Deletes the account on the hub, then erases it from this device as `signOut` does. */
+  deleteAccount(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -154,6 +156,12 @@ export async function createClient(parts: ClientParts): Promise<Client> {
     },
     verifyCode: (input) => runExclusive(() => verifyCode(input)),
     signOut: () => runExclusive(signOut),
+    // Exclusive, or the sync loop's refused token would end the session first and keep its data.
+    deleteAccount: () =>
+      runExclusive(async () => {
+        await session?.account.hub.call('DELETE /account', {});
+        await signOut();
+      }),
     close: () =>
       runExclusive(async () => {
         await endSession('shutdown');

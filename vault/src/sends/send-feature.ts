@@ -106,6 +106,7 @@ export function createSendFeature(context: VaultContext): SendFeature {
       ...permits.handlers,
       async 'POST /sends'({ input, peerPublicKey }) {
         const caller = gate.identifyPeer(peerPublicKey);
+        for (const { fileId } of input.sends) await gate.authorizeFile(caller, fileId, 'read');
         const fileIdsBySendId = new Map(input.sends.map(({ sendId, fileId }) => [sendId, fileId]));
         await runExclusive(() => submitSends(caller, input.destination, fileIdsBySendId));
         return { output: null };

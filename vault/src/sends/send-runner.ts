@@ -1,9 +1,10 @@
-import { toErrorBody } from '@tuckloft/core/contract/errors';
+import { hasErrorCode, toErrorBody } from '@tuckloft/core/contract/errors';
 import type { SendDestination } from '@tuckloft/core/contract/node/send-routes';
 import { rejectOnAbort } from '@tuckloft/core/link/cancellation';
 import { sleep } from '@tuckloft/core/ports/clock';
 import { createConnectionManager } from '@tuckloft/core/routing/connection-manager';
 import { isConnectivityError, runWithRetries } from '@tuckloft/core/transfers/retries';
+import { deriveNodeId } from '@tuckloft/core/rules/node-id';
 import type { Uploader } from '@tuckloft/core/transfers/upload';
 import { createUploader } from '@tuckloft/core/transfers/uploader';
 import type { VaultContext } from '../vault-context';
@@ -28,7 +29,8 @@ export function createSendRunner(context: VaultContext, onEnded: (send: Send) =>
   const uploadersByPermit = new Map<string, Uploader>();
   const runs = new Map<string, { controller: AbortController; completion: Promise<void> }>();
 
-  function getUploader({ nodeId, permit }: SendDestination): Uploader {
+  function getUploader({ publicKey, permit }: SendDestination): Uploader {
+    const nodeId = deriveNodeId(publicKey);
     const uploader =
       uploadersByPermit.get(permit) ??
       createUploader({
@@ -45,7 +47,8 @@ export function createSendRunner(context: VaultContext, onEnded: (send: Send) =>
     signal: AbortSignal,
     resetRetries: () => void,
   ): Promise<void> {
-    const { nodeId, publicKey } = send.destination;
+    const { publicKey } = send.destination;
+    const nodeId = deriveNodeId(publicKey);
     await connections.pinKey(nodeId, publicKey);
     send.status.mode = await rejectOnAbort(connections.connect(nodeId), signal);
     send.status.state = 'running';
@@ -69,8 +72,9 @@ export function createSendRunner(context: VaultContext, onEnded: (send: Send) =>
         });
         send.status.state = 'done';
       } catch (err) {
-        // Nobody is present to retry, so an unreachable target is waited for without a limit.
-        if (signal.aborted || isConnectivityError(err)) {
+        // Nobody is present to retry, so an unreachable target or disk is waited for without a limit.
+        if (signal.aborted || isConnectivityError(err) || hasErrorCode(err, 'disk_missing')) {
+          send.status.state = 'waiting';
           await sleep(clock, REDIAL_DELAY_MS, signal);
           continue;
         }

@@ -5,8 +5,7 @@ import { errorBodySchema } from '../errors';
 import { byteCountSchema, pathSchema, publicKeySchema } from '../models/fields';
 
 const sendDestinationSchema = z.object({
-  nodeId: z.uuid(),
-  /** The source node pins this key, which the app vouches for, rather than trust the hub's. */
+  /** Identifies the target node. The source pins this key rather than trust the hub's. */
   publicKey: publicKeySchema,
   spaceId: z.uuid(),
   parentPath: pathSchema,

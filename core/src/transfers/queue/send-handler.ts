@@ -30,9 +30,9 @@ export function createSendHandler(parts: {
       parentPath,
       sourcePublicKey: nodes.getSpace(sourceSpaceId).node.publicKey,
     });
-    const { id: nodeId, publicKey } = nodes.getSpace(spaceId).node;
+    const { publicKey } = nodes.getSpace(spaceId).node;
     await getSpaceConnection(sourceSpaceId).call('POST /sends', {
-      destination: { nodeId, publicKey, spaceId, parentPath, permit },
+      destination: { publicKey, spaceId, parentPath, permit },
       sends: records.map(({ transfer, job }) => ({ sendId: transfer.id, fileId: job.fileId })),
     });
   }
