@@ -133,5 +133,14 @@ export function createDesktopInput(pickedFiles: PickedFileStore): DesktopInput {
       observeDrags(scope, pickedFiles);
       return () => controller.abort();
     },
+    observeShortcut(shortcut, onPress) {
+      const handleKeyDown = (event: KeyboardEvent) => {
+        if (describeShortcut(event) !== shortcut) return;
+        event.preventDefault();
+        onPress();
+      };
+      document.addEventListener('keydown', handleKeyDown, true);
+      return () => document.removeEventListener('keydown', handleKeyDown, true);
+    },
   };
 }

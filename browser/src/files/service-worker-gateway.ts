@@ -4,12 +4,9 @@ import {
   createContentRegistry,
   type ContentRegistry,
 } from '@tuckloft/core/gateway/content-registry';
-import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
+import { receiveMessage, sendBody } from '../service-worker/body-channel';
 import {
   CONTENT_PATH_PREFIX,
-  receiveMessage,
-  type BodyMessage,
-  type FlowMessage,
   type RequestMessage,
   type ResponseHeadMessage,
 } from '../service-worker/gateway-protocol';
@@ -24,29 +21,6 @@ async function connectToWorker(): Promise<string> {
   const { port1: port, port2: workerPort } = new MessageChannel();
   active?.postMessage(null, [workerPort]);
   return receiveMessage<string>(port);
-}
-
-async function sendBody(port: MessagePort, body: ByteStream, requestController: AbortController) {
-  async function waitForPull(): Promise<boolean> {
-    if ((await receiveMessage<FlowMessage>(port)) === 'cancel') requestController.abort();
-    return !requestController.signal.aborted;
-  }
-
-  let nextPull = waitForPull();
-  let lastMessage: BodyMessage = 'end';
-  try {
-    for await (const bytes of body) {
-      if (!(await nextPull)) return;
-      nextPull = waitForPull();
-      // Posting a view would clone its whole buffer, including bytes of other streams.
-      const copy = bytes.slice();
-      port.postMessage(copy satisfies BodyMessage, [copy.buffer]);
-    }
-  } catch {
-    // The browser reports the failure to whatever made the request.
-    lastMessage = 'error';
-  }
-  if (await nextPull) port.postMessage(lastMessage);
 }
 
 async function serveRequest(registry: ContentRegistry, request: RequestMessage, port: MessagePort) {

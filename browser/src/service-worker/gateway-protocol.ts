@@ -14,13 +14,3 @@ export interface ResponseHeadMessage {
   headers: HttpHeaders;
   hasBody: boolean;
 }
-
-/** From the worker. The tab answers each `pull` with one `BodyMessage`. */
-export type FlowMessage = 'pull' | 'cancel';
-export type BodyMessage = Uint8Array | 'end' | 'error';
-
-export function receiveMessage<Message>(port: MessagePort): Promise<Message> {
-  return new Promise((resolve) => {
-    port.onmessage = (event: MessageEvent<Message>) => resolve(event.data);
-  });
-}

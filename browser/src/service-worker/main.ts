@@ -1,26 +1,11 @@
+import { createBodyStream, receiveMessage } from './body-channel';
 import {
   CONTENT_PATH_PREFIX,
-  receiveMessage,
-  type BodyMessage,
-  type FlowMessage,
   type RequestMessage,
   type ResponseHeadMessage,
 } from './gateway-protocol';
 
 declare const self: ServiceWorkerGlobalScope;
-
-function createBodyStream(port: MessagePort): ReadableStream<Uint8Array> {
-  return new ReadableStream({
-    async pull(controller) {
-      port.postMessage('pull' satisfies FlowMessage);
-      const message = await receiveMessage<BodyMessage>(port);
-      if (message === 'end') controller.close();
-      else if (message === 'error') controller.error(new Error('the content source failed'));
-      else controller.enqueue(message);
-    },
-    cancel: () => port.postMessage('cancel' satisfies FlowMessage),
-  });
-}
 
 /** The link and its keys live in the tab, so the worker only relays requests and bytes. */
 async function forwardRequest(request: Request, urlPath: string): Promise<Response> {

@@ -29,6 +29,8 @@ export type DragOrigin = 'scope' | 'system';
 export interface DesktopInput {
   /** Observes the view whose `id` is `scopeId`. Returns a function that stops observing. */
   observeScope(scopeId: string, getListener: () => DesktopListener): () => void;
+  /** Observes one shortcut everywhere, also in text fields. */
+  observeShortcut(shortcut: string, onPress: () => void): () => void;
 }
 
 export function getTargetViewId(scopeId: string, targetKey: string): string {

@@ -1,9 +1,9 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSink } from '@tuckloft/core/ports/local-files';
-import { getNumberedName } from '@tuckloft/core/rules/alternative-names';
 import { foldCase, getBaseName, splitPath } from '@tuckloft/core/rules/paths';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { LimitFunction } from 'p-limit';
+import { getAvailableName } from '../../features/files/available-name';
 import { getDownloadDirectory } from './download-directory';
 import { appendFileStream, deleteIfPresent, readFileStream } from './file-streams';
 
@@ -11,15 +11,6 @@ import { appendFileStream, deleteIfPresent, readFileStream } from './file-stream
 function openSubdirectory(parent: Directory, name: string): Directory {
   const existing = parent.list().find((child) => foldCase(child.name) === foldCase(name));
   return existing instanceof Directory ? existing : parent.createDirectory(name);
-}
-
-function getAvailableName(directory: Directory, name: string): string {
-  const takenNames = new Set(directory.list().map((child) => foldCase(child.name)));
-  let candidate = name;
-  for (let number = 2; takenNames.has(foldCase(candidate)); number++) {
-    candidate = getNumberedName(name, number);
-  }
-  return candidate;
 }
 
 /** `runExclusive` serializes commits, so that two downloads never choose the same name. */
@@ -55,7 +46,8 @@ export function createDownloadSink(
       throw new TuckloftError('not_found', 'The download folder is gone. Download the file again');
     }
     const directory = splitPath(relativePath).slice(0, -1).reduce(openSubdirectory, root);
-    const name = getAvailableName(directory, getBaseName(relativePath));
+    const takenNameKeys = new Set(directory.list().map((child) => foldCase(child.name)));
+    const name = getAvailableName(getBaseName(relativePath), takenNameKeys);
     const file = getPartialFile();
     if (file.name !== name) file.rename(name);
     await file.move(directory);

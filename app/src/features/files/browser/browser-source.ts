@@ -30,6 +30,12 @@ export interface Destination {
 /** `queued` means that the action waits in Transfers. */
 export type ActionOutcome = 'done' | 'queued';
 
+/** Work that runs while the user waits. Reporting progress shows a dialog with Cancel. */
+export interface ForegroundTask {
+  signal: AbortSignal;
+  onProgress(progress: { doneBytes: number; totalBytes: number }): void;
+}
+
 /** What `FileBrowser` shows. An action whose method is absent is not offered. */
 export interface BrowserSource<Entry extends BrowserEntry = BrowserEntry> {
   /** Prefix of the query keys of this source's listings. It is invalidated after every action. */
@@ -38,6 +44,8 @@ export interface BrowserSource<Entry extends BrowserEntry = BrowserEntry> {
   title: string;
   /** The node that holds or reaches the files. */
   nodeId: string;
+  /** Present when the source is a space. */
+  spaceId?: string;
   capabilities: {
     /**
      * `listEntries` applies `category`, `search`, `sort` and `order`. Otherwise it lists `path`
@@ -49,17 +57,29 @@ export interface BrowserSource<Entry extends BrowserEntry = BrowserEntry> {
   };
   listEntries(query: BrowserQuery, signal: AbortSignal): Promise<BrowserPage<Entry>>;
   openContent(entry: Entry): ContentSource;
+  /** Present when entries are files of a space, which have thumbnails and previews. */
+  getSpaceFile?(entry: Entry): FileEntry;
   /** When absent, the browser saves the bytes from `openContent` itself, with a progress dialog. */
   queueDownloads?(entries: Entry[]): Promise<void>;
   /** Takes ownership of the picked files, and releases each when it is no longer needed. */
-  uploadFiles?(files: PickedFile[], parentPath: string): Promise<ActionOutcome>;
+  uploadFiles?(
+    files: PickedFile[],
+    parentPath: string,
+    task: ForegroundTask,
+  ): Promise<ActionOutcome>;
   createFolder?(path: string): Promise<ActionOutcome>;
+  /** Narrows `renameEntry` to some entries. */
+  canRenameEntry?(entry: Entry): boolean;
   renameEntry?(entry: Entry, name: string): Promise<ActionOutcome>;
   deleteEntries?(entries: Entry[]): Promise<ActionOutcome>;
   /** Undoes `deleteEntries`. */
   restoreEntries?(entries: Entry[]): Promise<ActionOutcome>;
   /** `destination` is a space on `nodeId`. */
-  copyEntries?(entries: Entry[], destination: Destination): Promise<ActionOutcome>;
+  copyEntries?(
+    entries: Entry[],
+    destination: Destination,
+    task: ForegroundTask,
+  ): Promise<ActionOutcome>;
   /** `destination` is a space on `nodeId`. */
   moveEntries?(entries: Entry[], destination: Destination): Promise<ActionOutcome>;
   /** `destination` is a space on another node. */
