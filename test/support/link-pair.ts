@@ -14,6 +14,7 @@ import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { createMemorySecureStore } from '@tuckloft/dev/stand-ins/memory-secure-store';
 import { createSwitchableNetwork } from '@tuckloft/dev/stand-ins/switchable-network';
 import type { CleanupStack } from './cleanup-stack';
+import { startTapProxy } from './tap-proxy';
 import { createTestClock } from './test-clock';
 import { createTestLogger } from './test-logger';
 
@@ -46,21 +47,38 @@ export async function startTestLinkServer(
 }
 export type TestLinkServer = Awaited<ReturnType<typeof startTestLinkServer>>;
 
-/** Brokers one kind of direct route without a hub. It has no relay. */
-export function createDirectBroker(
-  { sessionHandlers, publicKey }: Pick<TestLinkServer, 'sessionHandlers' | 'publicKey'>,
-  kind: 'websocket' | 'webrtc' = 'websocket',
+export function toLoopbackRoute(port: number): Route {
+  return { kind: 'websocket', url: `ws://127.0.0.1:${port}/link` };
+}
+
+/** Brokers `routes` without a hub. It has no relay. */
+export function createFixedBroker(
+  publicKey: string,
+  routes: Route[],
+  sendOffer: SessionBroker['sendOffer'] = () => Promise.reject(new TuckloftError('unsupported')),
 ): SessionBroker {
   return {
     async openSession({ nodeId, sessionId }) {
       if (sessionId) throw new TuckloftError('connection_lost');
-      const { urls } = await sessionHandlers.listDirectUrls({});
-      const routes: Route[] =
-        kind === 'webrtc' ? [{ kind, stunUrl: null }] : urls.map((url) => ({ kind, url }));
       return { sessionId: randomUUID(), nodeId, publicKey, mode: 'direct', routes, relayInMs: 0 };
     },
-    sendOffer: ({ offerSdp }) => sessionHandlers.answerOffer({ offerSdp, stunUrl: null }),
+    sendOffer,
   };
+}
+
+export function listWebSocketRoutes(server: TestLinkServer): Route[] {
+  return server.listDirectUrls().map((url) => ({ kind: 'websocket', url }));
+}
+
+export function createDirectBroker(
+  server: TestLinkServer,
+  kind: 'websocket' | 'webrtc' = 'websocket',
+): SessionBroker {
+  return createFixedBroker(
+    server.publicKey,
+    kind === 'webrtc' ? [{ kind, stunUrl: null }] : listWebSocketRoutes(server),
+    ({ offerSdp }) => server.sessionHandlers.answerOffer({ offerSdp, stunUrl: null }),
+  );
 }
 
 export async function createTestConnectionManager(
@@ -92,7 +110,31 @@ export async function startLinkPair(
 ) {
   const server = await startTestLinkServer(cleanup, handlers, options.server);
   const broker = createDirectBroker(server, options.kind);
-  const manager = await createTestConnectionManager(cleanup, { broker, ...options.client });
+  return connectToLinkServer(cleanup, server, { broker, ...options.client });
+}
+
+/** A link pair whose WebSocket passes through a proxy. */
+export async function startTappedLinkPair(
+  cleanup: CleanupStack,
+  handlers: Partial<NodeHandlers>,
+  clientParts: Partial<ConnectionManagerParts> = {},
+) {
+  const server = await startTestLinkServer(cleanup, handlers);
+  const [url = ''] = server.listDirectUrls();
+  const proxy = await startTapProxy(cleanup, Number(new URL(url).port));
+  const broker = createFixedBroker(server.publicKey, [toLoopbackRoute(proxy.port)]);
+  return { proxy, ...(await connectToLinkServer(cleanup, server, { broker, ...clientParts })) };
+}
+
+export async function connectToLinkServer(
+  cleanup: CleanupStack,
+  server: TestLinkServer,
+  parts: Partial<ConnectionManagerParts> = {},
+) {
+  const manager = await createTestConnectionManager(cleanup, {
+    broker: createDirectBroker(server),
+    ...parts,
+  });
   return {
     server,
     manager,

@@ -49,3 +49,7 @@ export async function countBytes(stream: ByteStream): Promise<number> {
   for await (const buffer of stream) byteCount += buffer.byteLength;
   return byteCount;
 }
+
+export const endlessHandlers: DuplexHandlers = {
+  [DUPLEX_ROUTE]: async () => ({ output: null, body: createCountingSource().body }),
+};

@@ -5,9 +5,14 @@ const INITIAL_WINDOW_BYTES = 512 * 1024;
 /** Half of the 16 MiB at which Android's WebSocket and browsers' data channels fail. */
 export const MAX_WINDOW_BYTES = 8 * 1024 * 1024;
 const MAX_WRITE_BYTES = 256 * 1024;
-const PINGS_PER_WINDOW = 4;
-/** Queueing delay, on top of the base round-trip time, above which the window shrinks. */
+/** Keystrokes and other small writes may exceed the window by a margin instead of waiting. */
+const SMALL_WRITE_BYTES = 1024;
+const SMALL_WRITE_MARGIN_BYTES = 2 * MAX_WRITE_BYTES;
+const PINGS_PER_WINDOW = 8;
+const MAX_PING_INTERVAL_BYTES = 512 * 1024;
+/** Queueing delay, on top of the base round-trip time, that the window aims for. */
 const TARGET_DELAY_MS = 100;
+const BASE_LIFETIME_MS = 15_000;
 
 /** The scheduling state of one stream: the virtual time at which its last write finishes. */
 export interface Flow {
@@ -34,6 +39,7 @@ export interface SendWindow {
 
 interface PendingWrite {
   finishTime: number;
+  byteCount: number;
   write(): void;
   resolve(): void;
 }
@@ -47,6 +53,8 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
   let pingedBytes = 0;
   let acknowledgedBytes = 0;
   let baseRoundTripMs = Infinity;
+  let baseMeasuredAt = clock.now();
+  let isDraining = false;
   let virtualTime = 0;
 
   function sendPing(): void {
@@ -56,43 +64,60 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
   }
 
   function pingIfDue(): void {
-    if (writtenBytes - pingedBytes >= windowBytes / PINGS_PER_WINDOW) sendPing();
+    const intervalBytes = Math.min(windowBytes / PINGS_PER_WINDOW, MAX_PING_INTERVAL_BYTES);
+    if (writtenBytes - pingedBytes >= intervalBytes) sendPing();
+  }
+
+  function hasRoomFor(byteCount: number): boolean {
+    const inFlightBytes = writtenBytes - acknowledgedBytes;
+    if (byteCount <= SMALL_WRITE_BYTES)
+      return inFlightBytes < windowBytes + SMALL_WRITE_MARGIN_BYTES;
+    return !isDraining && inFlightBytes < windowBytes;
   }
 
   function runPendingWrites(): void {
     pingIfDue();
-    while (writtenBytes - acknowledgedBytes < windowBytes) {
-      const pendingWrite = pendingWrites.pop();
-      if (!pendingWrite) return;
-      virtualTime = pendingWrite.finishTime;
-      pendingWrite.write();
-      pendingWrite.resolve();
+    let nextWrite = pendingWrites.at(-1);
+    while (nextWrite && hasRoomFor(nextWrite.byteCount)) {
+      pendingWrites.pop();
+      virtualTime = Math.max(virtualTime, nextWrite.finishTime);
+      nextWrite.write();
+      nextWrite.resolve();
       pingIfDue();
+      nextWrite = pendingWrites.at(-1);
     }
   }
 
+  /** Over one round trip, moves the window half of the way to the size that gives the target delay. */
   function adjustWindow(roundTripMs: number, deliveredBytes: number): void {
     baseRoundTripMs = Math.min(baseRoundTripMs, roundTripMs);
-    const delayMs = roundTripMs - baseRoundTripMs;
-    if (delayMs <= TARGET_DELAY_MS) {
-      const isWindowLimited = pendingWrites.length > 0;
-      if (isWindowLimited) windowBytes = Math.min(windowBytes + deliveredBytes, MAX_WINDOW_BYTES);
-    } else if (windowBytes > MIN_WINDOW_BYTES) {
-      windowBytes = Math.max(windowBytes - deliveredBytes / 2, MIN_WINDOW_BYTES);
-    } else {
-      // A delay that remains at the smallest window belongs to the path.
-      baseRoundTripMs += delayMs / 8;
-    }
+    const headroomMs = baseRoundTripMs + TARGET_DELAY_MS - roundTripMs;
+    // The path itself may have become longer. Only an empty queue can show that.
+    if (headroomMs < TARGET_DELAY_MS / 2)
+      isDraining ||= clock.now() - baseMeasuredAt > BASE_LIFETIME_MS;
+    const isWindowLimited = pendingWrites.length > 0 && !isDraining;
+    if (headroomMs > 0 && !isWindowLimited) return;
+    const growthBytes = deliveredBytes * Math.min(headroomMs / roundTripMs / 2, 1);
+    windowBytes = Math.min(Math.max(windowBytes + growthBytes, MIN_WINDOW_BYTES), MAX_WINDOW_BYTES);
+  }
+
+  function remeasureBaseRoundTrip(): void {
+    isDraining = false;
+    baseRoundTripMs = Infinity;
+    baseMeasuredAt = clock.now();
+    sendPing();
   }
 
   return {
     scheduleWrite(flow, byteCount, write) {
-      const finishTime = Math.max(flow.finishTime, virtualTime) + byteCount;
-      flow.finishTime = finishTime;
+      const startTime = Math.max(flow.finishTime, virtualTime);
+      flow.finishTime = startTime + byteCount;
+      // A small write goes ahead of the bulk writes that are due at the same virtual time.
+      const finishTime = byteCount <= SMALL_WRITE_BYTES ? startTime - 1 : flow.finishTime;
       return new Promise((resolve) => {
         const index = pendingWrites.findIndex((pending) => pending.finishTime <= finishTime);
         const insertIndex = index < 0 ? pendingWrites.length : index;
-        pendingWrites.splice(insertIndex, 0, { finishTime, write, resolve });
+        pendingWrites.splice(insertIndex, 0, { finishTime, byteCount, write, resolve });
         runPendingWrites();
       });
     },
@@ -104,8 +129,9 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
     handlePong() {
       const ping = pendingPings.shift();
       if (!ping) return;
-      adjustWindow(Math.max(clock.now() - ping.sentAt, 0), ping.writtenBytes - acknowledgedBytes);
+      adjustWindow(Math.max(clock.now() - ping.sentAt, 1), ping.writtenBytes - acknowledgedBytes);
       acknowledgedBytes = ping.writtenBytes;
+      if (isDraining && pendingPings.length === 0) remeasureBaseRoundTrip();
       runPendingWrites();
     },
     hasPendingPing: () => pendingPings.length > 0,

@@ -26,6 +26,12 @@ interface RaceOptions {
   onLink(link: OutboundLink, kind: RouteKind): void;
 }
 
+interface RaceErrors {
+  refusal?: unknown;
+  broker?: unknown;
+  keyMismatch?: unknown;
+}
+
 /**
  * Tries the remembered addresses and the hub's direct routes at once, and the relay when the hub
  * offers it. Resolves when no attempt is left, with the error that best explains a lack of links.
@@ -39,7 +45,7 @@ export async function raceRoutes(parts: RaceParts, options: RaceOptions): Promis
     relay: new AbortController(),
   };
   const attemptsByUrl = new Map<string, Promise<void>>();
-  const errors: { refusal?: unknown; broker?: unknown; keyMismatch?: unknown } = {};
+  const errors: RaceErrors = {};
 
   function cancelRoutesUpTo(bestKind: RouteKind): void {
     for (const kind of ['relay', 'webrtc', 'websocket'] as const) {
@@ -122,12 +128,18 @@ export async function raceRoutes(parts: RaceParts, options: RaceOptions): Promis
   unsubscribe();
   cancelRoutesUpTo('websocket');
 
+  return selectError(errors);
+}
+
+function selectError({ refusal, broker, keyMismatch }: RaceErrors): unknown {
   // The hub knows why a caller has no access; a node only knows that the key is not listed.
-  const isBrokerErrorFinal = hasErrorCode(errors.broker, 'access_removed', 'unauthorized');
+  if (hasErrorCode(broker, 'access_removed', 'unauthorized')) return broker;
+  // A stranger at the old address of a node that is known to be away is no cause for alarm.
+  if (hasErrorCode(broker, 'node_offline', 'hub_unreachable')) return refusal ?? broker;
   return (
-    (isBrokerErrorFinal ? errors.broker : errors.refusal) ??
-    errors.broker ??
-    errors.keyMismatch ??
+    refusal ??
+    keyMismatch ??
+    broker ??
     new TuckloftError('connection_lost', 'The storage device could not be reached')
   );
 }
