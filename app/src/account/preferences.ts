@@ -5,10 +5,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const preferencesSchema = z.object({
   filesSpaceId: z.uuid().nullable().default(null),
+  filesLayout: z.enum(['list', 'grid']).default('list'),
+  filesSort: z.enum(['name', 'modifiedAt', 'sizeBytes']).default('name'),
+  filesOrder: z.enum(['asc', 'desc']).default('asc'),
   photosSpaceId: z.uuid().nullable().default(null),
   notifyBackupResults: z.boolean().default(true),
   notifyBackupOverdue: z.boolean().default(true),
   notifySharedChanges: z.boolean().default(true),
+  /** Starts the overdue reminder's three days when no backup has succeeded since. */
+  backupEnabledAtMs: z.number().nullable().default(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 export type PreferencesStore = StoreApi<Preferences>;

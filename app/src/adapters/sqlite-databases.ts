@@ -8,15 +8,21 @@ import {
 } from 'expo-sqlite';
 import pLimit from 'p-limit';
 
-/** expo-sqlite on phones and in browsers. `pragmas` runs once on each new connection. */
-export function createSqliteDatabases(pragmas: string): DatabaseStore {
+interface SqliteOptions {
+  /** Runs once on each new connection. */
+  pragmas: string;
+  directory?: string;
+}
+
+/** expo-sqlite, on phones and in browsers. */
+export function createSqliteDatabases({ pragmas, directory }: SqliteOptions): DatabaseStore {
   return {
     async openDatabase(name) {
-      const database = await openDatabaseAsync(getFileName(name));
+      const database = await openDatabaseAsync(getFileName(name), {}, directory);
       await database.execAsync(`PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; ${pragmas}`);
       return wrapDatabase(database);
     },
-    deleteDatabase: (name) => deleteDatabaseAsync(getFileName(name)),
+    deleteDatabase: (name) => deleteDatabaseAsync(getFileName(name), directory),
   };
 }
 

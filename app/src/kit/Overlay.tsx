@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useColors } from '../theme/use-colors';
+import { ToastOutlet } from './toast/ToastOutlet';
 
 interface OverlayProps {
   /** The accessible name of the dialog. */
@@ -45,6 +46,7 @@ export function Overlay({
       <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
         {children}
       </KeyboardAvoidingView>
+      <ToastOutlet />
     </Modal>
   );
 }

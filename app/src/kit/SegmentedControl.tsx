@@ -11,7 +11,7 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string>({

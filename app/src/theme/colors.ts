@@ -53,3 +53,6 @@ export const categoryColors = {
   document: '#B06F0A',
   other: '#8A6BD1',
 };
+
+/** Chart colours of stored bytes that belong to no category. */
+export const usageColors = { trash: '#D95B43', versions: '#7C8F2E', elsewhere: '#868B93' };

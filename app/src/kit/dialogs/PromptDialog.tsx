@@ -34,6 +34,7 @@ export function PromptDialog({ request, onClose }: PromptDialogProps) {
         <>
           <Button variant="plain" size="small" label="Cancel" onPress={cancelDialog} />
           <Button
+            variant={request.isDestructive ? 'danger' : 'primary'}
             size="small"
             label={request.confirmLabel}
             isLoading={formState.isSubmitting}
@@ -48,6 +49,7 @@ export function PromptDialog({ request, onClose }: PromptDialogProps) {
         label={request.label}
         secureTextEntry={request.isSecret}
         autoCapitalize={request.isSecret ? 'none' : 'sentences'}
+        keyboardType={request.keyboardType}
         autoCorrect={false}
         autoFocus
         selectTextOnFocus

@@ -43,6 +43,7 @@ function readPromptText(request: PromptRequest): Promise<string | null> {
       ],
       request.isSecret ? 'secure-text' : 'plain-text',
       request.initialValue,
+      request.keyboardType,
     );
   });
 }

@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+import type { KeyboardTypeOptions } from 'react-native';
 import type { z } from 'zod';
 import { useRequiredContext } from '../use-required-context';
 
@@ -23,6 +24,8 @@ export interface PromptRequest extends DialogText {
   confirmLabel: string;
   initialValue?: string;
   isSecret?: boolean;
+  isDestructive?: boolean;
+  keyboardType?: KeyboardTypeOptions;
   /** Validates and normalizes the text. Its first issue is shown beside the field. */
   schema?: z.ZodType<string, string>;
   /** Saves the value. If it rejects, the dialog stays open with the typed text and the error. */

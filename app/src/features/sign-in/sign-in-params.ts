@@ -1,0 +1,4 @@
+export type SignInParamList = {
+  Welcome: undefined;
+  SignIn: { inviteCode?: string } | undefined;
+};

@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createSqliteDatabases } from '@tuckloft/app/src/adapters/sqlite-databases';
+import { openAppLog } from '@tuckloft/app/src/log/app-log';
+import type { AppParts } from '@tuckloft/app/src/platform/create-app-runtime';
+import { systemClock } from '@tuckloft/core/ports/clock';
+import Bowser from 'bowser';
+import { version } from '../package.json';
+import { createBrowserFilePlatform } from './files/browser-file-platform';
+import { createBrowserNetwork } from './network/browser-network';
+import { createBrowserHasher } from './network/hasher';
+import { createBrowserNetworkMonitor } from './network/network-monitor';
+import { createBrowserPhotoPlatform } from './photos/browser-photo-platform';
+import { browserRemoteAppsPlatform } from './remote-apps/browser-remote-apps-platform';
+import { openBrowserSecureStore } from './secure-store';
+
+export async function createBrowserParts(): Promise<AppParts> {
+  const log = await openAppLog(AsyncStorage, systemClock);
+  return {
+    defaultHubUrl: location.origin,
+    device: { platform: 'browser', name: getBrowserName() },
+    secureStore: await openBrowserSecureStore(),
+    // SQLite has a fixed pool of six files here, so temporary tables must not take one.
+    databases: createSqliteDatabases({ pragmas: 'PRAGMA temp_store = MEMORY;' }),
+    fetch: (url, init) => fetch(url, init),
+    network: await createBrowserNetwork(),
+    networkMonitor: createBrowserNetworkMonitor(),
+    createHasher: createBrowserHasher,
+    clock: systemClock,
+    platform: {
+      appVersion: version,
+      canChangeServer: false,
+      log,
+      exportTextFile,
+      files: createBrowserFilePlatform({ logger: log }),
+      photos: createBrowserPhotoPlatform(),
+      remoteApps: browserRemoteAppsPlatform,
+    },
+  };
+}
+
+/** "Firefox on Windows" */
+function getBrowserName(): string {
+  const { browser, os } = Bowser.parse(navigator.userAgent);
+  return [browser.name || 'Browser', os.name].filter(Boolean).join(' on ');
+}
+
+async function exportTextFile(name: string, text: string): Promise<void> {
+  const link = document.createElement('a');
+  link.download = name;
+  link.href = URL.createObjectURL(new Blob([text], { type: 'text/plain' }));
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
