@@ -1,6 +1,7 @@
 import { startDevServer } from '@tuckloft/dev/server/dev-server';
 import { findLatestSignInCode } from '@tuckloft/dev/server/dev-state';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
+import { createTestStore } from '@tuckloft/dev/stand-ins/test-store';
 import type { Browser } from 'playwright-core';
 import { launchChromium } from './chromium';
 import type { CleanupStack } from './cleanup-stack';
@@ -23,9 +24,17 @@ export async function startBrowserStack(
 ): Promise<BrowserStack> {
   const port = await findFreePort();
   const appUrl = `http://127.0.0.1:${port}`;
+  const hubPort = await findFreePort();
+  const store = await createTestStore();
   const hub = await startTestHub(cleanup, {
     ...hubOptions,
-    environment: { CORS_ORIGINS: appUrl, ...hubOptions.environment },
+    environment: {
+      ...store.environment,
+      PORT: String(hubPort),
+      APPS_URL: `http://*.localhost:${hubPort}`,
+      CORS_ORIGINS: appUrl,
+      ...hubOptions.environment,
+    },
   });
   const galleryDirectory = await createTemporaryDirectory(cleanup);
   const metroUrl = process.env.METRO_URL;
@@ -33,6 +42,7 @@ export async function startBrowserStack(
     port,
     appSource: metroUrl ? { metroUrl } : { exportDirectory: DEV_APP_EXPORT_DIRECTORY },
     galleryDirectory,
+    store,
     getState: () => ({
       hubUrl: hub.url,
       latestSignInCode: findLatestSignInCode(hub.mail),

@@ -27,3 +27,6 @@ export const devGallerySchema = z.object({
   ),
 });
 export type DevGalleryItem = z.infer<typeof devGallerySchema>['items'][number];
+
+/** Request of `POST /dev-api/purchases`, which answers with a `receipt` from the test store. */
+export const devPurchaseSchema = z.object({ userId: z.uuid() });

@@ -3,7 +3,8 @@ import { createServer, type Server } from 'node:http';
 import type { Socket } from 'node:net';
 import express, { type Express, type RequestHandler } from 'express';
 import { createProxyServer } from 'httpxy';
-import type { DevState } from './dev-api-contract';
+import type { TestStore } from '../stand-ins/test-store';
+import { devPurchaseSchema, type DevState } from './dev-api-contract';
 import { createGalleryRouter } from './gallery-routes';
 import { PUBLIC_SCRIPTS_DIRECTORY } from './repository-paths';
 
@@ -12,6 +13,7 @@ export interface DevServerOptions {
   /** The dev app comes from a running Metro or from an export. */
   appSource: { metroUrl: string } | { exportDirectory: string };
   galleryDirectory: string;
+  store: TestStore;
   getState(): DevState;
 }
 
@@ -23,6 +25,10 @@ export async function startDevServer(
   const server = createServer(app);
   app.use(rejectForeignHost);
   app.get('/dev-api/state', (_request, response) => response.json(options.getState()));
+  app.post('/dev-api/purchases', express.json(), async (request, response) => {
+    const { userId } = devPurchaseSchema.parse(request.body);
+    response.json({ receipt: await options.store.issueReceipt({ store: 'google', userId }) });
+  });
   app.use('/dev-api/gallery', createGalleryRouter(options.galleryDirectory));
   app.use(express.static(PUBLIC_SCRIPTS_DIRECTORY));
   if ('metroUrl' in options.appSource) proxyToMetro(app, server, options.appSource.metroUrl);
