@@ -1,4 +1,4 @@
-import { createBatcher } from '../async/batcher';
+import { createBatcher } from '../transfers/batcher';
 import type { HashLookup } from '../contract/node/catalog-routes';
 import { MAX_BATCH_SIZE } from '../rules/limits';
 import type { LedgerAsset } from './asset-ledger';
@@ -14,13 +14,14 @@ export function createContentLookup(
   context: Pick<BackupContext, 'getSpaceConnection'>,
   { spaceId, check, signal }: { spaceId: string; check: 'stat' | 'read'; signal: AbortSignal },
 ): ContentLookup {
-  const lookUpHash = createBatcher(async (contentHashes: string[]) => {
+  const lookUpHash = createBatcher(MAX_BATCH_SIZE, async (id, contentHashes: string[]) => {
     const { results, isDurable } = await context
-      .getSpaceConnection(spaceId)
-      .call('POST /spaces/:id/hashes', { id: spaceId, contentHashes, check }, { signal });
+      .getSpaceConnection(id)
+      .call('POST /spaces/:id/hashes', { id, contentHashes, check }, { signal });
     return results.map((result) => ({ ...result, isDurable }));
-  }, MAX_BATCH_SIZE);
-  return (asset) => Promise.all(asset.digests.map(({ contentHash }) => lookUpHash(contentHash)));
+  });
+  return (asset) =>
+    Promise.all(asset.digests.map(({ contentHash }) => lookUpHash(spaceId, contentHash)));
 }
 
 /** An item is verified only when the node holds every part, and the parts are the whole original. */

@@ -1,5 +1,5 @@
-import { splitIntoBatches } from '../async/batcher';
-import { runConcurrently } from '../async/run-concurrently';
+import { splitIntoBatches } from '../async/split-into-batches';
+import { runAbortableTasks } from './abortable-tasks';
 import { hasErrorCode, toErrorBody, TuckloftError, type ErrorBody } from '../contract/errors';
 import type { AssetDeleter, BackupSource } from '../ports/backup-source';
 import { areDigestsEqual, computeDigests, isRevisionCurrent } from './asset-digests';
@@ -62,7 +62,7 @@ export async function freeUpSpace(
     checkAsset: AssetCheck,
   ): Promise<LedgerAsset[]> {
     const passedAssets: LedgerAsset[] = [];
-    await runConcurrently(
+    await runAbortableTasks(
       assets,
       { concurrency: CHECKS_IN_FLIGHT, signal },
       async (asset, taskSignal) => {

@@ -1,4 +1,4 @@
-import { runConcurrently } from '../async/run-concurrently';
+import { runAbortableTasks } from './abortable-tasks';
 import { hasErrorCode } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
 import { hashAsset, isRevisionCurrent } from './asset-digests';
@@ -29,7 +29,8 @@ export async function findLocalHashes(
     files.map(({ contentHash }) => contentHash),
   )) {
     const source = sources.find(({ sourceId }) => sourceId === asset.sourceId)?.source;
-    if (!source || !(await isRevisionCurrent(source, asset))) continue;
+    // An asset that its source cannot confirm does not count as a copy.
+    if (!source || !(await isRevisionCurrent(source, asset).catch(() => false))) continue;
     for (const { contentHash } of asset.digests) localHashes.add(contentHash);
   }
   return localHashes;
@@ -60,7 +61,7 @@ export async function hashPossibleCopies(
     ],
   });
   const reader = createAssetReader(context, source);
-  await runConcurrently(
+  await runAbortableTasks(
     candidates,
     { concurrency: HASHES_IN_FLIGHT, signal },
     async (asset, taskSignal) => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { splitIntoBatches } from '../async/batcher';
+import { splitIntoBatches } from '../async/split-into-batches';
 import { openSavedValue } from '../database/saved-value';
 import { MAX_BATCH_SIZE } from '../rules/limits';
 import { findAssetsByKey } from './asset-ledger';

@@ -1,4 +1,4 @@
-import { runConcurrently } from '../async/run-concurrently';
+import { runAbortableTasks } from './abortable-tasks';
 import { toErrorBody, TuckloftError, type ErrorBody } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
 import { isReadable } from '../ports/backup-source';
@@ -61,7 +61,11 @@ export async function restoreFiles(
   }
 
   try {
-    await runConcurrently(missingFiles, { concurrency: DOWNLOADS_IN_FLIGHT, signal }, restoreFile);
+    await runAbortableTasks(
+      missingFiles,
+      { concurrency: DOWNLOADS_IN_FLIGHT, signal },
+      restoreFile,
+    );
   } catch (error) {
     result.error = toErrorBody(error);
   }

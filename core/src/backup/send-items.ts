@@ -1,5 +1,6 @@
-import { createBatcher, splitIntoBatches } from '../async/batcher';
-import { runConcurrently } from '../async/run-concurrently';
+import { splitIntoBatches } from '../async/split-into-batches';
+import { createBatcher } from '../transfers/batcher';
+import { runAbortableTasks } from './abortable-tasks';
 import { hasErrorCode, toErrorBody } from '../contract/errors';
 import type { SqlStatement } from '../ports/sql-database';
 import { CHUNK_BYTES, MAX_BATCH_SIZE } from '../rules/limits';
@@ -39,10 +40,14 @@ export async function sendItems(
 ): Promise<void> {
   const { database, clock, logger } = context;
   const { spaceId, plan, progress } = options;
-  const saveStatements = createBatcher(async (groups: SqlStatement[][]) => {
-    await database.runBatch(groups.flat());
-    return groups.map(() => undefined);
-  }, MAX_BATCH_SIZE);
+  const commitGrouped = createBatcher(
+    MAX_BATCH_SIZE,
+    async (_spaceId, groups: SqlStatement[][]) => {
+      await database.runBatch(groups.flat());
+      return groups.map(() => undefined);
+    },
+  );
+  const saveStatements = (statements: SqlStatement[]) => commitGrouped(spaceId, statements);
   const sendItem = createItemSender(context, { ...options, saveStatements });
 
   async function* loadAssets(): AsyncGenerator<LedgerAsset> {
@@ -92,7 +97,7 @@ export async function sendItems(
   }
 
   const concurrencyOptions = { concurrency: ITEMS_IN_FLIGHT, signal: options.signal };
-  await runConcurrently(loadAssets(), concurrencyOptions, async (asset, signal) => {
+  await runAbortableTasks(loadAssets(), concurrencyOptions, async (asset, signal) => {
     const { assetKey } = asset;
     try {
       const outcome = await sendItem(asset, {

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { BackupDirectories } from '../ports/backup-directories';
-import { isReadable } from '../ports/backup-source';
+import { isReadable, type BackupSource } from '../ports/backup-source';
 import type { Gallery } from '../ports/gallery';
 import { joinPath } from '../rules/paths';
 import type { BackupContext } from './backup-context';
@@ -23,6 +23,7 @@ export interface BackupSources {
 
 export interface SourceRegistry {
   listPlans(): BackupPlan[];
+  findSource(sourceId: string): BackupSource | undefined;
   /** Scans every source, publishes its status and counts, and returns the readable ones. */
   scanSources(): Promise<BackupPlan[]>;
   refreshCounts(): Promise<void>;
@@ -34,6 +35,7 @@ export function createSourceRegistry(
   store: StoreApi<BackupState>,
 ): SourceRegistry {
   const runExclusive = pLimit(1);
+  const directorySources = new Map<string, BackupSource>();
 
   function listPlans(): BackupPlan[] {
     const { includeVideos, albumIds, directories: chosenDirectories } = store.getState().settings;
@@ -49,9 +51,11 @@ export function createSourceRegistry(
     }
     if (!directories) return plans;
     for (const { id, uri, name } of chosenDirectories) {
+      const source = directorySources.get(uri) ?? directories.openDirectory(uri);
+      directorySources.set(uri, source);
       plans.push({
         sourceId: id,
-        source: directories.openDirectory(uri),
+        source,
         destinationPath: joinPath(DIRECTORY_BACKUPS_PATH, name),
         includeVideos: true,
         albumIds: null,
@@ -94,5 +98,10 @@ export function createSourceRegistry(
     return readablePlans;
   }
 
-  return { listPlans, refreshCounts, scanSources: () => runExclusive(scanSources) };
+  return {
+    listPlans,
+    findSource: (sourceId) => listPlans().find((plan) => plan.sourceId === sourceId)?.source,
+    refreshCounts,
+    scanSources: () => runExclusive(scanSources),
+  };
 }

@@ -1,12 +1,13 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createBatcher } from '../async/batcher';
+import { createBatcher } from '../transfers/batcher';
 import type { Account } from '../client/account';
 import type { FileEntry } from '../contract/models/file-entry';
 import { MAX_PREVIEW_BYTES, type PreviewSize } from '../contract/node/media-routes';
 import { openSavedValue } from '../database/saved-value';
 import type { PreviewHandle, PreviewStore } from '../ports/preview-store';
+import { MAX_BATCH_SIZE } from '../rules/limits';
 import { collectBytes } from '../streams/byte-stream';
 import { openPreviewIndex } from './preview-index';
 
@@ -78,17 +79,15 @@ export async function openPreviewCache(
     await removePreviews(await index.listKeysBeyond(limitBytes * EVICTION_TARGET_RATIO));
   }
 
-  const savePreview = createBatcher(
-    (previews: DownloadedPreview[]) =>
-      runExclusive(async () => {
-        if (isClosed) throw new Error('preview cache is closed');
-        // Records come first, so that a crash cannot leave bytes that the limit does not count.
-        await saveRecords(previews);
-        await Promise.all(previews.map(({ key, bytes }) => previewStore.write(key, bytes)));
-        await enforceLimit();
-        return Promise.all(previews.map(({ key }) => previewStore.open(key)));
-      }),
-    DOWNLOADS_IN_FLIGHT,
+  const savePreview = createBatcher(MAX_BATCH_SIZE, (_spaceId, previews: DownloadedPreview[]) =>
+    runExclusive(async () => {
+      if (isClosed) throw new Error('preview cache is closed');
+      // Records come first, so that a crash cannot leave bytes that the limit does not count.
+      await saveRecords(previews);
+      await Promise.all(previews.map(({ key, bytes }) => previewStore.write(key, bytes)));
+      await enforceLimit();
+      return Promise.all(previews.map(({ key }) => previewStore.open(key)));
+    }),
   );
 
   async function downloadPreview(file: PreviewFile, size: PreviewSize, signal: AbortSignal) {
@@ -113,7 +112,7 @@ export async function openPreviewCache(
       const bytes = await (size === 'screen'
         ? downloadPreview(file, size, signal)
         : limitDownloads(downloadPreview, file, size, signal));
-      const handle = await savePreview({ key, spaceId: file.spaceId, bytes });
+      const handle = await savePreview(file.spaceId, { key, spaceId: file.spaceId, bytes });
       if (!handle) throw new Error(`preview ${key} does not fit in limitBytes`);
       return handle;
     },

@@ -108,11 +108,12 @@ export async function listTimelineItems(
   database: SqlDatabase,
   scope: TimelineScope,
   range: DayRange,
+  page = { offset: 0, limit: Number.MAX_SAFE_INTEGER },
 ): Promise<TimelineItem[]> {
   const rows = await database.queryRows<FileRow & { localTime: string }>(
     `${TILES_SQL} SELECT files.*, localTime FROM tiles CROSS JOIN files ON files.rowid = fileRowId
-     ORDER BY localTime DESC, sortKey DESC, id`,
-    buildParams(scope, range),
+     ORDER BY localTime DESC, sortKey DESC, id LIMIT ? OFFSET ?`,
+    [...buildParams(scope, range), page.limit, page.offset],
   );
   return rows.map((row) => ({ file: fromFileRow(row), localTime: row.localTime }));
 }

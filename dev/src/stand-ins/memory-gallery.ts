@@ -12,6 +12,7 @@ import type { FileSink, FileSource } from '@tuckloft/core/ports/local-files';
 import { getCategory } from '@tuckloft/core/rules/categories';
 import { streamBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { concat } from 'uint8arrays/concat';
+import { v4 as createUuid } from 'uuid';
 
 const READ_BYTES = 256 * 1024;
 const DEFAULT_FILE_TIME_MS = Date.UTC(2020, 0, 1);
@@ -46,13 +47,13 @@ export interface MemoryAsset extends MemoryAssetInput {
 export interface MemoryGalleryOptions {
   permission?: SourcePermission;
   deletionEffect?: DeletionEffect;
-  getDisplayUri?(asset: MemoryAsset): string;
 }
 
 /** A photo library in memory. Its public fields inject faults and report what the app did. */
 export class MemoryGallery implements Gallery {
   readonly assets = new Map<string, MemoryAsset>();
   readonly deleter;
+  permission: SourcePermission;
   /** How many assets fit in temporary storage at once. */
   temporaryFileLimit = Infinity;
   temporaryFileCount = 0;
@@ -61,12 +62,8 @@ export class MemoryGallery implements Gallery {
   confirmDeletion: () => boolean | Promise<boolean> = () => true;
 
   private readonly listeners = new Set<() => void>();
-  private readonly options: MemoryGalleryOptions;
-  private permission: SourcePermission;
-  private addedCount = 0;
 
   constructor(options: MemoryGalleryOptions = {}) {
-    this.options = options;
     this.permission = options.permission ?? 'granted';
     this.deleter = {
       effect: options.deletionEffect ?? 'permanent',
@@ -78,7 +75,7 @@ export class MemoryGallery implements Gallery {
   }
 
   addAsset(input: MemoryAssetInput): MemoryAsset {
-    const asset = { ...input, id: input.id ?? `asset-${++this.addedCount}`, editCount: 0 };
+    const asset = { ...input, id: input.id ?? createUuid(), editCount: 0 };
     this.assets.set(asset.id, asset);
     this.notifyListeners();
     return asset;
@@ -137,8 +134,7 @@ export class MemoryGallery implements Gallery {
   }
 
   getDisplayUri(assetId: string): string {
-    const asset = this.assets.get(assetId);
-    return (asset && this.options.getDisplayUri?.(asset)) ?? '';
+    return `memory:${assetId}`;
   }
 
   async openAsset({ id }: SourceAsset): Promise<OpenAsset> {

@@ -1,0 +1,38 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAccount } from '../../account/use-account';
+import { DialogProvider } from '../../kit/dialogs/DialogProvider';
+import { ToastProvider } from '../../kit/toast/ToastProvider';
+import { ColorSchemeOverride } from '../../theme/use-colors';
+
+interface ViewerModalProps {
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The viewer's dark, full-screen window. It covers the app's toasts, so it hosts its own. */
+export function ViewerModal({ onClose, children }: ViewerModalProps) {
+  const { logger } = useAccount();
+  return (
+    <Modal
+      aria-label="Viewer"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <GestureHandlerRootView>
+        <ColorSchemeOverride value="dark">
+          <ToastProvider logger={logger}>
+            <DialogProvider>{children}</DialogProvider>
+          </ToastProvider>
+        </ColorSchemeOverride>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

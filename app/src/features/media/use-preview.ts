@@ -1,0 +1,66 @@
+import { hasErrorCode } from '@tuckloft/core/contract/errors';
+import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
+import type { PreviewSize } from '@tuckloft/core/contract/node/media-routes';
+import type { PreviewHandle } from '@tuckloft/core/ports/preview-store';
+import { isConnectivityError, runWithRetries } from '@tuckloft/core/transfers/retries';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '../../account/use-account';
+import { usePhotos } from '../photos/use-photos';
+
+interface Preview {
+  uri: string | null;
+  error: unknown;
+}
+
+const LOADING_PREVIEW: Preview = { uri: null, error: null };
+
+/** Loads a preview from the cache or the node. A failed load restarts when the node comes back. */
+export function usePreview(file: FileEntry | undefined, size: PreviewSize): Preview {
+  const { clock, nodes } = useAccount();
+  const { previews } = usePhotos();
+  const { id, spaceId, contentHash, category } = file ?? {};
+  const [result, setResult] = useState<Preview & { contentHash: string }>();
+  const [restartCount, setRestartCount] = useState(0);
+  const preview = result && result.contentHash === contentHash ? result : LOADING_PREVIEW;
+
+  const isReachable = useStore(
+    nodes.store,
+    (state) => state.isHubReachable && nodes.findSpace(spaceId ?? '')?.node.status === 'online',
+  );
+  const [wasReachable, setWasReachable] = useState(isReachable);
+  if (isReachable !== wasReachable) {
+    setWasReachable(isReachable);
+    if (isReachable && preview.error) setRestartCount(restartCount + 1);
+  }
+
+  useEffect(() => {
+    if (!id || !spaceId || !contentHash || (category !== 'image' && category !== 'video')) return;
+    const controller = new AbortController();
+    const { signal } = controller;
+    let handle: PreviewHandle | undefined;
+    const showError = (error: unknown) => {
+      if (!signal.aborted) setResult({ contentHash, uri: null, error });
+    };
+    // A video's frame may come from the uploading phone, shortly after the video itself.
+    const shouldRetry = (error: unknown) =>
+      isConnectivityError(error) || (category === 'video' && hasErrorCode(error, 'unsupported'));
+
+    const openPreview = () => previews.openPreview({ id, spaceId, contentHash }, size, signal);
+    runWithRetries(openPreview, { clock, signal, shouldRetry, onRetry: showError }).then(
+      (openedHandle) => {
+        handle = openedHandle;
+        if (signal.aborted) handle.release();
+        else setResult({ contentHash, uri: handle.uri, error: null });
+      },
+      showError,
+    );
+    return () => {
+      controller.abort();
+      handle?.release();
+      setResult(undefined);
+    };
+  }, [previews, clock, id, spaceId, contentHash, category, size, restartCount]);
+
+  return preview;
+}

@@ -1,0 +1,35 @@
+import type { BackupSettings } from '@tuckloft/core/backup/backup-settings';
+import type { BackupSource } from '@tuckloft/core/ports/backup-source';
+import { useToast } from '../../../kit/toast/use-toast';
+import { usePlatform } from '../../../platform/use-platform';
+import { useBackupState, usePhotos } from '../use-photos';
+
+/** The backup's settings and the user's commands. A failed command is shown as a toast. */
+export function useBackupSettings() {
+  const { backup } = usePhotos();
+  const { gallery } = usePlatform().photos;
+  const { showError } = useToast();
+  const settings = useBackupState((state) => state.settings);
+
+  async function askForPhotosOnce(): Promise<void> {
+    if ((await gallery?.getPermission()) === 'undetermined') await gallery?.requestPermission();
+  }
+
+  async function applyChanges(changes: Partial<BackupSettings>): Promise<void> {
+    if (changes.enabled) await askForPhotosOnce();
+    await backup.updateSettings(changes);
+  }
+
+  return {
+    settings,
+    updateSettings: (changes: Partial<BackupSettings>) =>
+      void applyChanges(changes).catch(showError),
+    backUpNow: () => void askForPhotosOnce().then(backup.backUpNow).catch(showError),
+    requestAccess: (source: BackupSource) =>
+      void source
+        .requestPermission()
+        .then(backup.sources.scanSources)
+        .then(backup.runAutomaticPass)
+        .catch(showError),
+  };
+}

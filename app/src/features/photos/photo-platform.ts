@@ -1,0 +1,40 @@
+import {
+  openPhotoServices,
+  type PhotoParts,
+  type PhotoServices,
+} from '@tuckloft/core/backup/photo-services';
+import type { Account } from '@tuckloft/core/client/account';
+
+export interface PhotoPlatformParts extends PhotoParts {
+  /** Present where the system can run a backup while the app is closed. */
+  scheduleBackgroundBackup?(isEnabled: boolean): Promise<void>;
+  /** Opens the system's page of the app's permissions. */
+  openSystemSettings?(): Promise<void>;
+  /** Present where there is a keyboard. `key` is as in `KeyboardEvent.key`. */
+  subscribeToKeys?(listener: (key: string) => void): () => void;
+}
+
+/** What the photo screens need from the device that they run on. */
+export interface PhotoPlatform extends PhotoPlatformParts {
+  /** Opens an account's services once, so that the screens and the background task share them. */
+  getServices(account: Account): Promise<PhotoServices>;
+}
+
+export function createPhotoPlatform<Parts extends PhotoPlatformParts>(
+  parts: Parts,
+): Parts & PhotoPlatform {
+  const servicesByAccount = new WeakMap<Account, Promise<PhotoServices>>();
+  return {
+    ...parts,
+    async getServices(account) {
+      const services = servicesByAccount.get(account) ?? openPhotoServices(account, parts);
+      servicesByAccount.set(account, services);
+      try {
+        return await services;
+      } catch (error) {
+        servicesByAccount.delete(account);
+        throw error;
+      }
+    },
+  };
+}
