@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify',
   'expo',
+  'it-',
   'mime',
   'mimic-function',
   'multiformats',
@@ -29,6 +30,7 @@ function defineProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: repositoryDirectory,
     roots: [__dirname],
+    resolver: path.join(__dirname, 'resolver.cjs'),
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
