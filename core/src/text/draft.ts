@@ -11,6 +11,7 @@ const draftSchema = z.object({
   pendingSave: z.object({ transferIds: z.array(z.string()), contentHash: z.string() }).nullable(),
 });
 export type Draft = z.infer<typeof draftSchema>;
+export type PendingSave = NonNullable<Draft['pendingSave']>;
 
 /** The unsaved edit of one file. Null when there is none. */
 export function openSavedDraft(

@@ -6,7 +6,8 @@ import type { FileEntry } from '../contract/models/file-entry';
 import { createNodeContentSource } from '../gateway/node-content-source';
 import type { CancelTimer } from '../ports/clock';
 import { hashStream, streamBytes } from '../streams/byte-stream';
-import { openSavedDraft, type Draft } from './draft';
+import type { Transfer } from '../transfers/transfer';
+import { openSavedDraft, type Draft, type PendingSave } from './draft';
 import { applyEdit, toEditorText } from './editor-text';
 import { assertTextSize, readTextFile } from './text-file';
 
@@ -60,8 +61,10 @@ export async function openEditorSession(
     hasConflictCopy: false,
   }));
   const runExclusive = pLimit(1);
+  const logFailure = (err: unknown) => logger.warn({ err }, 'draft update failed');
   let editorText = toEditorText(originalFileText);
   let cancelDraftTimer: CancelTimer | null = null;
+  let isSending = draft.pendingSave !== null;
   let isClosed = false;
 
   function hashCurrentText() {
@@ -79,7 +82,8 @@ export async function openEditorSession(
     const wasSaved = store.getState().status === 'saved';
     const { contentHash } = await hashCurrentText();
     const isSaved = wasSaved || (contentHash === file.contentHash && !draft.pendingSave);
-    const unsavedStatus = contentHash === draft.pendingSave?.contentHash ? 'pending' : 'edited';
+    const isPending = isSending && contentHash === draft.pendingSave?.contentHash;
+    const unsavedStatus = isPending ? 'pending' : 'edited';
     await savedDraft.write(isSaved ? null : draft);
     store.setState({ file, isOutdated: file.version > draft.baseVersion });
     // A running timer means that the text was edited again meanwhile.
@@ -87,14 +91,16 @@ export async function openEditorSession(
   }
 
   async function refreshFile() {
-    if (!isClosed) await reconcileDraft(await files.getFile(fileId));
+    const file = await files.getFile(fileId);
+    // The replica lags behind a save that reached the node while the hub was down.
+    if (file.version >= draft.baseVersion) await reconcileDraft(file);
   }
 
   function runInBackground(task: () => Promise<void>): Promise<void> {
-    return runExclusive(task).catch((err: unknown) => logger.warn({ err }, 'draft update failed'));
+    return runExclusive(task).catch(logFailure);
   }
 
-  async function enqueueSave(): Promise<string[]> {
+  async function enqueueSave(): Promise<PendingSave> {
     const { contentHash, sizeBytes } = await hashCurrentText();
     assertTextSize(sizeBytes);
     const { spaceId, path } = store.getState().file;
@@ -103,9 +109,34 @@ export async function openEditorSession(
     const transferIds = await transfers.enqueueUploads(spaceId, [
       { path, content: { text: draft.fileText }, base: { fileId, version: draft.baseVersion } },
     ]);
-    draft.pendingSave = { transferIds, contentHash };
+    const pendingSave = { transferIds, contentHash };
+    draft.pendingSave = pendingSave;
+    isSending = true;
     await reconcileDraft();
-    return transferIds;
+    return pendingSave;
+  }
+
+  async function waitForSave(pendingSave: PendingSave): Promise<Transfer | undefined> {
+    const [transfer] = await transfers.waitForTransfers(pendingSave.transferIds);
+    await runInBackground(async () => {
+      if (isClosed || draft.pendingSave !== pendingSave) return;
+      isSending = false;
+      const { file } = store.getState();
+      const version = transfer?.fileVersion;
+      await reconcileDraft(
+        version ? { ...file, version, contentHash: pendingSave.contentHash } : file,
+      );
+      await refreshFile();
+    });
+    return transfer;
+  }
+
+  async function saveText() {
+    await writeDraft();
+    const transfer = await waitForSave(await runExclusive(enqueueSave));
+    if (transfer?.state === 'failed') {
+      throw new TuckloftError(transfer.errorCode ?? 'internal', transfer.error ?? undefined);
+    }
   }
 
   function stopDraftTimer() {
@@ -135,6 +166,7 @@ export async function openEditorSession(
     store.setState({ status: 'edited' });
     await reconcileDraft();
   }
+  if (draft.pendingSave) waitForSave(draft.pendingSave).catch(logFailure);
   const removeCloseTask = account.addCloseTask(close);
   const unsubscribe = files.subscribeToChanges(({ events }) => {
     if (events.some((event) => event.fileId === fileId)) void runInBackground(refreshFile);
@@ -148,14 +180,7 @@ export async function openEditorSession(
       store.setState({ status: 'edited' });
       cancelDraftTimer ??= clock.setTimeout(() => void writeDraft(), DRAFT_WRITE_DELAY_MS);
     },
-    async saveText() {
-      await writeDraft();
-      const [transfer] = await transfers.waitForTransfers(await runExclusive(enqueueSave));
-      if (transfer?.state === 'done') return runInBackground(refreshFile);
-      if (transfer?.state !== 'failed') return;
-      store.setState({ status: 'edited' });
-      throw new TuckloftError(transfer.errorCode ?? 'internal', transfer.error ?? undefined);
-    },
+    saveText,
     async discardDraft() {
       stopSession();
       await runExclusive(() => savedDraft.write(null));

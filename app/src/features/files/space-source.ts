@@ -28,7 +28,7 @@ export function openFileContent(account: Account, file: FileEntry): ContentSourc
 }
 
 /** Attempts every file, and then rejects with the first failure, if any. */
-async function runFileOperations(
+export async function runFileOperations(
   account: Account,
   files: FileEntry[],
   createOperation: (file: FileEntry) => FileOperation,

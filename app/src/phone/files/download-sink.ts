@@ -5,7 +5,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { LimitFunction } from 'p-limit';
 import { getAvailableName } from '../../features/files/available-name';
 import { getDownloadDirectory } from './download-directory';
-import { appendFileStream, deleteIfPresent, readFileStream } from './file-streams';
+import { appendFileStream, deleteIfPresent, readFileStream, writeFileStream } from './file-streams';
 
 /** Children of a `content:` directory cannot be addressed by path, so each level is listed. */
 function openSubdirectory(parent: Directory, name: string): Directory {
@@ -61,8 +61,9 @@ export function createDownloadSink(
       if (getSize() > 0) yield* readFileStream(getPartialFile(), 0);
     },
     async write(offset, content) {
-      if (offset < getSize()) await truncate(offset);
-      await appendFileStream(getPartialFile(), content);
+      // A resumed download overwrites its own tail, so it needs no costly truncation first.
+      const endOffset = await writeFileStream(getPartialFile(), offset, content);
+      if (endOffset < getSize()) await truncate(endOffset);
     },
     commit: () => runExclusive(commit),
     discard: async () => deleteIfPresent(stagingDirectory),

@@ -27,14 +27,21 @@ export async function* readFileStream(
   }
 }
 
-/** Creates the file and its parent directories when they are missing. */
-export async function appendFileStream(file: File, content: ByteStream): Promise<void> {
+/** Overwrites from `offset`, creating a missing file and its parents. Resolves to the end offset. */
+export async function writeFileStream(
+  file: File,
+  offset: number,
+  content: ByteStream,
+): Promise<number> {
   if (!file.exists) file.create({ intermediates: true });
-  const handle = file.open(FileMode.Append);
+  const handle = file.open(FileMode.WriteOnly);
+  let endOffset = offset;
   try {
+    handle.offset = offset;
     for await (const bytes of content) {
       try {
         handle.writeBytes(bytes);
+        endOffset += bytes.byteLength;
       } catch (cause) {
         throw Paths.availableDiskSpace < bytes.byteLength
           ? new TuckloftError('disk_full', 'This phone has no room for the file', { cause })
@@ -44,6 +51,11 @@ export async function appendFileStream(file: File, content: ByteStream): Promise
   } finally {
     handle.close();
   }
+  return endOffset;
+}
+
+export async function appendFileStream(file: File, content: ByteStream): Promise<void> {
+  await writeFileStream(file, file.exists ? file.size : 0, content);
 }
 
 export function deleteIfPresent(item: File | Directory): void {
