@@ -19,3 +19,5 @@ export const MAX_REQUEST_BYTES = 1_000_000;
 /** Largest item count of one batched request. */
 export const MAX_BATCH_SIZE = 500;
 export const MAX_PAGE_SIZE = 1000;
+/** Largest count of files and folders in one copy, or in one move between spaces. */
+export const MAX_COPIED_ENTRY_COUNT = 50_000;

@@ -1,6 +1,12 @@
 import { fileEntrySchema, type FileEntry } from '@tuckloft/core/contract/models/file-entry';
-import { FILE_COLUMNS, fromFileRow, type FileRow } from '@tuckloft/core/file-index/file-row';
+import {
+  FILE_COLUMNS,
+  fromFileRow,
+  toFileRow,
+  type FileRow,
+} from '@tuckloft/core/file-index/file-row';
 import { z } from 'zod';
+import type { DiskStat } from '../disk/disk';
 
 const storageFieldsSchema = z.object({
   /** The name on the disk. It differs from `name` when the disk forbids or already uses that. */
@@ -46,4 +52,18 @@ export function parseRowJson(rowJson: string): StoredFile {
 export function toFileEntry(file: StoredFile): FileEntry {
   const { diskName, diskModifiedAtMs, inode, userId, galleryDate, damagedHash, ...entry } = file;
   return entry;
+}
+
+export function toRowJson(file: StoredFile): string {
+  return JSON.stringify({ ...file, ...toFileRow(file) });
+}
+
+/** True when the disk shows no sign of a change since `file` was hashed. */
+export function matchesDisk(file: StoredFile, stat: DiskStat | null): boolean {
+  if (file.isFolder) return stat?.kind === 'directory';
+  return (
+    stat?.kind === 'file' &&
+    stat.sizeBytes === file.sizeBytes &&
+    stat.modifiedAtMs === file.diskModifiedAtMs
+  );
 }

@@ -1,9 +1,10 @@
+import { createCancelledError } from '@tuckloft/core/link/cancellation';
 import type { CreateHasher } from '@tuckloft/core/ports/hashing';
 import { getParentPath, joinPath, ROOT_PATH, splitPath } from '@tuckloft/core/rules/paths';
-import { collectBytes, hashStream, type ByteStream } from '@tuckloft/core/streams/byte-stream';
+import { collectBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { toString } from 'uint8arrays';
 import type { z } from 'zod';
-import type { Disk, DiskFile } from './disk';
+import type { Disk, DiskFile, DiskStat } from './disk';
 
 /** Size of one read or write. Phones read synchronously, so it also bounds how long they block. */
 export const DISK_BLOCK_BYTES = 1024 * 1024;
@@ -13,6 +14,14 @@ export interface ByteRange {
   offset: number;
   /** Absent for the rest of the file. */
   length?: number;
+}
+
+export function isSameStat(left: DiskStat, right: DiskStat | null): boolean {
+  return (
+    left.sizeBytes === right?.sizeBytes &&
+    left.modifiedAtMs === right.modifiedAtMs &&
+    left.inode === right.inode
+  );
 }
 
 export async function withOpenFile<Result>(
@@ -61,10 +70,14 @@ export async function* readDiskFile(
 export async function hashDiskFile(
   { disk, createHasher }: { disk: Disk; createHasher: CreateHasher },
   path: string,
-  range?: ByteRange,
+  { range, signal }: { range?: ByteRange; signal?: AbortSignal } = {},
 ): Promise<string> {
-  const { contentHash } = await hashStream(readDiskFile(disk, path, range), createHasher);
-  return contentHash;
+  const hasher = await createHasher();
+  for await (const block of readDiskFile(disk, path, range)) {
+    if (signal?.aborted) throw createCancelledError();
+    hasher.update(block);
+  }
+  return hasher.digestHex();
 }
 
 /** Returns null when the file is absent, or when a crash or damage left it invalid. */

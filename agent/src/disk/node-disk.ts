@@ -1,0 +1,124 @@
+import { lstatSync } from 'node:fs';
+import { mkdir, readdir, rename, rmdir, statfs, unlink } from 'node:fs/promises';
+import { join, resolve, sep } from 'node:path';
+import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
+import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
+import { foldCase, splitPath } from '@tuckloft/core/rules/paths';
+import type { Disk, DiskEntry, DiskStat } from '@tuckloft/vault/disk/disk';
+import { flushDirectory } from '../cli/local/flush-directory';
+import { hasSystemCode, ignoreMissingPath } from '../cli/local/system-errors';
+import { createTreeWatcher, watchSingleDirectory } from './directory-watcher';
+import { toDiskError, withDiskErrors } from './disk-errors';
+import { openNodeFile, toDiskStat } from './node-file';
+import { toDiskVolume } from './volume';
+
+const MAX_BLOCKING_MS = 10;
+/** Virus scanners and search indexers hold a new file for a moment. */
+const BUSY_RETRY_DELAYS_MS = [20, 100, 500];
+
+/** Synchronous, because a cached lstat takes microseconds and a worker thread costs far more. */
+function statPath(systemPath: string): DiskStat | null {
+  try {
+    const stats = lstatSync(systemPath, { bigint: true, throwIfNoEntry: false });
+    return stats ? toDiskStat(stats) : null;
+  } catch (error) {
+    if (hasSystemCode(error, 'ENOTDIR')) return null;
+    throw error;
+  }
+}
+
+/** Returns the system's path. Nothing between `rootPath` and the last segment may be a link. */
+function resolveInside(rootPath: string, path: string): string {
+  let systemPath = rootPath;
+  for (const name of splitPath(path)) {
+    if (name === '.' || name === '..' || name.includes(sep) || name.includes('\0'))
+      throw new TuckloftError('invalid_path');
+    if (systemPath !== rootPath) refuseLink(systemPath);
+    systemPath = systemPath.endsWith(sep) ? systemPath + name : systemPath + sep + name;
+  }
+  return systemPath;
+}
+
+function refuseLink(systemPath: string): void {
+  if (statPath(systemPath)?.kind === 'other') {
+    throw new TuckloftError('invalid_path', 'That location is a link, and links are not followed');
+  }
+}
+
+async function listDirectory(systemPath: string): Promise<DiskEntry[]> {
+  refuseLink(systemPath);
+  const entries: DiskEntry[] = [];
+  let yieldAtMs = performance.now() + MAX_BLOCKING_MS;
+  for (const name of await readdir(systemPath)) {
+    const stat = statPath(systemPath + sep + name);
+    if (stat) entries.push({ name, ...stat });
+    if (performance.now() < yieldAtMs) continue;
+    await yieldToEventLoop();
+    yieldAtMs = performance.now() + MAX_BLOCKING_MS;
+  }
+  return entries;
+}
+
+async function createDirectory(systemPath: string): Promise<void> {
+  try {
+    await mkdir(systemPath);
+  } catch (error) {
+    if (statPath(systemPath)?.kind !== 'directory') throw error;
+  }
+}
+
+async function renameWhenFree(fromPath: string, toPath: string): Promise<void> {
+  for (const delayMs of BUSY_RETRY_DELAYS_MS) {
+    try {
+      return await rename(fromPath, toPath);
+    } catch (error) {
+      if (!hasErrorCode(toDiskError(error), 'file_busy')) throw error;
+      await sleep(delayMs);
+    }
+  }
+  return rename(fromPath, toPath);
+}
+
+async function renameWithoutReplacing(fromPath: string, toPath: string): Promise<void> {
+  const target = statPath(toPath);
+  // On a case-insensitive disk both spellings name the same file.
+  if (
+    target &&
+    (foldCase(fromPath) !== foldCase(toPath) || statPath(fromPath)?.inode !== target.inode)
+  ) {
+    throw new TuckloftError('conflict');
+  }
+  return renameWhenFree(fromPath, toPath);
+}
+
+async function removePath(systemPath: string): Promise<void> {
+  const stat = statPath(systemPath);
+  if (stat)
+    await ignoreMissingPath(stat.kind === 'directory' ? rmdir(systemPath) : unlink(systemPath));
+}
+
+/** A storage directory on a computer. `storageDirectory` itself may be a link or a mount point. */
+export function createNodeDisk(storageDirectory: string): Disk {
+  // The trailing separator makes lstat follow a root that is a link.
+  const rootPath = join(resolve(storageDirectory), sep);
+  const toSystemPath = (path: string) => resolveInside(rootPath, path);
+  const watchDirectory =
+    process.platform === 'linux' ? watchSingleDirectory : createTreeWatcher(resolve(rootPath));
+
+  return {
+    isDurable: true,
+    getVolume: () =>
+      withDiskErrors(async () => toDiskVolume(await statfs(rootPath), process.platform)),
+    stat: (path) => withDiskErrors(() => statPath(toSystemPath(path))),
+    listDirectory: (path) => withDiskErrors(() => listDirectory(toSystemPath(path))),
+    createDirectory: (path) => withDiskErrors(() => createDirectory(toSystemPath(path))),
+    openFile: (path, mode) => withDiskErrors(() => openNodeFile(toSystemPath(path), mode)),
+    rename: (fromPath, toPath) =>
+      withDiskErrors(() => renameWithoutReplacing(toSystemPath(fromPath), toSystemPath(toPath))),
+    replaceFile: (fromPath, toPath) =>
+      withDiskErrors(() => renameWhenFree(toSystemPath(fromPath), toSystemPath(toPath))),
+    remove: (path) => withDiskErrors(() => removePath(toSystemPath(path))),
+    flushDirectory: (path) => withDiskErrors(() => flushDirectory(toSystemPath(path))),
+    watchDirectory: (path, listener) => watchDirectory(resolve(join(rootPath, path)), listener),
+  };
+}

@@ -1,0 +1,121 @@
+import { getCategory, getMimeType } from '@tuckloft/core/rules/categories';
+import { splitExtension } from '@tuckloft/core/rules/paths';
+import { v7 as createTimeOrderedUuid } from 'uuid';
+import type { DiskStat } from '../disk/disk';
+import type { StoredFile } from './stored-file';
+
+const FOLDER_MIME_TYPE = 'inode/directory';
+const LATEST_TIMESTAMP_MS = Date.UTC(9999, 11, 31);
+
+export type Location = Pick<
+  StoredFile,
+  'id' | 'spaceId' | 'parentId' | 'path' | 'name' | 'diskName'
+>;
+
+export interface Author {
+  userId: string;
+  deviceName: string;
+}
+
+/** The author of changes that another program made on the disk. */
+export const OUTSIDE_AUTHOR: Author = { userId: '', deviceName: 'Storage device' };
+
+/** Bytes on the disk, with the hash that was read from them. */
+export interface HashedContent {
+  contentHash: string;
+  stat: DiskStat;
+  modifiedAt: string;
+}
+
+/** Ids are ordered by time, which keeps inserts into a large index local. */
+export function createFileId(): string {
+  return createTimeOrderedUuid();
+}
+
+export function toOutsideContent(contentHash: string, stat: DiskStat): HashedContent {
+  const modifiedAtMs = Math.min(Math.max(stat.modifiedAtMs, 0), LATEST_TIMESTAMP_MS);
+  return { contentHash, stat, modifiedAt: new Date(modifiedAtMs).toISOString() };
+}
+
+export function createFolderEntry(
+  location: Location,
+  author: Author,
+  modifiedAt: string,
+): StoredFile {
+  return {
+    ...location,
+    isFolder: true,
+    sizeBytes: 0,
+    mimeType: FOLDER_MIME_TYPE,
+    category: 'other',
+    contentHash: '',
+    version: 1,
+    modifiedAt,
+    modifiedByDevice: author.deviceName,
+    deleted: false,
+    diskModifiedAtMs: 0,
+    inode: null,
+    userId: author.userId,
+    galleryDate: null,
+    damagedHash: null,
+  };
+}
+
+export function createFileEntry(
+  location: Location,
+  author: Author,
+  content: HashedContent,
+  declaredMimeType?: string,
+): StoredFile {
+  return {
+    ...location,
+    ...getTypeFields(location.name, declaredMimeType),
+    ...getContentFields(author, content),
+    isFolder: false,
+    version: 1,
+    deleted: false,
+    galleryDate: null,
+  };
+}
+
+/** Returns the next version of `file`. What was read from the old content is dropped. */
+export function withNewContent(
+  file: StoredFile,
+  author: Author,
+  content: HashedContent,
+): StoredFile {
+  const { takenAt, width, height, durationMs, ...keptFields } = file;
+  return { ...keptFields, ...getContentFields(author, content), version: file.version + 1 };
+}
+
+/** Returns `file` as held by other, intact bytes on the disk. */
+export function withDiskStat(file: StoredFile, stat: DiskStat): StoredFile {
+  return { ...file, ...getDiskFields(stat) };
+}
+
+export function withLocation(file: StoredFile, location: Location): StoredFile {
+  const isTypeKept =
+    file.isFolder ||
+    splitExtension(file.name).extension === splitExtension(location.name).extension;
+  return { ...file, ...location, ...(isTypeKept ? {} : getTypeFields(location.name)) };
+}
+
+function getTypeFields(name: string, declaredMimeType?: string) {
+  const mimeType = getMimeType(name, declaredMimeType);
+  return { mimeType, category: getCategory(name, mimeType) };
+}
+
+function getDiskFields({ modifiedAtMs, inode }: DiskStat) {
+  return { diskModifiedAtMs: modifiedAtMs, inode, damagedHash: null };
+}
+
+function getContentFields(author: Author, { contentHash, stat, modifiedAt }: HashedContent) {
+  return {
+    ...getDiskFields(stat),
+    contentHash,
+    sizeBytes: stat.sizeBytes,
+    modifiedAt,
+    modifiedByDevice: author.deviceName,
+    userId: author.userId,
+  };
+}

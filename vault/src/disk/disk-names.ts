@@ -1,0 +1,20 @@
+import { addNameSuffix } from '@tuckloft/core/rules/paths';
+import type { DiskVolume } from './disk';
+
+const WINDOWS_FORBIDDEN_PATTERN = /[<>:"\\|?*\p{Cc}]|[. ]$/gu;
+const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|conin\$|conout\$|(com|lpt)[\d¹²³]) *(\.|$)/i;
+
+export function isNameAllowed(name: string, nameRules: DiskVolume['nameRules']): boolean {
+  return nameRules === 'posix' || toWindowsName(name) === name;
+}
+
+function toWindowsName(name: string): string {
+  const replaced = name.replace(WINDOWS_FORBIDDEN_PATTERN, '_');
+  return WINDOWS_DEVICE_PATTERN.test(replaced) ? `_${replaced}` : replaced;
+}
+
+/** Returns `name` if the disk allows it. Otherwise the end of `id` keeps the safe name unique. */
+export function toDiskName(name: string, id: string, nameRules: DiskVolume['nameRules']): string {
+  if (isNameAllowed(name, nameRules)) return name;
+  return addNameSuffix(toWindowsName(name), `~${id.slice(-6)}`);
+}

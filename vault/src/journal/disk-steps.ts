@@ -1,0 +1,83 @@
+import { hasErrorCode } from '@tuckloft/core/contract/errors';
+import { getParentPath } from '@tuckloft/core/rules/paths';
+import { z } from 'zod';
+import { awaitAll } from '../await-all';
+import type { Disk, DiskStat } from '../disk/disk';
+import { STAGING_DIRECTORY } from '../storage/layout';
+
+/** A transaction changes the disk only through these steps, and each of them can be undone. */
+export const diskStepSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('createDirectory'), toPath: z.string() }),
+  z.object({
+    type: z.literal('rename'),
+    fromPath: z.string(),
+    toPath: z.string(),
+    /** Given for staged content, so that an undo never takes a file that another program wrote. */
+    stat: z.object({ sizeBytes: z.number(), modifiedAtMs: z.number() }).optional(),
+  }),
+]);
+export type DiskStep = z.infer<typeof diskStepSchema>;
+
+function isFromStaging(step: DiskStep): boolean {
+  return step.type === 'rename' && getParentPath(step.fromPath) === STAGING_DIRECTORY;
+}
+
+function listChangedDirectories(steps: DiskStep[]): string[] {
+  const paths = steps.flatMap((step) =>
+    step.type === 'rename' && !isFromStaging(step) ? [step.toPath, step.fromPath] : [step.toPath],
+  );
+  return [...new Set(paths.map(getParentPath))];
+}
+
+function applyStep(disk: Disk, step: DiskStep): Promise<void> {
+  return step.type === 'rename'
+    ? disk.rename(step.fromPath, step.toPath)
+    : disk.createDirectory(step.toPath);
+}
+
+/** Runs `steps` and makes them durable. */
+export async function applySteps(disk: Disk, steps: DiskStep[]): Promise<void> {
+  for (const step of steps) {
+    if (!isFromStaging(step)) await applyStep(disk, step);
+  }
+  // No step depends on staged content being in place, so those renames run last and together.
+  await awaitAll(steps.filter(isFromStaging).map((step) => applyStep(disk, step)));
+  await awaitAll(listChangedDirectories(steps).map((path) => disk.flushDirectory(path)));
+}
+
+function isResultOf(step: DiskStep, stat: DiskStat | null): boolean {
+  if (step.type === 'createDirectory') return stat?.kind === 'directory';
+  if (!step.stat) return stat !== null;
+  return stat?.sizeBytes === step.stat.sizeBytes && stat.modifiedAtMs === step.stat.modifiedAtMs;
+}
+
+async function listAppliedSteps(disk: Disk, steps: DiskStep[]): Promise<DiskStep[]> {
+  const appliedSteps: DiskStep[] = [];
+  // What is at such a path is the old content, although a later step names it as its destination.
+  const unvacatedPaths = new Set<string>();
+  for (const step of steps) {
+    if (!unvacatedPaths.has(step.toPath) && isResultOf(step, await disk.stat(step.toPath))) {
+      appliedSteps.push(step);
+    } else if (step.type === 'rename') {
+      unvacatedPaths.add(step.fromPath);
+    }
+  }
+  return appliedSteps;
+}
+
+/** Durably reverses those of `steps` that happened. It is safe to repeat after an interruption. */
+export async function undoSteps(disk: Disk, steps: DiskStep[]): Promise<void> {
+  for (const step of (await listAppliedSteps(disk, steps)).reverse()) {
+    try {
+      await (step.type === 'rename'
+        ? disk.rename(step.toPath, step.fromPath)
+        : disk.remove(step.toPath));
+    } catch (error) {
+      // Another program has used the path since, and what it put there stays.
+      if (!hasErrorCode(error, 'conflict', 'not_found')) throw error;
+    }
+  }
+  for (const path of listChangedDirectories(steps)) {
+    if (await disk.stat(path)) await disk.flushDirectory(path);
+  }
+}

@@ -1,0 +1,114 @@
+import { hasErrorCode } from '@tuckloft/core/contract/errors';
+import { foldCase, ROOT_PATH } from '@tuckloft/core/rules/paths';
+import type { Folder } from '../catalog/transaction';
+import type { DiskEntry } from '../disk/disk';
+import type { StorageServices } from '../storage-services';
+
+/** Names a folder in a way that survives its move. */
+export type FolderReference = Pick<Folder, 'spaceId' | 'id'>;
+
+export interface DiskChange {
+  entry: DiskEntry;
+  /** The indexed entry that `entry` differs from. Null for an addition. */
+  fileId: string | null;
+}
+
+/** A hint only: it is read outside the write queue, so each difference is checked again at commit. */
+export interface FolderDiff {
+  folder: Folder;
+  /** False when the directory could not be listed; every indexed child is then in `missingIds`. */
+  isReadable: boolean;
+  subfolderIds: string[];
+  addedDirectories: DiskEntry[];
+  /** Added and edited files. */
+  changedFiles: DiskChange[];
+  /** Entries whose name changed only in letter case or Unicode form. */
+  respelledEntries: { entry: DiskEntry; fileId: string }[];
+  missingIds: string[];
+}
+
+interface ChildRow {
+  id: string;
+  diskName: string;
+  isFolder: number;
+  sizeBytes: number;
+  diskModifiedAtMs: number;
+}
+
+export function getFolderKey({ spaceId, id }: FolderReference): string {
+  return id ?? spaceId;
+}
+
+/** Returns null when the folder is no longer indexed. */
+export async function resolveFolder(
+  { index, storage }: StorageServices,
+  { spaceId, id }: FolderReference,
+): Promise<Folder | null> {
+  if (id === null)
+    return { spaceId, id, path: ROOT_PATH, diskPath: storage.getSpace(spaceId).contentPath };
+  const entry = await index.findFile(id);
+  return entry && { spaceId, id, path: entry.path, diskPath: await index.getDiskPath(entry) };
+}
+
+function isSameKind(child: ChildRow, entry: DiskEntry): boolean {
+  return entry.kind === (child.isFolder ? 'directory' : 'file');
+}
+
+/** Compares one directory with the index. Returns null when it is gone, which its parent's diff shows. */
+export async function diffFolder(
+  { disk, database, logger }: StorageServices,
+  folder: Folder,
+): Promise<FolderDiff | null> {
+  let entries: DiskEntry[] | null = null;
+  try {
+    entries = await disk.listDirectory(folder.diskPath);
+  } catch (error) {
+    if (folder.id !== null && hasErrorCode(error, 'not_found', 'invalid_path')) return null;
+    logger.warn(
+      { err: error, spaceId: folder.spaceId, folderId: folder.id },
+      'directory not listed',
+    );
+  }
+  const children = await database.queryRows<ChildRow>(
+    'SELECT id, diskName, isFolder, sizeBytes, diskModifiedAtMs FROM files WHERE spaceId = ? AND parentId IS ?',
+    [folder.spaceId, folder.id],
+  );
+  return { folder, isReadable: entries !== null, ...compareEntries(children, entries ?? []) };
+}
+
+function compareEntries(
+  children: ChildRow[],
+  entries: DiskEntry[],
+): Omit<FolderDiff, 'folder' | 'isReadable'> {
+  const subfolderIds: string[] = [];
+  const changedFiles: DiskChange[] = [];
+  const unmatchedChildren = new Map(children.map((child) => [child.diskName, child]));
+  const unmatchedEntries: DiskEntry[] = [];
+  for (const entry of entries) {
+    const child = unmatchedChildren.get(entry.name);
+    if (!child || !isSameKind(child, entry)) {
+      unmatchedEntries.push(entry);
+      continue;
+    }
+    unmatchedChildren.delete(entry.name);
+    if (child.isFolder) subfolderIds.push(child.id);
+    else if (child.sizeBytes !== entry.sizeBytes || child.diskModifiedAtMs !== entry.modifiedAtMs) {
+      changedFiles.push({ entry, fileId: child.id });
+    }
+  }
+
+  const addedDirectories: DiskEntry[] = [];
+  const respelledEntries: FolderDiff['respelledEntries'] = [];
+  const childrenByFoldedName = new Map(
+    [...unmatchedChildren.values()].map((child) => [foldCase(child.diskName), child]),
+  );
+  for (const entry of unmatchedEntries) {
+    const child = childrenByFoldedName.get(foldCase(entry.name));
+    if (child && isSameKind(child, entry) && unmatchedChildren.delete(child.diskName)) {
+      respelledEntries.push({ entry, fileId: child.id });
+    } else if (entry.kind === 'directory') addedDirectories.push(entry);
+    else if (entry.kind === 'file') changedFiles.push({ entry, fileId: null });
+  }
+  const missingIds = [...unmatchedChildren.values()].map(({ id }) => id);
+  return { subfolderIds, addedDirectories, changedFiles, respelledEntries, missingIds };
+}

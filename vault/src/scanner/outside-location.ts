@@ -1,0 +1,38 @@
+import { hasErrorCode } from '@tuckloft/core/contract/errors';
+import { getNumberedName } from '@tuckloft/core/rules/paths';
+import type { Location } from '../catalog/new-entries';
+import { getMaxNameBytes, toLocation } from '../catalog/placement';
+import { addRecord, findPlannedFile, type Folder, type Transaction } from '../catalog/transaction';
+import type { DiskEntry } from '../disk/disk';
+
+/**
+ * Chooses the listed name of something that another program put on the disk. Returns null when it
+ * is indexed already, or when its path is past a limit; it then stays on the disk, unlisted.
+ */
+export async function chooseOutsideLocation(
+  transaction: Transaction,
+  folder: Folder,
+  entry: DiskEntry,
+  fileId: string,
+): Promise<Location | null> {
+  try {
+    for (let number = 1; ; number++) {
+      const name = getNumberedName(
+        entry.name.normalize('NFC'),
+        number,
+        getMaxNameBytes(folder.path),
+      );
+      const location = toLocation(folder, fileId, name, entry.name);
+      const occupant = await findPlannedFile(transaction, folder.spaceId, location.path);
+      if (!occupant || occupant.id === fileId) return location;
+      if (occupant.diskName !== entry.name) continue;
+      if (occupant.isFolder === (entry.kind === 'directory')) return null;
+      // A file replaced a folder of the same name, or the reverse.
+      addRecord(transaction, 'lose', occupant);
+      return location;
+    }
+  } catch (error) {
+    if (hasErrorCode(error, 'invalid_name', 'invalid_path')) return null;
+    throw error;
+  }
+}

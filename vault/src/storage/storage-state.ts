@@ -1,0 +1,77 @@
+import { TuckloftError } from '@tuckloft/core/contract/errors';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AccessState } from '../access/access-store';
+import type { Disk } from '../disk/disk';
+import { MARKER_PATH } from './layout';
+import type { Marker, MarkerSpace } from './marker';
+
+interface StorageStatus {
+  isOpen: boolean;
+  /** False while the storage is closed only to start up, to stop or to rebuild its index. */
+  isMissing: boolean;
+  /** The last marker that was read. It is kept while the disk is missing. */
+  marker: Marker | null;
+}
+
+export interface StorageState {
+  store: StoreApi<StorageStatus>;
+  requireOpen(): void;
+  /** Publishes `marker`, which was just read from the disk or written to it. */
+  adoptMarker(marker: Marker): Promise<void>;
+  /** Looks at the disk now. False when it went missing, was swapped or was restored. */
+  hasSameMarker(): Promise<boolean>;
+  /** Throws `disk_missing` unless `hasSameMarker`. */
+  requireMarker(): Promise<void>;
+  getSpace(spaceId: string): MarkerSpace;
+  /** The spaces that are both on the disk and in the access list. */
+  listServedSpaces(): MarkerSpace[];
+}
+
+export function createNotReadyError(): TuckloftError {
+  return new TuckloftError('node_offline', 'The storage device is not ready yet');
+}
+
+export function createStorageState(disk: Disk, access: StoreApi<AccessState>): StorageState {
+  const store = createStore<StorageStatus>(() => ({
+    isOpen: false,
+    isMissing: false,
+    marker: null,
+  }));
+  let markerSignature: string | null = null;
+
+  async function readMarkerSignature(): Promise<string | null> {
+    const stat = await disk.stat(MARKER_PATH);
+    return stat && JSON.stringify(stat);
+  }
+
+  async function hasSameMarker(): Promise<boolean> {
+    // A disk that cannot answer counts as missing.
+    const signature = await readMarkerSignature().catch(() => null);
+    return signature !== null && signature === markerSignature;
+  }
+
+  return {
+    store,
+    hasSameMarker,
+    async adoptMarker(marker) {
+      markerSignature = await readMarkerSignature();
+      store.setState({ marker });
+    },
+    requireOpen() {
+      const { isOpen, isMissing } = store.getState();
+      if (!isOpen) throw isMissing ? new TuckloftError('disk_missing') : createNotReadyError();
+    },
+    async requireMarker() {
+      if (!(await hasSameMarker())) throw new TuckloftError('disk_missing');
+    },
+    getSpace(spaceId) {
+      const space = store.getState().marker?.spaces.find(({ id }) => id === spaceId);
+      if (!space) throw createNotReadyError();
+      return space;
+    },
+    listServedSpaces() {
+      const listedIds = new Set(access.getState().accessList?.spaces.map(({ id }) => id));
+      return store.getState().marker?.spaces.filter(({ id }) => listedIds.has(id)) ?? [];
+    },
+  };
+}

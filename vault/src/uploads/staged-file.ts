@@ -1,0 +1,174 @@
+import { TuckloftError } from '@tuckloft/core/contract/errors';
+import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
+import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
+import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
+import type { HashedContent } from '../catalog/new-entries';
+import type { Transaction } from '../catalog/transaction';
+import type { Disk, DiskFile } from '../disk/disk';
+import { DISK_BLOCK_BYTES, withOpenFile } from '../disk/disk-files';
+import { groupIntoBlocks } from './write-blocks';
+
+/** A complete file that was flushed and read back. */
+export interface StagedContent extends HashedContent {
+  path: string;
+}
+
+export interface StagingParts {
+  disk: Disk;
+  createHasher: CreateHasher;
+}
+
+export interface StagingTarget {
+  path: string;
+  sizeBytes: number;
+  modifiedAt: string;
+}
+
+/** A file being written. It outlives one attempt, so that the next neither rewrites nor rehashes. */
+export interface StagedFile extends StagingTarget {
+  /** Every byte before this offset is flushed. A multiple of `CHUNK_BYTES` below `sizeBytes`. */
+  confirmedOffset: number;
+  /** True once the file may hold bytes past `confirmedOffset`. */
+  isStarted: boolean;
+  readBack: { hasher: Sha256Hasher; offset: number } | null;
+}
+
+export interface WriteOptions {
+  signal?: AbortSignal;
+  /** Runs when the chunk before `offset` is flushed. The chunk is confirmed once it resolves. */
+  onChunkFlushed?(offset: number): Promise<void>;
+}
+
+export function createStagedFile(target: StagingTarget, confirmedOffset = 0): StagedFile {
+  return { ...target, confirmedOffset, isStarted: confirmedOffset > 0, readBack: null };
+}
+
+/** Starts work that is awaited later, without its failure counting as unhandled until then. */
+function startTask(task: () => Promise<void>): Promise<void> {
+  const promise = task();
+  promise.catch(() => undefined);
+  return promise;
+}
+
+async function hashWrittenBytes(
+  { createHasher }: StagingParts,
+  staged: StagedFile,
+  file: DiskFile,
+  endOffset: number,
+  isCancelled: () => boolean,
+): Promise<Sha256Hasher> {
+  const readBack = (staged.readBack ??= { hasher: await createHasher(), offset: 0 });
+  const buffer = new Uint8Array(Math.min(DISK_BLOCK_BYTES, endOffset - readBack.offset));
+  while (readBack.offset < endOffset) {
+    if (isCancelled()) throw new TuckloftError('connection_lost');
+    const byteCount = await file.read(
+      buffer.subarray(0, endOffset - readBack.offset),
+      readBack.offset,
+    );
+    if (byteCount === 0) throw new TuckloftError('hash_mismatch');
+    readBack.hasher.update(buffer.subarray(0, byteCount));
+    readBack.offset += byteCount;
+  }
+  return readBack.hasher;
+}
+
+/**
+ * Writes `content` from `staged.confirmedOffset`. Receiving, writing, flushing and hashing overlap.
+ * Returns null when `content` ends before `staged.sizeBytes`.
+ */
+export function writeStagedFile(
+  parts: StagingParts,
+  staged: StagedFile,
+  content: ByteStream,
+  { signal, onChunkFlushed }: WriteOptions = {},
+): Promise<StagedContent | null> {
+  return withOpenFile(parts.disk, staged.path, 'write', async (file) => {
+    let writing = Promise.resolve();
+    let confirming = Promise.resolve();
+    let hashing = Promise.resolve();
+    let isEnded = false;
+    const hashUpTo = (endOffset: number) =>
+      hashWrittenBytes(parts, staged, file, endOffset, () => isEnded || signal?.aborted === true);
+
+    function confirmChunk(endOffset: number): void {
+      const [chunkWrite, previousHashing] = [writing, hashing];
+      const confirmation = startTask(async () => {
+        await chunkWrite;
+        await file.flush();
+        await onChunkFlushed?.(endOffset);
+        staged.confirmedOffset = endOffset;
+      });
+      confirming = confirmation;
+      hashing = startTask(async () => {
+        await previousHashing;
+        await confirmation;
+        await hashUpTo(endOffset);
+      });
+    }
+
+    try {
+      await discardUnconfirmedBytes(staged, file);
+      let offset = staged.confirmedOffset;
+      for await (const { buffers, byteCount } of groupIntoBlocks(content)) {
+        if (signal?.aborted) throw new TuckloftError('connection_lost');
+        if (offset + byteCount > staged.sizeBytes) throw new TuckloftError('source_changed');
+        await writing;
+        writing = startTask(() => file.write(buffers, offset));
+        offset += byteCount;
+        if (offset % CHUNK_BYTES !== 0 || offset === staged.sizeBytes) continue;
+        await confirming;
+        confirmChunk(offset);
+      }
+      await writing;
+      await confirming;
+      if (offset < staged.sizeBytes) return null;
+
+      await file.setModifiedTime(Date.parse(staged.modifiedAt));
+      await file.flush();
+      await hashing;
+      const contentHash = (await hashUpTo(staged.sizeBytes)).digestHex();
+      staged.readBack = null;
+      return {
+        path: staged.path,
+        contentHash,
+        stat: await file.stat(),
+        modifiedAt: staged.modifiedAt,
+      };
+    } finally {
+      isEnded = true;
+      await Promise.allSettled([writing, confirming, hashing]);
+    }
+  });
+}
+
+async function discardUnconfirmedBytes(staged: StagedFile, file: DiskFile): Promise<void> {
+  if (staged.readBack && staged.readBack.offset > staged.confirmedOffset) staged.readBack = null;
+  if (staged.isStarted) await file.truncate(staged.confirmedOffset);
+  staged.isStarted = true;
+}
+
+/** Stages a whole stream in one attempt. Throws `source_changed` when its size is not the declared one. */
+export async function stageContent(
+  parts: StagingParts,
+  target: StagingTarget,
+  content: ByteStream,
+  options?: WriteOptions,
+): Promise<StagedContent> {
+  const stagedContent = await writeStagedFile(parts, createStagedFile(target), content, options);
+  if (!stagedContent) throw new TuckloftError('source_changed');
+  return stagedContent;
+}
+
+export function addPlacementStep(
+  transaction: Transaction,
+  content: StagedContent,
+  toPath: string,
+): void {
+  const { sizeBytes, modifiedAtMs } = content.stat;
+  transaction.steps.push({
+    type: 'rename',
+    fromPath: content.path,
+    toPath,
+    stat: { sizeBytes, modifiedAtMs },
+  });
+}
