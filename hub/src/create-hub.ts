@@ -82,6 +82,8 @@ async function createContext(
   const logger = parts.logger.child({}, { serializers: { err: serializeError } });
   const database = await openDatabase(settings, addShutdownStep);
   const { bus, rateLimiter } = await openSharedState(settings, logger, addShutdownStep);
+  const mailer = createSmtpMailer(settings);
+  addShutdownStep(mailer.close);
   const backgroundTasks = createBackgroundTasks(logger);
   addShutdownStep(backgroundTasks.waitUntilIdle);
   return {
@@ -91,11 +93,11 @@ async function createContext(
     metrics,
     database,
     bus,
+    mailer,
     rateLimiter,
     backgroundTasks,
     access: createAccessControl(database),
     nodeGateway: createNodeGateway({ bus, clock, backgroundTasks }),
-    mailer: createSmtpMailer(settings),
     signingKey: await loadSigningKey(database),
   };
 }

@@ -1,6 +1,7 @@
 import { fromString, toString } from 'uint8arrays';
 import { z } from 'zod';
 import { TuckloftError } from '../contract/errors';
+import { storableTextSchema } from '../contract/models/fields';
 import type { FileEntry } from '../contract/models/file-entry';
 import type { SortField } from '../contract/models/file-query';
 import { foldCase } from './paths';
@@ -10,7 +11,7 @@ const SORT_KEY_DIGIT_COUNT = 10;
 /** Position after one entry of a listing. Listings put folders first, then order by value and id. */
 const cursorSchema = z.object({
   isFolder: z.boolean(),
-  sortValue: z.union([z.string(), z.number()]),
+  sortValue: z.union([storableTextSchema, z.int()]),
   id: z.uuid(),
 });
 export type ListingCursor = z.infer<typeof cursorSchema>;

@@ -14,6 +14,10 @@ export async function deleteAccount(context: HubContext, userId: string): Promis
     for (const node of await database.nodes.findAll({ where: { ownerId: userId }, transaction })) {
       await unpairNode(context, change, node);
     }
+    await database.nodes.update(
+      { manifest: null },
+      { where: { lastOwnerId: userId }, transaction },
+    );
     await database.grants.update(
       { revokedAt: new Date(clock.now()) },
       { where: { userId, revokedAt: null }, transaction },

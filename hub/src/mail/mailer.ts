@@ -13,6 +13,8 @@ export interface MailContent {
 export interface Mailer {
   /** Resolves once the SMTP server has accepted the message. Rejects with `unavailable`. */
   sendMail(recipient: string, content: MailContent): Promise<void>;
+  /** Closes the connections that `?pool=true` in the SMTP URL keeps open. */
+  close(): void;
 }
 
 export function createSmtpMailer({ smtpUrl, mailFrom }: HubSettings): Mailer {
@@ -38,5 +40,6 @@ export function createSmtpMailer({ smtpUrl, mailFrom }: HubSettings): Mailer {
         );
       }
     },
+    close: () => transport.close(),
   };
 }

@@ -27,6 +27,10 @@ function createNormalizingSchema(normalizeText: (text: string) => string) {
 
 export const fileNameSchema = createNormalizingSchema(normalizeName);
 export const pathSchema = createNormalizingSchema(normalizePath);
+/** Text that PostgreSQL can store: no NUL and no unpaired surrogate. */
+export const storableTextSchema = z
+  .string()
+  .regex(/^[^\0\ud800-\udfff]*$/u, 'expected valid Unicode text');
 export const timestampSchema = z.iso.datetime();
 export const byteCountSchema = z.int().nonnegative();
 export const contentHashSchema = z.string().regex(/^[0-9a-f]{64}$/, 'expected SHA-256 in hex');
@@ -51,8 +55,7 @@ export const shortCodeSchema = z
   .pipe(z.string().regex(/^[A-Z0-9]{8}$/, 'Enter the 8-character code'));
 
 /** The name of a person, device or remote app. */
-export const displayNameSchema = z
-  .string()
+export const displayNameSchema = storableTextSchema
   .trim()
   .min(1, 'Enter a name')
   .max(80, 'Use at most 80 characters')

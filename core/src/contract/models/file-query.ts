@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_NAME_BYTES, MAX_PAGE_SIZE } from '../../rules/limits';
 import { ROOT_PATH } from '../../rules/paths';
-import { pathSchema, queryBooleanSchema, queryIntegerSchema } from './fields';
+import { pathSchema, queryBooleanSchema, queryIntegerSchema, storableTextSchema } from './fields';
 import { categorySchema, fileEntrySchema } from './file-entry';
 
 const sortFieldSchema = z.enum(['name', 'modifiedAt', 'sizeBytes']);
@@ -12,7 +12,7 @@ export const fileQuerySchema = z.object({
   path: pathSchema.default(ROOT_PATH),
   category: categorySchema.optional(),
   /** Case-insensitive substring of the name. */
-  search: z.string().max(MAX_NAME_BYTES).optional(),
+  search: storableTextSchema.max(MAX_NAME_BYTES).optional(),
   recursive: queryBooleanSchema.default(false),
   sort: sortFieldSchema.default('name'),
   order: z.enum(['asc', 'desc']).default('asc'),
