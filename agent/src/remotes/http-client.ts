@@ -84,9 +84,9 @@ export function createRangeHeaders(range: ByteRange | null): Record<string, stri
   return range ? { range: `bytes=${range.offset}-${range.offset + range.length - 1}` } : {};
 }
 
-/** A server that ignores `Range` answers 200, and its bytes would be taken for the range. */
-export function assertRangeApplied(range: ByteRange | null, status: number | undefined): void {
-  if (range && status !== 206) {
+/** A server may ignore `Range`. The status does not tell: rclone's S3 server always answers 200. */
+export function assertRangeApplied(range: ByteRange | null, contentRange?: string | null): void {
+  if (range && !contentRange?.startsWith(`bytes ${range.offset}-`)) {
     throw new TuckloftError('remote_failed', 'The server cannot send part of a file');
   }
 }

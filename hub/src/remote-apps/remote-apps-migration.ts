@@ -1,7 +1,7 @@
 import type { Migration } from '../database/migrate-schema';
 
 export const remoteAppsMigration: Migration = {
-  name: '0100-remote-apps',
+  name: '0005-remote-apps',
   sql: `
     CREATE TABLE remote_apps (
       id uuid PRIMARY KEY,

@@ -1,7 +1,7 @@
-import { TuckloftError } from '@tuckloft/core/contract/errors';
+import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import { timestampSchema } from '@tuckloft/core/contract/models/fields';
 import type { RemoteFile } from '@tuckloft/core/contract/node/remote-routes';
-import type { Clock } from '@tuckloft/core/ports/clock';
+import { sleep, type Clock } from '@tuckloft/core/ports/clock';
 import {
   foldCase,
   getBaseName,
@@ -14,6 +14,8 @@ import { streamBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream
 import { v4 as createUuid } from 'uuid';
 import type { RemoteStat, RemoteStorage } from './remote-connector';
 import { limitChunkDelay, limitDuration, RESPONSE_TIMEOUT_MS } from './remote-timeouts';
+
+const CLEANUP_DELAYS_MS = [0, 250, 1_000, 4_000];
 
 interface NewRemoteFile {
   parentPath: string;
@@ -88,6 +90,18 @@ export function createRemoteFiles(
     return path;
   }
 
+  /** Never rejects. A server may keep the file locked until it notices the broken upload. */
+  async function deleteTemporaryFile(path: string): Promise<void> {
+    for (const delayMs of CLEANUP_DELAYS_MS) {
+      await sleep(clock, delayMs);
+      try {
+        return await storage.deletePath(path, false, new AbortController().signal);
+      } catch (error) {
+        if (hasErrorCode(error, 'not_found', 'remote_auth_failed')) return;
+      }
+    }
+  }
+
   async function writeAndRename({ parentPath, name, sizeBytes, content }: NewRemoteFile) {
     // Samba marks a dot file as hidden for good, and Nextcloud refuses the extension `.part`.
     const temporaryPath = joinPath(parentPath, `tuckloft-${createUuid()}.uploading`);
@@ -97,9 +111,7 @@ export function createRemoteFiles(
       await storage.renamePath(temporaryPath, path, false, signal);
       return path;
     } catch (error) {
-      const deletion = storage.deletePath(temporaryPath, false, new AbortController().signal);
-      // The file may not exist, or the server may be gone. The upload's error is the one to report.
-      await limitDuration(deletion, RESPONSE_TIMEOUT_MS, clock).catch(() => undefined);
+      void deleteTemporaryFile(temporaryPath);
       throw error;
     }
   }
@@ -136,7 +148,12 @@ export function createRemoteFiles(
         throw new TuckloftError('unsupported', 'Folders cannot be renamed on this kind of server');
       }
       const newPath = await requireFreePath(getParentPath(path), name, path);
-      if (newPath !== path) await storage.renamePath(path, newPath, isFolder, signal);
+      if (foldCase(newPath) !== foldCase(path))
+        return storage.renamePath(path, newPath, isFolder, signal);
+      // A case-insensitive server takes the two names for one file, and ignores or refuses the rename.
+      const intermediatePath = await findFreePath(getParentPath(path), name);
+      await storage.renamePath(path, intermediatePath, isFolder, signal);
+      await storage.renamePath(intermediatePath, newPath, isFolder, signal);
     },
 
     async deleteFile(path) {

@@ -15,6 +15,8 @@ import { createS3Bucket, type S3Bucket } from './s3-requests';
 import { uploadObject } from './s3-upload';
 
 const DELETE_CONCURRENCY = 8;
+/** Keeps an empty directory in existence. Servers backed by a disk store the key `name/` as a file. */
+const PLACEHOLDER_NAME = '.tuckloft-folder';
 const DIRECTORY_STAT: RemoteStat = { isFolder: true, sizeBytes: 0, modifiedAtMs: NaN };
 
 export function createS3Client(target: RemoteTarget, dialer: TargetDialer): RemoteClient {
@@ -57,7 +59,10 @@ function createS3Storage(bucket: S3Bucket, rootPath: string): RemoteStorage {
     // Renaming a prefix means copying every object, which could stop half way.
     capabilities: { canRenameFolders: false, hasAtomicWrites: true },
 
-    listDirectory: (path, signal) => listPrefix(toPrefix(toKey(path)), signal),
+    async listDirectory(path, signal) {
+      const entries = await listPrefix(toPrefix(toKey(path)), signal);
+      return entries.filter(({ name }) => name !== PLACEHOLDER_NAME);
+    },
 
     async statPath(path, signal) {
       const key = toKey(path);
@@ -82,7 +87,7 @@ function createS3Storage(bucket: S3Bucket, rootPath: string): RemoteStorage {
         headers,
         signal,
       });
-      assertRangeApplied(range, response.statusCode);
+      assertRangeApplied(range, response.headers['content-range']);
       yield* response;
     },
 
@@ -90,7 +95,11 @@ function createS3Storage(bucket: S3Bucket, rootPath: string): RemoteStorage {
       uploadObject(bucket, toKey(path), content, sizeBytes, signal),
 
     async createDirectory(path, signal) {
-      await bucket.sendRequest({ method: 'PUT', key: toPrefix(toKey(path)), signal });
+      await bucket.sendRequest({
+        method: 'PUT',
+        key: toKey(`${path}/${PLACEHOLDER_NAME}`),
+        signal,
+      });
     },
 
     async renamePath(path, newPath, _isFolder, signal) {

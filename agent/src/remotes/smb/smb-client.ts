@@ -97,7 +97,7 @@ function createSmbStorage(getDaemon: () => Promise<RcloneDaemon>, rootPath: stri
         headers: createRangeHeaders(range),
         signal,
       });
-      assertRangeApplied(range, response.statusCode);
+      assertRangeApplied(range, response.headers['content-range']);
       yield* response;
     },
 

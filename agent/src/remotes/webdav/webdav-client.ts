@@ -95,7 +95,7 @@ function createWebdavStorage(callServer: CallServer): RemoteStorage {
       const response = await callServer((server) =>
         server.customRequest(path, { method: 'GET', headers, signal }),
       );
-      assertRangeApplied(range, response.status);
+      assertRangeApplied(range, response.headers.get('content-range'));
       if ('body' in response && response.body instanceof Readable) yield* response.body;
     },
 
