@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import type { AddressInfo, Server, Socket } from 'node:net';
+
+export const SAMPLE_USERNAME = 'family';
+export const SAMPLE_PASSWORD = 'sample-password';
+
+export interface SampleServer {
+  port: number;
+  /** Cuts every open connection, and keeps listening. */
+  dropConnections(): void;
+  close(): Promise<void>;
+}
+
+export async function serveOnLoopback(server: Server, port = 0): Promise<SampleServer> {
+  const sockets = new Set<Socket>();
+  const dropConnections = () => sockets.forEach((socket) => socket.destroy());
+  server.on('connection', (socket) => {
+    const forgetSocket = () => sockets.delete(socket);
+    sockets.add(socket.setNoDelay().on('close', forgetSocket).on('error', forgetSocket));
+  });
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  return {
+    port: (server.address() as AddressInfo).port,
+    dropConnections,
+    async close() {
+      dropConnections();
+      await once(server.close(), 'close');
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { createServer } from 'node:http';
+import webdav from 'webdav-server';
+import {
+  SAMPLE_PASSWORD,
+  SAMPLE_USERNAME,
+  serveOnLoopback,
+  type SampleServer,
+} from './sample-server';
+
+const { HTTPDigestAuthentication, PhysicalFileSystem, SimpleUserManager, WebDAVServer } = webdav.v2;
+
+/** Serves `rootDirectory` with Digest authentication only. */
+export function startSampleWebdavServer(rootDirectory: string): Promise<SampleServer> {
+  const users = new SimpleUserManager();
+  users.addUser(SAMPLE_USERNAME, SAMPLE_PASSWORD, true);
+  const server = new WebDAVServer({
+    requireAuthentification: true,
+    httpAuthentication: new HTTPDigestAuthentication(users, 'sample'),
+    rootFileSystem: new PhysicalFileSystem(rootDirectory),
+  });
+  return serveOnLoopback(
+    createServer((request, response) => server.executeRequest(request, response)),
+  );
+}
