@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { setTimeout as delay } from 'node:timers/promises';
+import pWaitFor from 'p-wait-for';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const METRO_POLL_INTERVAL_MS = 200;
@@ -48,10 +48,13 @@ export async function startMetro(options: MetroOptions): Promise<{ url: string; 
   process.once('exit', close);
 
   const url = `http://127.0.0.1:${port}`;
-  while (!(await isMetroReady(url))) {
-    if (child.exitCode !== null) throw new Error(`Metro exited with code ${child.exitCode}`);
-    await delay(METRO_POLL_INTERVAL_MS);
-  }
+  await pWaitFor(
+    () => {
+      if (child.exitCode !== null) throw new Error(`Metro exited with code ${child.exitCode}`);
+      return isMetroReady(url);
+    },
+    { interval: METRO_POLL_INTERVAL_MS },
+  );
   return { url, close };
 }
 
@@ -60,4 +63,12 @@ function isMetroReady(url: string): Promise<boolean> {
     (response) => response.ok,
     () => false,
   );
+}
+
+/** Has Metro build the web bundle, so that the first page load does not wait on a blank screen. */
+export async function buildWebBundle(metroUrl: string): Promise<void> {
+  const html = await (await fetch(metroUrl)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (!bundlePath) throw new Error(`Metro's page at ${metroUrl} has no script`);
+  await (await fetch(new URL(bundlePath, metroUrl))).arrayBuffer();
 }

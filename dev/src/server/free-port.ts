@@ -16,7 +16,7 @@ export async function findFreePort(): Promise<number> {
   throw new Error(`no free port between ${MIN_PORT} and ${MAX_PORT}`);
 }
 
-export async function isPortFree(port: number): Promise<boolean> {
+async function isPortFree(port: number): Promise<boolean> {
   const server = createServer().listen(port, '127.0.0.1');
   try {
     await once(server, 'listening');
@@ -25,4 +25,9 @@ export async function isPortFree(port: number): Promise<boolean> {
   }
   await once(server.close(), 'close');
   return true;
+}
+
+/** A stable port keeps the browser's saved sign-in valid from one run to the next. */
+export async function choosePort(preferredPort: number): Promise<number> {
+  return (await isPortFree(preferredPort)) ? preferredPort : findFreePort();
 }
