@@ -1,8 +1,8 @@
+import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import { MAX_PREVIEW_BYTES, type PreviewSize } from '@tuckloft/core/contract/node/media-routes';
 import { getParentPath, joinPath } from '@tuckloft/core/rules/paths';
 import { collectBytes } from '@tuckloft/core/streams/byte-stream';
 import { v4 as createUuid } from 'uuid';
-import type { StoredFile } from '../catalog/stored-file';
 import type { DiskEntry } from '../disk/disk';
 import { overwriteFile, readDiskFile } from '../disk/disk-files';
 import type { VaultContext } from '../vault-context';
@@ -20,7 +20,7 @@ function getPreviewDirectory(context: VaultContext, spaceId: string): string {
 
 export function getPreviewPath(
   context: VaultContext,
-  { spaceId, contentHash }: StoredFile,
+  { spaceId, contentHash }: FileEntry,
   kind: PreviewKind,
 ): string {
   const shardName = contentHash.slice(0, SHARD_NAME_LENGTH);
