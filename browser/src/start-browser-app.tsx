@@ -6,6 +6,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
+import { enableKeyboardControls } from './keyboard-controls';
 import './page.css';
 import { acquireTabLock, type TabLock } from './tab-lock';
 
@@ -18,6 +19,7 @@ interface BrowserAppOptions {
 export function startBrowserApp(options: BrowserAppOptions): void {
   // Hides inactive tabs, which takes their controls out of the keyboard's focus order.
   enableScreens();
+  enableKeyboardControls();
   const content = window.isSecureContext ? createSingleTabApp(options) : <InsecurePageNotice />;
   registerRootComponent(() => <AppFrame>{content}</AppFrame>);
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
+import { useLayout } from '../theme/use-layout';
 import { Icon } from './Icon';
 import type { IconName } from './icon-names';
 import { Text } from './Text';
@@ -12,8 +13,9 @@ interface FormIntroProps {
 
 /** The icon, heading and sentence above a short form. */
 export function FormIntro({ icon, title, message }: FormIntroProps) {
+  const isWide = useLayout().hasSidebar;
   return (
-    <View style={styles.intro}>
+    <View style={[styles.intro, isWide && styles.wideIntro]}>
       <Icon name={icon} size={48} color="accent" />
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
@@ -25,5 +27,6 @@ export function FormIntro({ icon, title, message }: FormIntroProps) {
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.sm, marginBottom: spacing.sm },
+  wideIntro: { marginTop: spacing.section },
   title: { marginTop: spacing.xs },
 });

@@ -4,9 +4,9 @@ import { sizes, spacing } from '../theme/metrics';
 import { Icon } from './Icon';
 import type { IconName } from './icon-names';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-export interface FormRowProps {
+export interface FormRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked'> {
   label: string;
   detail?: string;
   value?: string;
@@ -29,11 +29,12 @@ export function FormRow({
   isDisabled,
   onPress,
   trailing = onPress && !tone ? <Icon name="chevronRight" size={20} color="muted" /> : null,
+  ...accessibilityProps
 }: FormRowProps) {
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={tone ?? 'muted'} />}
-      <View style={styles.text}>
+      <View style={value ? styles.textBesideValue : styles.text}>
         <Text color={tone}>{label}</Text>
         {detail ? (
           <Text variant="detail" color="muted">
@@ -42,7 +43,7 @@ export function FormRow({
         ) : null}
       </View>
       {value ? (
-        <Text color="muted" numberOfLines={1} style={styles.value}>
+        <Text color="muted" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       ) : null}
@@ -51,7 +52,7 @@ export function FormRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable disabled={isDisabled} onPress={onPress} style={styles.row}>
+    <Touchable disabled={isDisabled} onPress={onPress} style={styles.row} {...accessibilityProps}>
       {content}
     </Touchable>
   );
@@ -67,5 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
-  value: { maxWidth: '60%' },
+  textBesideValue: { flexGrow: 1, maxWidth: '65%' },
+  value: { flexShrink: 1, minWidth: 0, marginStart: 'auto', textAlign: 'right' },
 });

@@ -12,6 +12,8 @@ interface OverlayProps {
   onClose(): void;
   /** Ignores presses outside the content, so that a stray tap cannot discard typed text. */
   isPersistent?: boolean;
+  /** Called once the layer is on screen and can hold the focus. */
+  onShow?(): void;
   /** Positions the content. */
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -23,6 +25,7 @@ export function Overlay({
   isDimmed = true,
   isPersistent,
   onClose,
+  onShow,
   style,
   children,
 }: OverlayProps) {
@@ -36,16 +39,18 @@ export function Overlay({
       animationType={isDimmed ? 'fade' : 'none'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
+      onShow={onShow}
     >
+      <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
+        {children}
+      </KeyboardAvoidingView>
+      {/* After the content, because a browser focuses the first element of a dialog. */}
       <Pressable
         aria-hidden
         tabIndex={-1}
         onPress={isPersistent ? undefined : onClose}
         style={[styles.backdrop, isDimmed && { backgroundColor: colors.scrim }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
-        {children}
-      </KeyboardAvoidingView>
       <ToastOutlet />
     </Modal>
   );
@@ -53,5 +58,5 @@ export function Overlay({
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0, cursor: 'auto' },
-  content: { flex: 1, pointerEvents: 'box-none' },
+  content: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
 });

@@ -50,8 +50,10 @@ export function Screen({
         paddingRight: insets.right,
       }}
     >
-      <ScreenHeader {...headerProps} />
-      {banner}
+      <View style={WIDTH_STYLES[layout]}>
+        <ScreenHeader {...headerProps} />
+        {banner}
+      </View>
       {layout === 'fill' ? (
         <View style={styles.fill}>{children}</View>
       ) : (
@@ -59,7 +61,7 @@ export function Screen({
           {children}
         </ScrollingContent>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <View style={[styles.formWidth, styles.footer]}>{footer}</View> : null}
     </View>
   );
 }
@@ -69,7 +71,9 @@ interface ScrollingContentProps extends Pick<ScreenProps, 'onRefresh' | 'childre
 }
 
 function ScrollingContent({ layout, onRefresh, children }: ScrollingContentProps) {
+  const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const refreshControl = onRefresh && (
     <RefreshControl
       refreshing={isRefreshing}
@@ -80,38 +84,41 @@ function ScrollingContent({ layout, onRefresh, children }: ScrollingContentProps
     />
   );
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={[
-        styles.scrollContent,
-        layout !== 'scroll' && styles.column,
-        layout === 'form' && styles.form,
-      ]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+    <View style={[styles.scrollFrame, isScrolled && { borderColor: colors.hairline }]}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        scrollEventThrottle={16}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        contentContainerStyle={[
+          styles.scrollContent,
+          WIDTH_STYLES[layout],
+          layout !== 'scroll' && styles.column,
+          layout === 'form' && styles.form,
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  columnWidth: { alignSelf: 'center', width: '100%', maxWidth: sizes.columnWidth },
+  formWidth: { alignSelf: 'center', width: '100%', maxWidth: sizes.formWidth },
+  scrollFrame: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth, borderColor: 'transparent' },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.group },
-  column: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.columnWidth,
-    gap: spacing.group,
-    paddingTop: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-  },
-  form: { maxWidth: sizes.formWidth, gap: spacing.gutter },
-  footer: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.formWidth,
-    gap: spacing.sm,
-    padding: spacing.gutter,
-  },
+  column: { gap: spacing.group, paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+  form: { gap: spacing.gutter },
+  footer: { gap: spacing.sm, padding: spacing.gutter },
 });
+
+const WIDTH_STYLES = {
+  fill: null,
+  scroll: null,
+  column: styles.columnWidth,
+  grouped: styles.columnWidth,
+  form: styles.formWidth,
+};

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../theme/metrics';
-import { useColors } from '../theme/use-colors';
+import { useColors, useIsDark } from '../theme/use-colors';
 import { Icon } from './Icon';
 import type { IconName } from './icon-names';
 import { Text } from './Text';
@@ -21,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const selectedColor = useIsDark() ? colors.pressed : colors.page;
   return (
     <View
       role="tablist"
@@ -39,7 +40,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.page }]}>
+            <View style={[styles.segment, isSelected && { backgroundColor: selectedColor }]}>
               {option.icon && <Icon name={option.icon} size={16} color={color} />}
               <Text variant="detailStrong" color={color} isCentered style={styles.label}>
                 {option.label}

@@ -8,6 +8,8 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
+const SHEET_PADDING = 20;
+
 interface SheetProps {
   title: string;
   isVisible?: boolean;
@@ -40,7 +42,7 @@ export function Sheet({
       <View
         style={[
           styles.sheet,
-          { backgroundColor: colors.surface },
+          { backgroundColor: colors.surface, borderColor: colors.hairline },
           isCentered ? styles.centeredSheet : { paddingBottom: insets.bottom },
           layout === 'fill' && styles.tallSheet,
         ]}
@@ -74,16 +76,20 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.dialog,
     borderTopRightRadius: radii.dialog,
   },
-  centeredSheet: { maxWidth: sizes.formWidth, borderRadius: radii.dialog },
+  centeredSheet: {
+    maxWidth: sizes.formWidth,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: radii.dialog,
+  },
   tallSheet: { height: 640 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.md,
-    paddingStart: spacing.group,
+    paddingStart: SHEET_PADDING,
     paddingBottom: spacing.xs,
   },
   fill: { flex: 1 },
-  column: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: spacing.sm },
-  footer: { gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.sm },
+  column: { gap: spacing.gutter, padding: SHEET_PADDING, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, padding: SHEET_PADDING, paddingTop: spacing.sm },
 });

@@ -31,7 +31,7 @@ export function TextField({
 }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.accent : colors.hairline;
+  const validBorderColor = isFocused ? colors.accent : colors.outline;
   const borderColor = error ? colors.danger : validBorderColor;
 
   return (

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { findFocusedRoute } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Mark } from '../artwork/Mark';
 import { DeviceSwitcher } from '../features/spaces/DeviceSwitcher';
@@ -13,6 +14,7 @@ import { useTabItems, type TabItem } from './use-tab-items';
 export function Sidebar(props: BottomTabBarProps) {
   const colors = useColors();
   const items = useTabItems(props);
+  const screenParams: { nodeId?: string } | undefined = findFocusedRoute(props.state)?.params;
   const { top, bottom, left } = props.insets;
   return (
     <View
@@ -33,7 +35,10 @@ export function Sidebar(props: BottomTabBarProps) {
             <SidebarRow key={item.name} {...item} />
           ))}
         </View>
-        <DeviceSwitcher currentTab={items.find((item) => item.isSelected)?.name} />
+        <DeviceSwitcher
+          currentTab={items.find((item) => item.isSelected)?.name}
+          screenNodeId={screenParams?.nodeId}
+        />
       </ScrollView>
     </View>
   );

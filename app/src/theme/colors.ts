@@ -9,7 +9,8 @@ export const lightColors = {
   text: '#000000',
   muted: '#5F6268',
   hairline: '#C8CACD',
-  switchTrack: '#8B8F96',
+  /** The edge of a control, with a contrast of 3. */
+  outline: '#80848B',
   accent: '#0A6C66',
   onAccent: '#FFFFFF',
   good: '#1B6E37',
@@ -33,7 +34,7 @@ export const darkColors: Colors = {
   text: '#FFFFFF',
   muted: '#B4B8BE',
   hairline: '#3A3C3F',
-  switchTrack: '#787C83',
+  outline: '#8B8F96',
   accent: '#4FD1C5',
   onAccent: '#00302C',
   good: '#5BD07F',

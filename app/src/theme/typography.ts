@@ -25,7 +25,12 @@ export const textStyles = {
   detailStrong: { fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 18 },
   captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 18 },
-  code: { fontFamily: fontFamilies.monospace, fontSize: 14, lineHeight: 20 },
+  code: {
+    fontFamily: fontFamilies.monospace,
+    fontSize: 14,
+    lineHeight: 20,
+    fontVariant: ['no-contextual'],
+  },
   largeCode: { fontFamily: fontFamilies.monospace, fontSize: 24, lineHeight: 32, letterSpacing: 3 },
 } satisfies Record<string, TextStyle>;
 

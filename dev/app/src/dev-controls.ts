@@ -1,11 +1,11 @@
 import type { Client } from '@tuckloft/core/client/client';
-import type { MemoryGallery } from '@tuckloft/dev/stand-ins/memory-gallery';
 import type { DevSwitches } from './dev-switches';
+import type { SampleGallery } from './photos/sample-gallery';
 
 /** What browser tests and the developer's console reach as `window.tuckloftDev`. */
 export interface DevControls {
   switches: DevSwitches;
-  gallery: MemoryGallery;
+  gallery: SampleGallery;
   client: Client;
   readLog(): string;
 }

@@ -2,13 +2,13 @@ import type { PhotoPlatform } from '@tuckloft/app/src/features/photos/photo-plat
 import type { AppRuntime } from '@tuckloft/app/src/platform/app-runtime';
 import { createAppRuntime, type AppParts } from '@tuckloft/app/src/platform/create-app-runtime';
 import { createBrowserParts } from '@tuckloft/browser/src/browser-parts';
-import type { MemoryGallery } from '@tuckloft/dev/stand-ins/memory-gallery';
 import { createNetworkCut } from '@tuckloft/dev/stand-ins/network-cut';
 import { createRelaySwitch } from '@tuckloft/dev/stand-ins/relay-switch';
 import { createSwitchableNetwork } from '@tuckloft/dev/stand-ins/switchable-network';
 import { fetchDevState } from './dev-api';
 import type { DevControls } from './dev-controls';
 import type { DevSwitches } from './dev-switches';
+import type { SampleGallery } from './photos/sample-gallery';
 import { saveSampleSecrets } from './remote-apps/save-sample-secrets';
 import { createLocalPushChannel } from './stand-ins/local-push-channel';
 import { createPanelNotifier } from './stand-ins/panel-notifier';
@@ -18,7 +18,7 @@ import { createTestPurchaseStore } from './stand-ins/test-purchase-store';
 /** Builds the app from the browser's real adapters and stand-ins for what only a phone has. */
 export async function createDevRuntime(
   switches: DevSwitches,
-  photos: PhotoPlatform & { gallery: MemoryGallery },
+  photos: PhotoPlatform & { gallery: SampleGallery },
 ): Promise<AppRuntime> {
   const [devState, browserParts] = await Promise.all([fetchDevState(), createBrowserParts()]);
   const runtime = await createAppRuntime({

@@ -22,7 +22,6 @@ export function DeviceRow({ node }: DeviceRowProps) {
   const captionParts = [
     formatStorageUse(node),
     node.role !== 'owner' && `Shared by ${node.ownerName}`,
-    node.health.indexing && formatIndexing(node.health.indexing),
   ];
   return (
     <>
@@ -44,6 +43,11 @@ export function DeviceRow({ node }: DeviceRowProps) {
           <Text variant="caption" color="muted" numberOfLines={2} isTabular>
             {captionParts.filter(Boolean).join(' · ')}
           </Text>
+          {node.health.indexing && (
+            <Text variant="caption" color="accent" isTabular>
+              {formatIndexing(node.health.indexing)}
+            </Text>
+          )}
         </View>
         <Icon name="chevronRight" size={20} color="muted" />
       </Touchable>
@@ -61,6 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: 14,
   },
-  text: { flex: 1 },
+  text: { flex: 1, alignSelf: 'flex-start' },
   bar: { marginTop: spacing.sm, marginBottom: 6 },
 });

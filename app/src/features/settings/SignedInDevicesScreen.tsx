@@ -70,7 +70,7 @@ function SessionRow({ device }: { device: SignedInDevice }) {
   return (
     <ListRow
       title={device.name}
-      detail={`Active ${activity} · Since ${formatDate(device.createdAt)}`}
+      detail={`Active ${activity}\nSigned in ${formatDate(device.createdAt)}`}
       leading={<DevicePicture device={device} size={40} />}
       actions={
         !device.isCurrent && (

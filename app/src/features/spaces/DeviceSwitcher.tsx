@@ -2,7 +2,7 @@ import type { StorageNode } from '@tuckloft/core/contract/models/storage-node';
 import { getPressAnchor, useMenu, type MenuItem } from '../../kit/menu/use-menu';
 import type { TabName } from '../../navigation/route-table';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { useNodes } from '../../queries/nodes';
+import { useNode, useNodes } from '../../queries/nodes';
 import { NodeCapsule } from './NodeCapsule';
 import { listSpaces } from './space-selection';
 import { useOpenSpace } from './use-open-space';
@@ -10,17 +10,20 @@ import { useSelectedSpace } from './use-selected-space';
 
 interface DeviceSwitcherProps {
   currentTab: TabName | undefined;
+  /** The node that the current screen is about, if its params name one. */
+  screenNodeId: string | undefined;
 }
 
 /** Moves both Files and Photos to another node, keeping each on its kind of space. */
-export function DeviceSwitcher({ currentTab }: DeviceSwitcherProps) {
+export function DeviceSwitcher({ currentTab, screenNodeId }: DeviceSwitcherProps) {
   const { nodes } = useNodes();
   const { openMenu } = useMenu();
   const { openScreen } = useAppNavigation();
   const { openFiles } = useOpenSpace();
   const files = useSelectedSpace('files');
   const photos = useSelectedSpace('photos');
-  const currentNode = (currentTab === 'PhotosTab' ? photos : files).selection?.node;
+  const currentNode =
+    useNode(screenNodeId) ?? (currentTab === 'PhotosTab' ? photos : files).selection?.node;
   if (!currentNode) return null;
 
   function switchNode(node: StorageNode) {

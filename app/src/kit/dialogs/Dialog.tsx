@@ -11,14 +11,17 @@ interface DialogProps {
   buttons: ReactNode;
   isPersistent?: boolean;
   onClose(): void;
+  onShow?(): void;
   children?: ReactNode;
 }
 
-export function Dialog({ title, message, buttons, isPersistent, onClose, children }: DialogProps) {
+export function Dialog({ title, message, buttons, children, ...overlayProps }: DialogProps) {
   const colors = useColors();
   return (
-    <Overlay label={title} isPersistent={isPersistent} onClose={onClose} style={styles.center}>
-      <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+    <Overlay label={title} style={styles.center} {...overlayProps}>
+      <View
+        style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.hairline }]}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} variant="section">
             {title}
@@ -38,6 +41,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.dialogWidth,
     maxHeight: '85%',
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radii.dialog,
   },
   content: { gap: spacing.md, padding: spacing.group },

@@ -12,7 +12,7 @@ interface PromptDialogProps {
 }
 
 export function PromptDialog({ request, onClose }: PromptDialogProps) {
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { text: request.initialValue ?? '' },
   });
   const cancelDialog = () => onClose(null);
@@ -30,6 +30,7 @@ export function PromptDialog({ request, onClose }: PromptDialogProps) {
       message={request.message}
       isPersistent={formState.isDirty}
       onClose={cancelDialog}
+      onShow={() => setFocus('text')}
       buttons={
         <>
           <Button variant="plain" size="small" label="Cancel" onPress={cancelDialog} />
@@ -51,7 +52,6 @@ export function PromptDialog({ request, onClose }: PromptDialogProps) {
         autoCapitalize={request.isSecret ? 'none' : 'sentences'}
         keyboardType={request.keyboardType}
         autoCorrect={false}
-        autoFocus
         selectTextOnFocus
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}

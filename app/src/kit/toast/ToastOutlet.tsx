@@ -73,6 +73,7 @@ function Toast({ message, action, onClose }: ToastContent & { onClose(): void })
 const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
+    zIndex: 2,
     left: spacing.gutter,
     right: spacing.gutter,
     alignItems: 'center',

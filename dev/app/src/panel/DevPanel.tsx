@@ -29,9 +29,9 @@ export function DevPanel({ switches, gallery }: DevPanelProps) {
         aria-label="Dev panel"
         feedback="fade"
         onPress={() => setIsOpen(true)}
-        style={[styles.handle, { backgroundColor: colors.warning }]}
+        style={[styles.handle, { backgroundColor: colors.tile }]}
       >
-        <Text variant="captionStrong" color="page">
+        <Text variant="captionStrong" color="muted" style={styles.label}>
           Dev
         </Text>
       </Touchable>
@@ -45,6 +45,7 @@ export function DevPanel({ switches, gallery }: DevPanelProps) {
 }
 
 const styles = StyleSheet.create({
+  label: { fontSize: 10, lineHeight: 14 },
   handle: {
     position: 'absolute',
     top: 0,

@@ -31,7 +31,9 @@ export function StorageChart({ shares, totalBytes }: StorageChartProps) {
           {shares.map(({ label, byteCount, color }) => (
             <View key={label} role="listitem" accessible style={styles.entry}>
               <View style={[styles.swatch, { backgroundColor: color }]} />
-              <Text variant="caption">{label}</Text>
+              <Text variant="caption" style={styles.label}>
+                {label}
+              </Text>
               <Text variant="caption" color="muted" isTabular>
                 {formatBytes(byteCount)}
               </Text>
@@ -46,7 +48,13 @@ export function StorageChart({ shares, totalBytes }: StorageChartProps) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 1, height: 12, overflow: 'hidden', borderRadius: radii.badge },
   segment: { minWidth: 3 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gutter, rowGap: spacing.xs },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.xs,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: '46%' },
+  label: { flexGrow: 1 },
   swatch: { width: 8, height: 8, borderRadius: radii.capsule },
 });
