@@ -1,4 +1,4 @@
-import { parseInput } from '../contract/errors';
+import { parseInput, TuckloftError } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
 import { fileQuerySchema, type FilePage, type FileQueryInput } from '../contract/models/file-query';
 import { findFileById, listFiles } from '../file-index/file-queries';
@@ -31,6 +31,24 @@ interface FileReaderParts {
 export function createFileReader(parts: FileReaderParts): FileReader {
   const { database, hub, nodes, connections, sync, changeFeed } = parts;
 
+  /** Such a node can have changes that neither the hub nor the replica knows. */
+  const isReachableOnlyByLink = (nodeId: string) =>
+    connections.store.getState().statuses[nodeId]?.phase === 'connected' &&
+    !nodes.isReachableThroughHub(nodeId);
+
+  async function findFileOnNode(nodeId: string, id: string): Promise<FileEntry | null> {
+    try {
+      // An empty range returns only the entry.
+      return (
+        await connections.getConnection(nodeId).call('GET /files/:id/content', { id, length: 0 })
+      ).file;
+    } catch (error) {
+      // The id is a folder or belongs to another node, or the link is lost. The replica answers then.
+      if (error instanceof TuckloftError) return null;
+      throw error;
+    }
+  }
+
   /** Returns the most current source that answers promptly, and the one to use if it does not. */
   function chooseSources(spaceId: string): [ListingSource, ListingSource?] {
     const { node } = nodes.getSpace(spaceId);
@@ -39,8 +57,7 @@ export function createFileReader(parts: FileReaderParts): FileReader {
     if (!completeSpaceIds.includes(spaceId))
       return isHubReachable ? ['hub', 'node'] : ['node', 'hub'];
 
-    const isLinked = connections.store.getState().statuses[node.id]?.phase === 'connected';
-    if (isLinked && !nodes.isReachableThroughHub(node.id)) return ['node', 'replica'];
+    if (isReachableOnlyByLink(node.id)) return ['node', 'replica'];
     return isCatchingUp && isHubReachable ? ['hub', 'replica'] : ['replica'];
   }
 
@@ -65,6 +82,10 @@ export function createFileReader(parts: FileReaderParts): FileReader {
       }
     },
     async getFile(id) {
+      for (const node of nodes.store.getState().nodes) {
+        const file = isReachableOnlyByLink(node.id) && (await findFileOnNode(node.id, id));
+        if (file) return file;
+      }
       return (await findFileById(database, id)) ?? (await hub.call('GET /files/:id', { id })).file;
     },
   };

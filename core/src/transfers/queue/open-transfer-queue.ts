@@ -62,6 +62,13 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
     if (!isClosed) scheduler.scheduleRecords(queuedRecords);
   }
 
+  function requeueRecords(stoppedRecords: TransferRecord[]): void {
+    for (const record of stoppedRecords) {
+      records.updateTransfer(record, { ...NO_FAILURE, state: 'queued' });
+    }
+    scheduleRecords(stoppedRecords);
+  }
+
   async function releaseRecord(record: TransferRecord): Promise<void> {
     try {
       await getJobHandler(handlers, record.job).releaseJob?.(record);
@@ -95,12 +102,11 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
   }
 
   async function stopRecord(record: TransferRecord, state: 'paused' | 'cancelled'): Promise<void> {
-    const wasActive = isActive(record);
     await scheduler.unscheduleRecord(record);
     try {
       await getJobHandler(handlers, record.job).stopRemoteWork?.(record, state);
     } catch (error) {
-      if (wasActive && !isFinished(record)) scheduleRecords([record]);
+      if (isActive(record)) requeueRecords([record]);
       throw error;
     }
     if (isFinished(record)) return;
@@ -179,9 +185,7 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
       const stoppedRecords = (await findRecords(ids)).filter(
         (record) => !isActive(record) && !isFinished(record),
       );
-      for (const record of stoppedRecords)
-        records.updateTransfer(record, { ...NO_FAILURE, state: 'queued' });
-      scheduleRecords(stoppedRecords);
+      requeueRecords(stoppedRecords);
       await records.flushUpdates();
     },
     async clearFinishedTransfers() {
