@@ -1,0 +1,56 @@
+import type { EndpointInput, EndpointTable } from '@tuckloft/core/contract/endpoint';
+import type { ErrorCode } from '@tuckloft/core/contract/errors';
+import type { AccessScene, CallerName, SceneSpace } from './access-scene';
+
+export type Outcome = 'ok' | ErrorCode;
+export type Outcomes = Record<CallerName, Outcome>;
+
+export interface AccessCase<Input> {
+  description?: string;
+  expected: Outcomes;
+  /** Runs once for each caller. */
+  buildInput(scene: AccessScene): Input | Promise<Input>;
+  /** The route ends a sign-in or a pairing, so the case gets a scene of its own. */
+  isDestructive?: boolean;
+}
+
+export type AccessRows<Routes extends EndpointTable> = {
+  [Name in keyof Routes]: AccessCase<EndpointInput<Routes[Name]>>[];
+};
+
+/** The outcomes of each kind of route, given how a server refuses the three callers without access. */
+export function defineOutcomes(refusals: Pick<Outcomes, 'revoked' | 'stranger' | 'signedOut'>) {
+  const expectForMembers = (outcome: Outcome): Outcomes => ({
+    ...refusals,
+    owner: outcome,
+    readwrite: outcome,
+    read: outcome,
+  });
+  const readers = expectForMembers('ok');
+  const writers: Outcomes = { ...readers, read: 'read_only' };
+  const ownerOnly: Outcomes = { ...expectForMembers('forbidden'), owner: 'ok' };
+
+  /** One case in the shared space, and one in a private space that every caller must not find. */
+  function defineSpaceCases<Input>(
+    expected: Outcomes,
+    buildInput: (space: SceneSpace) => Input | Promise<Input>,
+  ): AccessCase<Input>[] {
+    return [
+      {
+        description: 'in the shared space',
+        expected,
+        buildInput: (scene) => buildInput(scene.sharedSpace),
+      },
+      {
+        description: "in another member's private space",
+        expected: expectForMembers('not_found'),
+        buildInput: (scene) => buildInput(scene.foreignSpace),
+      },
+    ];
+  }
+
+  return { readers, writers, ownerOnly, expectForMembers, defineSpaceCases };
+}
+
+export const buildSpaceInput = ({ spaceId }: SceneSpace) => ({ id: spaceId });
+export const buildFileInput = ({ photo }: SceneSpace) => ({ id: photo.id });
