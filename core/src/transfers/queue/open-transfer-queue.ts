@@ -3,7 +3,7 @@ import { TuckloftError } from '../../contract/errors';
 import { sleep } from '../../ports/clock';
 import type { SqlDatabase } from '../../ports/sql-database';
 import { isTransferActive, type Transfer } from '../transfer';
-import type { QueuedUpload, TransferQueue } from '../transfer-queue';
+import type { TransferQueue } from '../transfer-queue';
 import { createRecordFactory } from './record-factory';
 import { getJobHandler, type TransferRecord } from './transfer-job';
 import { createTransferRecords } from './transfer-records';
@@ -33,12 +33,6 @@ export interface OpenTransferQueue extends TransferQueue {
 const isFinished = ({ transfer }: TransferRecord) =>
   transfer.state === 'done' || transfer.state === 'cancelled';
 const isActive = ({ transfer }: TransferRecord) => isTransferActive(transfer);
-
-/** True when `upload` is a later save of the same edit, which replaces the unsent one in `record`. */
-function isSupersededEdit({ job }: TransferRecord, upload: QueuedUpload): boolean {
-  if (job.type !== 'upload' || !job.base || !upload.base) return false;
-  return job.base.fileId === upload.base.fileId && job.base.version === upload.base.version;
-}
 
 /** Returns at once. Saved transfers load in the background, and each method waits for them. */
 export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue {
@@ -139,20 +133,8 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
   return {
     store: records.store,
 
-    async enqueueUploads(spaceId, uploads) {
-      await loading;
-      const edits = uploads.filter(({ base }) => base);
-      const supersededRecords = edits.flatMap((edit) =>
-        records
-          .listRecords()
-          .filter((record) => !isFinished(record) && isSupersededEdit(record, edit)),
-      );
-      const transferIds = await enqueueItems(uploads, (upload) =>
-        factory.buildUpload(spaceId, upload),
-      );
-      if (supersededRecords.length > 0) await stopRecords(supersededRecords, 'cancelled');
-      return transferIds;
-    },
+    enqueueUploads: (spaceId, uploads) =>
+      enqueueItems(uploads, (upload) => factory.buildUpload(spaceId, upload)),
     enqueueDownloads: async (files) =>
       enqueueItems(await factory.buildDownloads(files), (record) => record),
     enqueueSends: (files, target) => enqueueItems(files, (file) => factory.buildSend(file, target)),
