@@ -1,5 +1,5 @@
 import { TuckloftError, type ErrorCode } from '@tuckloft/core/contract/errors';
-import { isSystemError } from '../cli/local/system-errors';
+import { hasSystemCode, isSystemError } from '../cli/local/system-errors';
 
 const ERROR_CODES_BY_SYSTEM_CODE: Record<string, ErrorCode> = {
   ENOENT: 'not_found',
@@ -37,4 +37,15 @@ export async function withDiskErrors<Result>(
   } catch (error) {
     throw toDiskError(error);
   }
+}
+
+/** For calls that some network shares and FAT mounts do not offer. Other failures still count. */
+export function skipIfUnsupported(operation: () => void | Promise<void>): Promise<void> {
+  return withDiskErrors(async () => {
+    try {
+      await operation();
+    } catch (error) {
+      if (!hasSystemCode(error, 'EINVAL', 'ENOTSUP', 'EPERM')) throw error;
+    }
+  });
 }

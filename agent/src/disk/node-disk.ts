@@ -8,7 +8,7 @@ import type { Disk, DiskEntry, DiskStat } from '@tuckloft/vault/disk/disk';
 import { flushDirectory } from '../cli/local/flush-directory';
 import { hasSystemCode, ignoreMissingPath } from '../cli/local/system-errors';
 import { createTreeWatcher, watchSingleDirectory } from './directory-watcher';
-import { toDiskError, withDiskErrors } from './disk-errors';
+import { skipIfUnsupported, toDiskError, withDiskErrors } from './disk-errors';
 import { openNodeFile, toDiskStat } from './node-file';
 import { toDiskVolume } from './volume';
 
@@ -118,7 +118,7 @@ export function createNodeDisk(storageDirectory: string): Disk {
     replaceFile: (fromPath, toPath) =>
       withDiskErrors(() => renameWhenFree(toSystemPath(fromPath), toSystemPath(toPath))),
     remove: (path) => withDiskErrors(() => removePath(toSystemPath(path))),
-    flushDirectory: (path) => withDiskErrors(() => flushDirectory(toSystemPath(path))),
+    flushDirectory: (path) => skipIfUnsupported(() => flushDirectory(toSystemPath(path))),
     watchDirectory: (path, listener) => watchDirectory(resolve(join(rootPath, path)), listener),
   };
 }

@@ -1,7 +1,7 @@
 import fs, { type BigIntStats } from 'node:fs';
 import { promisify } from 'node:util';
 import type { DiskFile, DiskStat } from '@tuckloft/vault/disk/disk';
-import { withDiskErrors } from './disk-errors';
+import { skipIfUnsupported, withDiskErrors } from './disk-errors';
 
 // Plain descriptors cost less per small file than the handles of node:fs/promises.
 const openDescriptor = promisify(fs.open);
@@ -67,7 +67,7 @@ export async function openNodeFile(systemPath: string, mode: 'read' | 'write'): 
     write: (buffers, offset) => withDiskErrors(() => writeFully(descriptor, buffers, offset)),
     truncate: (sizeBytes) => withDiskErrors(() => truncateDescriptor(descriptor, sizeBytes)),
     setModifiedTime: (modifiedAtMs) =>
-      withDiskErrors(() =>
+      skipIfUnsupported(() =>
         fs.futimesSync(descriptor, new Date(modifiedAtMs), new Date(modifiedAtMs)),
       ),
     stat: () => withDiskErrors(() => toDiskStat(fs.fstatSync(descriptor, { bigint: true }))),

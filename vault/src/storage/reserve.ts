@@ -17,3 +17,8 @@ export async function createReserve(disk: Disk): Promise<void> {
 export function releaseReserve(disk: Disk): Promise<void> {
   return disk.remove(RESERVE_PATH);
 }
+
+/** SQLite needs a little free space even to open the index. */
+export async function releaseReserveIfFull(disk: Disk): Promise<void> {
+  if ((await disk.getVolume()).freeBytes < RESERVE_BYTES) await releaseReserve(disk);
+}

@@ -14,9 +14,10 @@ import {
   writeMarker,
   type Marker,
 } from './marker';
+import { releaseReserveIfFull } from './reserve';
 
 const STORAGE_ID_STORE_KEY = 'storage-id';
-export const DISK_CHECK_INTERVAL_MS = 2_000;
+const DISK_CHECK_INTERVAL_MS = 2_000;
 
 export interface StorageLifecycle {
   /** Rejects when the storage directory cannot be used. A missing disk is not a failure. */
@@ -68,13 +69,13 @@ export function createStorageLifecycle(
         await createDirectories(disk, space.contentPath);
         await journal.loadSpace(space);
       }
-      await writeMarker(disk, marker);
-      await storage.adoptMarker(marker);
+      await storage.saveMarker(marker);
     });
   }
 
   async function loadStorage(savedMarker: Marker): Promise<void> {
     let marker = savedMarker;
+    await releaseReserveIfFull(disk);
     await (indexConnection.isCorrupt() ? indexConnection.recreate() : indexConnection.open());
     await migrateIndex(database);
     await createStorageMetadata(disk);

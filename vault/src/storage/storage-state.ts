@@ -1,9 +1,10 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccessState } from '../access/access-store';
 import type { Disk } from '../disk/disk';
 import { MARKER_PATH } from './layout';
-import type { Marker, MarkerSpace } from './marker';
+import { writeMarker, type Marker, type MarkerSpace } from './marker';
 
 interface StorageStatus {
   isOpen: boolean;
@@ -16,8 +17,9 @@ interface StorageStatus {
 export interface StorageState {
   store: StoreApi<StorageStatus>;
   requireOpen(): void;
-  /** Publishes `marker`, which was just read from the disk or written to it. */
+  /** Publishes `marker`, which was just read from the disk. */
   adoptMarker(marker: Marker): Promise<void>;
+  saveMarker(marker: Marker): Promise<void>;
   /** Looks at the disk now. False when it went missing, was swapped or was restored. */
   hasSameMarker(): Promise<boolean>;
   /** Throws `disk_missing` unless `hasSameMarker`. */
@@ -37,6 +39,8 @@ export function createStorageState(disk: Disk, access: StoreApi<AccessState>): S
     isMissing: false,
     marker: null,
   }));
+  // A check in the middle of a save would take the node's own new marker for another disk.
+  const runSerially = pLimit(1);
   let markerSignature: string | null = null;
 
   async function readMarkerSignature(): Promise<string | null> {
@@ -44,19 +48,25 @@ export function createStorageState(disk: Disk, access: StoreApi<AccessState>): S
     return stat && JSON.stringify(stat);
   }
 
-  async function hasSameMarker(): Promise<boolean> {
-    // A disk that cannot answer counts as missing.
-    const signature = await readMarkerSignature().catch(() => null);
-    return signature !== null && signature === markerSignature;
+  function hasSameMarker(): Promise<boolean> {
+    return runSerially(async () => {
+      // A disk that cannot answer counts as missing.
+      const signature = await readMarkerSignature().catch(() => null);
+      return signature !== null && signature === markerSignature;
+    });
+  }
+
+  async function adoptMarker(marker: Marker): Promise<void> {
+    markerSignature = await readMarkerSignature();
+    store.setState({ marker });
   }
 
   return {
     store,
     hasSameMarker,
-    async adoptMarker(marker) {
-      markerSignature = await readMarkerSignature();
-      store.setState({ marker });
-    },
+    adoptMarker,
+    saveMarker: (marker) =>
+      runSerially(() => writeMarker(disk, marker).then(() => adoptMarker(marker))),
     requireOpen() {
       const { isOpen, isMissing } = store.getState();
       if (!isOpen) throw isMissing ? new TuckloftError('disk_missing') : createNotReadyError();

@@ -143,7 +143,12 @@ export function writeStagedFile(
 
 async function discardUnconfirmedBytes(staged: StagedFile, file: DiskFile): Promise<void> {
   if (staged.readBack && staged.readBack.offset > staged.confirmedOffset) staged.readBack = null;
-  if (staged.isStarted) await file.truncate(staged.confirmedOffset);
+  if (staged.isStarted) {
+    // The running hash must not vouch for chunks that another program has removed.
+    if ((await file.stat()).sizeBytes < staged.confirmedOffset)
+      throw new TuckloftError('hash_mismatch');
+    await file.truncate(staged.confirmedOffset);
+  }
   staged.isStarted = true;
 }
 
