@@ -54,6 +54,7 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
   let acknowledgedBytes = 0;
   let baseRoundTripMs = Infinity;
   let baseMeasuredAt = clock.now();
+  let lastPongAt = clock.now();
   let isDraining = false;
   let virtualTime = 0;
 
@@ -88,6 +89,12 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
     }
   }
 
+  /** A fast link that never fills its window still gains from larger writes and fewer pings. */
+  function canUseLargerWindow(deliveredBytes: number): boolean {
+    const bytesPerMs = deliveredBytes / Math.max(clock.now() - lastPongAt, 1);
+    return !isDraining && (pendingWrites.length > 0 || bytesPerMs * TARGET_DELAY_MS > windowBytes);
+  }
+
   /** Over one round trip, moves the window half of the way to the size that gives the target delay. */
   function adjustWindow(roundTripMs: number, deliveredBytes: number): void {
     baseRoundTripMs = Math.min(baseRoundTripMs, roundTripMs);
@@ -95,8 +102,7 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
     // The path itself may have become longer. Only an empty queue can show that.
     if (headroomMs < TARGET_DELAY_MS / 2)
       isDraining ||= clock.now() - baseMeasuredAt > BASE_LIFETIME_MS;
-    const isWindowLimited = pendingWrites.length > 0 && !isDraining;
-    if (headroomMs > 0 && !isWindowLimited) return;
+    if (headroomMs > 0 && !canUseLargerWindow(deliveredBytes)) return;
     const growthBytes = deliveredBytes * Math.min(headroomMs / roundTripMs / 2, 1);
     windowBytes = Math.min(Math.max(windowBytes + growthBytes, MIN_WINDOW_BYTES), MAX_WINDOW_BYTES);
   }
@@ -131,6 +137,7 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
       if (!ping) return;
       adjustWindow(Math.max(clock.now() - ping.sentAt, 1), ping.writtenBytes - acknowledgedBytes);
       acknowledgedBytes = ping.writtenBytes;
+      lastPongAt = clock.now();
       if (isDraining && pendingPings.length === 0) remeasureBaseRoundTrip();
       runPendingWrites();
     },

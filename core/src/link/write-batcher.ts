@@ -1,11 +1,13 @@
 import { Uint8ArrayList } from 'uint8arraylist';
 
 const NOISE_RECORD_PAYLOAD_BYTES = 65_519;
-const BATCH_BYTES = 4 * NOISE_RECORD_PAYLOAD_BYTES;
+const FLUSH_THRESHOLD_BYTES = 4 * NOISE_RECORD_PAYLOAD_BYTES;
+/** Below `MAX_PIPE_MESSAGE_BYTES`, also as base64. */
+const MAX_BATCH_BYTES = 8 * NOISE_RECORD_PAYLOAD_BYTES;
 
 /**
  * Returns a function that collects the writes of one turn of the event loop. Small frames then
- * share a Noise record and a socket message, and bulk data fills whole records.
+ * share a Noise record and a socket message.
  */
 export function createWriteBatcher(
   deferTask: (task: () => void) => void,
@@ -14,22 +16,22 @@ export function createWriteBatcher(
   const pending = new Uint8ArrayList();
   let isFlushScheduled = false;
 
-  function flushBytes(byteCount: number): void {
-    const batch = pending.sublist(0, byteCount);
-    pending.consume(byteCount);
-    writeBatch(batch);
-  }
-
-  function flushRemainder(): void {
-    isFlushScheduled = false;
-    if (pending.byteLength > 0) flushBytes(pending.byteLength);
+  function flushPending(): void {
+    while (pending.byteLength > 0) {
+      const batch = pending.sublist(0, Math.min(pending.byteLength, MAX_BATCH_BYTES));
+      pending.consume(batch.byteLength);
+      writeBatch(batch);
+    }
   }
 
   return (bytes) => {
     pending.append(bytes);
-    while (pending.byteLength >= BATCH_BYTES) flushBytes(BATCH_BYTES);
+    if (pending.byteLength >= FLUSH_THRESHOLD_BYTES) return flushPending();
     if (isFlushScheduled) return;
     isFlushScheduled = true;
-    deferTask(flushRemainder);
+    deferTask(() => {
+      isFlushScheduled = false;
+      flushPending();
+    });
   };
 }
