@@ -11,7 +11,8 @@ import { startServerProcess } from './server-process';
 
 const SECURITY_SETTINGS = {
   plain: 'server smb encrypt = off',
-  signing: 'server smb encrypt = off\n server signing = mandatory',
+  // Asynchronous I/O sends unsigned interim responses, which rclone 1.73 and earlier wrongly reject.
+  signing: 'server signing = mandatory\n aio read size = 0\n aio write size = 0',
   encryption: 'server smb encrypt = required',
 };
 const STATE_SETTINGS = [

@@ -96,6 +96,13 @@ function toRcloneError(description: string): Error {
   if (/network name not found|share name cannot be found/i.test(description)) {
     return new TuckloftError('remote_failed', 'That share was not found');
   }
+  // rclone's SMB library, up to at least rclone 1.73, rejects the interim responses of slow operations
+  // when signing is required, although the protocol leaves them unsigned. Encryption avoids that.
+  if (description.includes('signing required')) {
+    const message =
+      'This rclone has a fault with signed SMB. Update it, or turn on encryption for the share';
+    return new TuckloftError('remote_failed', message);
+  }
   if (/not found|does not exist/i.test(description)) return new TuckloftError('not_found');
   if (/permission denied|access denied/i.test(description)) return new TuckloftError('forbidden');
   return new Error(`rclone: ${description}`);
