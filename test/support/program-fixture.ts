@@ -14,6 +14,8 @@ export interface BuiltPrograms {
   distDirectory: string;
   /** Passed to `node` before the program's path, such as `--cpu-prof`. */
   nodeArguments?: string[];
+  /** A command that runs `node`, such as `nsenter`. */
+  launcher?: [string, ...string[]];
 }
 
 /** The built `tuckloft` program with a `TUCKLOFT_HOME` of its own. */
@@ -30,11 +32,14 @@ export async function buildTestPrograms(cleanup: CleanupStack): Promise<BuiltPro
   return { distDirectory };
 }
 
-function getCommand(
-  { distDirectory, nodeArguments = [] }: BuiltPrograms,
+export function getCommand(
+  { distDirectory, nodeArguments = [], launcher }: BuiltPrograms,
   name: string,
 ): [string, ...string[]] {
-  return [process.execPath, ...nodeArguments, join(distDirectory, name, 'main.mjs')];
+  const programArguments = [...nodeArguments, join(distDirectory, name, 'main.mjs')];
+  return launcher
+    ? [...launcher, process.execPath, ...programArguments]
+    : [process.execPath, ...programArguments];
 }
 
 export async function createCommandLine(
@@ -96,11 +101,16 @@ export async function startBuiltHub(
 export async function startBuiltAgent(
   cleanup: CleanupStack,
   programs: BuiltPrograms,
-  { hubUrl, owner, name }: { hubUrl: string; owner: HubClient; name: string },
+  {
+    hubUrl,
+    owner,
+    name,
+    host = '127.0.0.1',
+  }: { hubUrl: string; owner: HubClient; name: string; host?: string },
 ) {
   const storageDirectory = await createTemporaryDirectory(cleanup);
   const commandLine = await createCommandLine(cleanup, programs);
-  const listenOptions = ['--host', '127.0.0.1', '--port', String(await findFreePort())];
+  const listenOptions = ['--host', host, '--port', String(await findFreePort())];
   const startProcess = () =>
     commandLine.start(
       'serve',

@@ -1,8 +1,7 @@
 import { createCipheriv, randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
-import { createNodeHasher } from '@tuckloft/agent/adapters/hasher';
-import { readLocalFile } from '@tuckloft/agent/cli/local/file-source';
-import { hashStream } from '@tuckloft/core/streams/byte-stream';
+
+export { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
 
 const ZERO_BLOCK = Buffer.alloc(4 * 1024 * 1024);
 
@@ -16,8 +15,4 @@ function* generateRandomBlocks(sizeBytes: number): Generator<Buffer> {
 
 export function writeRandomFile(path: string, sizeBytes: number): Promise<void> {
   return writeFile(path, generateRandomBlocks(sizeBytes));
-}
-
-export async function hashLocalFile(path: string): Promise<string> {
-  return (await hashStream(readLocalFile(path), createNodeHasher)).contentHash;
 }

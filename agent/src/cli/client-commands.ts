@@ -9,7 +9,7 @@ export const REMOTE_PATH_HELP = 'DEVICE:private/path or DEVICE:shared/path';
 export function registerClientCommands(program: Command): void {
   program
     .command('login')
-    .description('sign in with a code that is sent by email and read from standard input')
+    .description('Sign in with a code that is sent by email and read from standard input')
     .requiredOption('--hub <url>', 'address of the server')
     .requiredOption('--email <address>', 'your email address')
     .option('--invite <code>', 'invitation code')
@@ -17,12 +17,12 @@ export function registerClientCommands(program: Command): void {
 
   program
     .command('logout')
-    .description('sign out on this computer')
+    .description('Sign out on this computer')
     .action(async () => (await import('./commands/login')).runLogout());
 
   program
     .command('ls')
-    .description('list a folder, or without a place, your devices')
+    .description('List a folder, or without a place, your devices')
     .argument('[place]', REMOTE_PATH_HELP)
     .option('-r, --recursive', 'include everything in subfolders')
     .option('--json', 'print JSON')
@@ -32,7 +32,7 @@ export function registerClientCommands(program: Command): void {
 
   program
     .command('put')
-    .description('copy files and folders into a folder on a device')
+    .description('Copy files and folders into a folder on a device')
     .usage('[options] <local...> <place>')
     .argument('<paths...>', `local files and folders, then ${REMOTE_PATH_HELP}`)
     .option('--replace', 'store a changed file as a new version, instead of keeping both')
@@ -45,7 +45,7 @@ export function registerClientCommands(program: Command): void {
 
   program
     .command('get')
-    .description('copy a file or folder from a device into a local folder')
+    .description('Copy a file or folder from a device into a local folder')
     .argument('<place>', REMOTE_PATH_HELP)
     .argument('<local>', 'local folder, which is created if needed')
     .action(async (remotePath: string, outputDirectory: string) =>
@@ -54,7 +54,7 @@ export function registerClientCommands(program: Command): void {
 
   program
     .command('mount')
-    .description('serve a folder of a device as a WebDAV drive on this computer')
+    .description('Serve a folder of a device as a WebDAV drive on this computer')
     .argument('<place>', REMOTE_PATH_HELP)
     .option('--port <port>', 'loopback port (default: any free port)', parsePort)
     .action(async (remotePath: string, { port = 0 }: { port?: number }) =>

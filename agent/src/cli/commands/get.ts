@@ -4,13 +4,12 @@ import type { Account } from '@tuckloft/core/client/account';
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import { iterateFiles } from '@tuckloft/core/file-index/file-pages';
 import { getNumberedName, splitPath } from '@tuckloft/core/rules/paths';
-import { hashStream } from '@tuckloft/core/streams/byte-stream';
 import { downloadFile } from '@tuckloft/core/transfers/download-file';
 import { createStreamLimiter, type StreamLimiter } from '@tuckloft/core/transfers/stream-limiter';
 import { createNodeHasher } from '../../adapters/hasher';
 import { copyFiles, type CopyTask } from '../copy-files';
 import { createDownloadDirectory, type DownloadDirectory } from '../local/download-directory';
-import { readLocalFile } from '../local/file-source';
+import { hashLocalFile } from '../local/file-source';
 import { getRemoteEntry, resolveRemotePath, type RemotePath } from '../remote-path';
 import { withAccount } from '../with-account';
 
@@ -29,8 +28,7 @@ async function hasLocalCopy(preferredPath: string, file: FileEntry): Promise<boo
     const stat = lstatSync(path, { throwIfNoEntry: false });
     if (!stat) return false;
     if (!stat.isFile() || stat.size !== file.sizeBytes) continue;
-    const { contentHash } = await hashStream(readLocalFile(path), createNodeHasher);
-    if (contentHash === file.contentHash) return true;
+    if ((await hashLocalFile(path)) === file.contentHash) return true;
   }
 }
 

@@ -4,7 +4,7 @@ import type { Account } from '@tuckloft/core/client/account';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { foldCase, normalizePath, ROOT_PATH } from '@tuckloft/core/rules/paths';
 import { copyFiles, type CopyTask } from '../copy-files';
-import { createFileSource } from '../local/file-source';
+import { createFileSource, hashLocalFile } from '../local/file-source';
 import { walkSource, type SourceEntry } from '../local/walk-source';
 import { parseRemotePath, resolveRemotePath } from '../remote-path';
 import { toTerminalText } from '../terminal-text';
@@ -16,10 +16,10 @@ interface PutContext {
   replacesFiles: boolean;
 }
 
-async function findBase({ account, spaceId }: PutContext, path: string) {
+async function findRemoteFile({ account, spaceId }: PutContext, path: string) {
   const connection = account.getSpaceConnection(spaceId);
   const { file } = await connection.call('GET /spaces/:id/entry', { id: spaceId, path });
-  return file && !file.isFolder ? { fileId: file.id, version: file.version } : undefined;
+  return file && !file.isFolder ? file : null;
 }
 
 function createTask(context: PutContext, entry: SourceEntry): CopyTask {
@@ -38,13 +38,20 @@ function createTask(context: PutContext, entry: SourceEntry): CopyTask {
           .call('POST /operations', { operationId: randomUUID(), operation });
         return {};
       }
+      const replacedFile = context.replacesFiles ? await findRemoteFile(context, path) : null;
+      const isUnchanged =
+        replacedFile?.sizeBytes === entry.sizeBytes &&
+        replacedFile.contentHash === (await hashLocalFile(entry.localPath));
+      if (isUnchanged) return { state: 'skipped' };
       const { file, isDuplicate } = await account.uploader.uploadFile(
         {
           spaceId,
           path,
           source: createFileSource(entry.localPath),
           resumeKey: `${account.installId}:${resolve(entry.localPath)}`,
-          base: context.replacesFiles ? await findBase(context, path) : undefined,
+          base: replacedFile
+            ? { fileId: replacedFile.id, version: replacedFile.version }
+            : undefined,
         },
         {
           onProgress(confirmedBytes) {

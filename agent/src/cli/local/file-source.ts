@@ -1,7 +1,8 @@
 import { open, stat } from 'node:fs/promises';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSource } from '@tuckloft/core/ports/local-files';
-import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
+import { hashStream, type ByteStream } from '@tuckloft/core/streams/byte-stream';
+import { createNodeHasher } from '../../adapters/hasher';
 import { describeError } from './system-errors';
 
 const BLOCK_BYTES = 1024 * 1024;
@@ -21,6 +22,10 @@ export async function* readLocalFile(path: string, offset = 0): ByteStream {
   } finally {
     await handle.close();
   }
+}
+
+export async function hashLocalFile(path: string): Promise<string> {
+  return (await hashStream(readLocalFile(path), createNodeHasher)).contentHash;
 }
 
 function throwUnreadable(cause: unknown): never {
