@@ -21,7 +21,7 @@ import type { ColorRole } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/use-colors';
 import { ModeBadge } from '../connection/ModeBadge';
-import { ROW_PICTURE_SIZE } from '../files/entries/EntryRow';
+import { ROW_PICTURE_SIZE, ROW_TEXT_INSET } from '../files/entries/EntryRow';
 import { describeDirection, describeStatus } from './describe-transfer';
 
 const DIRECTION_ICONS: Record<TransferDirection, IconName> = {
@@ -77,22 +77,33 @@ export const TransferRow = memo(function TransferRow({ transfer }: { transfer: T
   const hasProgress =
     !isFinished && direction !== 'action' && (state === 'running' || transfer.doneBytes > 0);
   const canOpen = openDownload && direction === 'download' && state === 'done';
+  const statusColor = state === 'failed' ? 'danger' : 'muted';
 
   return (
-    <ListRow
-      title={name}
-      detail={describeStatus(transfer)}
-      detailColor={state === 'failed' ? 'danger' : 'muted'}
-      leading={
-        <View style={[styles.picture, { backgroundColor: colors.surface }]}>
-          <Icon name={DIRECTION_ICONS[direction]} size={20} color={STATE_COLORS[state]} />
+    <View>
+      <ListRow
+        title={name}
+        detail={hasProgress ? undefined : describeStatus(transfer)}
+        detailColor={statusColor}
+        leading={
+          <View style={[styles.picture, { backgroundColor: colors.surface }]}>
+            <Icon name={DIRECTION_ICONS[direction]} size={20} color={STATE_COLORS[state]} />
+          </View>
+        }
+        actions={!isFinished && <TransferButtons transfer={transfer} />}
+        onPress={
+          canOpen
+            ? () => void openDownload(localUri, getMimeType(name)).catch(showError)
+            : undefined
+        }
+      >
+        <View style={styles.route}>
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.direction}>
+            {describeDirection(transfer, nodeName)}
+          </Text>
+          {mode && <ModeBadge mode={mode} />}
         </View>
-      }
-      actions={!isFinished && <TransferButtons transfer={transfer} />}
-      onPress={
-        canOpen ? () => void openDownload(localUri, getMimeType(name)).catch(showError) : undefined
-      }
-    >
+      </ListRow>
       {hasProgress && (
         <View style={styles.progress}>
           <ProgressBar
@@ -101,15 +112,12 @@ export const TransferRow = memo(function TransferRow({ transfer }: { transfer: T
             total={transfer.totalBytes}
             color={STATE_COLORS[state]}
           />
+          <Text variant="caption" color={statusColor} isTabular>
+            {describeStatus(transfer)}
+          </Text>
         </View>
       )}
-      <View style={styles.route}>
-        <Text variant="caption" color="muted" numberOfLines={1} style={styles.direction}>
-          {describeDirection(transfer, nodeName)}
-        </Text>
-        {mode && <ModeBadge mode={mode} />}
-      </View>
-    </ListRow>
+    </View>
   );
 });
 
@@ -121,7 +129,12 @@ const styles = StyleSheet.create({
     height: ROW_PICTURE_SIZE,
     borderRadius: radii.capsule,
   },
-  progress: { paddingVertical: 6 },
+  progress: {
+    gap: 6,
+    paddingStart: ROW_TEXT_INSET,
+    paddingEnd: spacing.gutter,
+    paddingBottom: spacing.md,
+  },
   route: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   direction: { flexShrink: 1 },
 });

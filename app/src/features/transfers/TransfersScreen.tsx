@@ -82,7 +82,7 @@ export function TransfersScreen() {
       title="Transfers"
       hasLargeTitle
       actions={bulkActions.length > 0 && <MoreButton items={bulkActions} />}
-      banner={<OfflineBanner detail="Transfers continue when you reconnect." />}
+      banner={<OfflineBanner detail="Transfers resume by themselves." />}
     >
       {rows.length === 0 ? (
         <EmptyState
@@ -108,7 +108,7 @@ export function TransfersScreen() {
           }
           ListHeaderComponent={
             <Text variant="detail" color="muted" isTabular style={styles.activity}>
-              {describeActivity(summary) || 'Nothing is moving right now'}
+              {describeActivity(summary) || 'No active transfers'}
             </Text>
           }
           maintainVisibleContentPosition={{ disabled: true }}

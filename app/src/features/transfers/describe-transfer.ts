@@ -78,6 +78,6 @@ export function describeActivity({
   if (activeCount === 0) return '';
   return joinDetails(
     formatCount(activeCount, 'transfer'),
-    describePace(remainingBytes, bytesPerSecond),
+    countByState.running > 0 && describePace(remainingBytes, bytesPerSecond),
   );
 }

@@ -1,4 +1,4 @@
-import { getBaseName } from '@tuckloft/core/rules/paths';
+import { getBaseName, splitExtension } from '@tuckloft/core/rules/paths';
 import { useRef } from 'react';
 import { useAccount } from '../../../account/use-account';
 import { useDialogs } from '../../../kit/dialogs/use-dialogs';
@@ -55,11 +55,13 @@ export function useEntryChanges<Entry extends BrowserEntry>(
     undoDelete,
     async renameEntry(entry) {
       if (!renameEntry) return;
+      const stem = entry.isFolder ? entry.name : splitExtension(entry.name).stem;
       await prompt({
         title: entry.isFolder ? 'Rename folder' : 'Rename file',
         label: 'Name',
         confirmLabel: 'Rename',
         initialValue: entry.name,
+        initialSelection: { start: 0, end: stem.length },
         schema: typedNameSchema,
         onSubmit: async (name) => name === entry.name || runChange(renameEntry(entry, name)),
       });

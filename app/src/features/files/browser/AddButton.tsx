@@ -2,6 +2,7 @@ import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import { Button } from '../../../kit/Button';
 import { Icon } from '../../../kit/Icon';
 import { getPressAnchor, useMenu } from '../../../kit/menu/use-menu';
+import { useToastHeight } from '../../../kit/toast/ToastOutlet';
 import { Touchable } from '../../../kit/Touchable';
 import { radii, spacing } from '../../../theme/metrics';
 import { useColors } from '../../../theme/use-colors';
@@ -15,6 +16,7 @@ interface AddButtonProps {
 
 export function AddButton({ actions, isFloating }: AddButtonProps) {
   const colors = useColors();
+  const toastHeight = useToastHeight();
   const { openMenu } = useMenu();
   const handlePress = (event: GestureResponderEvent) =>
     openMenu({ items: actions, anchor: getPressAnchor(event) });
@@ -29,7 +31,13 @@ export function AddButton({ actions, isFloating }: AddButtonProps) {
       aria-label="Add"
       feedback="fade"
       onPress={handlePress}
-      style={[styles.floating, { backgroundColor: colors.accent }]}
+      style={[
+        styles.floating,
+        {
+          backgroundColor: colors.accent,
+          marginBottom: toastHeight && toastHeight + spacing.gutter,
+        },
+      ]}
     >
       <Icon name="add" size={28} color="onAccent" />
     </Touchable>

@@ -29,7 +29,11 @@ export function EntryTile(cell: EntryCellProps) {
             {cell.note ?? (entry.isFolder ? 'Folder' : formatBytes(entry.sizeBytes))}
           </Text>
         </View>
-        {cell.isSelecting && <SelectionMark isOverlay isSelected={isSelected} />}
+        {cell.isSelecting && (
+          <View style={[styles.mark, { backgroundColor: colors.page }]}>
+            <SelectionMark isSelected={isSelected} />
+          </View>
+        )}
       </Touchable>
     </View>
   );
@@ -45,5 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.input,
   },
+  mark: { position: 'absolute', top: spacing.xs, end: spacing.xs, borderRadius: radii.capsule },
   text: { alignSelf: 'stretch' },
 });

@@ -5,12 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Icon } from '../../../kit/Icon';
 import { Text } from '../../../kit/Text';
-import { categoryColors } from '../../../theme/colors';
+import { categoryColors, type ColorRole } from '../../../theme/colors';
 import { fontFamilies } from '../../../theme/typography';
 import { useColors } from '../../../theme/use-colors';
 
 const FOLDER_COLORS = { back: '#3FA89E', sheet: '#F4FBFA', front: '#6CCBC1' };
 const MAX_LABEL_LENGTH = 4;
+/** Formats that people recognize by colour. Others take the colour of their category. */
+const FORMAT_COLORS: Partial<Record<string, ColorRole>> = {
+  PDF: 'danger',
+  XLS: 'good',
+  XLSX: 'good',
+  CSV: 'good',
+  TXT: 'switchTrack',
+  MD: 'switchTrack',
+};
 
 export const FolderArtwork = memo(function FolderArtwork({ size }: { size: number }) {
   return (
@@ -61,9 +70,11 @@ interface FileArtworkProps {
 
 /** A page that shows the kind of media, or for other files lines of text and the extension. */
 export function FileArtwork({ name, category, size }: FileArtworkProps) {
-  const tint = categoryColors[category];
+  const colors = useColors();
   const isMedia = category !== 'document' && category !== 'other';
   const label = splitExtension(name).extension.slice(1).toUpperCase();
+  const formatColor = FORMAT_COLORS[label];
+  const tint = formatColor ? colors[formatColor] : categoryColors[category];
   const labelStyle = { fontSize: size * 0.19, lineHeight: size * 0.26, marginTop: size * 0.54 };
   return (
     <View aria-hidden>
