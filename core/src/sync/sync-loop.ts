@@ -26,9 +26,11 @@ export async function runSyncLoop(parts: SyncLoopParts): Promise<void> {
 
   async function runCycle(cycleSignal: AbortSignal): Promise<void> {
     await nodes.refreshNodes({ signal: cycleSignal });
+    // That refresh can itself abort the cycle, so the spaces are reconciled before the check.
+    await synchronizer.reconcileSpaces();
     while (!cycleSignal.aborted) {
-      await synchronizer.reconcileSpaces();
       await synchronizer.pollEvents(cycleSignal);
+      await synchronizer.reconcileSpaces();
       await sleep(clock, POLL_GAP_MS, cycleSignal);
     }
   }

@@ -1,4 +1,5 @@
 import type { NodeDirectory } from '../../client/node-directory';
+import { hasErrorCode } from '../../contract/errors';
 import type { FileEntry } from '../../contract/models/file-entry';
 import type { HubClient } from '../../hub-client/hub-client';
 import type { NodeConnection } from '../../link/node-connection';
@@ -47,7 +48,9 @@ export function createActionHandler(parts: {
       try {
         return await runThroughHub(hub, attempt);
       } catch (error) {
-        if (signal.aborted || !isConnectivityError(error)) throw error;
+        // The hub learns of a new file a moment after the node has stored it.
+        const mayWorkOverLink = isConnectivityError(error) || hasErrorCode(error, 'not_found');
+        if (signal.aborted || !mayWorkOverLink) throw error;
       }
     }
     const input = { operationId: transfer.id, operation: job.operation };
