@@ -5,7 +5,7 @@ import type { Logger } from '@tuckloft/core/ports/logger';
 export interface BackgroundTask {
   /** Allows runs, and schedules the first. */
   start(delayMs?: number): void;
-  /** The earliest request wins. During a run, the delay counts from its end. Ignored while stopped. */
+  /** The earliest request wins. Ignored while stopped. */
   schedule(delayMs?: number): void;
   /** Aborts the current run and waits for it. */
   stop(): Promise<void>;
@@ -22,26 +22,24 @@ export interface BackgroundTaskParts {
 export function createBackgroundTask(parts: BackgroundTaskParts): BackgroundTask {
   const { clock, logger } = parts;
   let controller: AbortController | null = null;
-  let timer: { dueAtMs: number; cancel: CancelTimer } | null = null;
+  let cancelTimer: CancelTimer | undefined;
   let currentRun: Promise<void> | null = null;
-  let nextDelayMs = Infinity;
+  let nextDueAtMs = Infinity;
 
   function schedule(delayMs = 0): void {
-    if (!controller) return;
-    if (currentRun) {
-      nextDelayMs = Math.min(nextDelayMs, delayMs);
-      return;
-    }
     const dueAtMs = clock.now() + delayMs;
-    if (timer && timer.dueAtMs <= dueAtMs) return;
-    timer?.cancel();
-    const { signal } = controller;
-    timer = { dueAtMs, cancel: clock.setTimeout(() => startRun(signal), delayMs) };
+    if (!controller || dueAtMs >= nextDueAtMs) return;
+    nextDueAtMs = dueAtMs;
+    if (!currentRun) startTimer(controller.signal, delayMs);
+  }
+
+  function startTimer(signal: AbortSignal, delayMs: number): void {
+    cancelTimer?.();
+    cancelTimer = clock.setTimeout(() => startRun(signal), delayMs);
   }
 
   function startRun(signal: AbortSignal): void {
-    timer = null;
-    nextDelayMs = Infinity;
+    nextDueAtMs = Infinity;
     currentRun = Promise.resolve(signal)
       .then(parts.run)
       .catch((error: unknown) => {
@@ -51,7 +49,9 @@ export function createBackgroundTask(parts: BackgroundTaskParts): BackgroundTask
       })
       .finally(() => {
         currentRun = null;
-        if (nextDelayMs !== Infinity) schedule(nextDelayMs);
+        if (controller && nextDueAtMs !== Infinity) {
+          startTimer(controller.signal, Math.max(0, nextDueAtMs - clock.now()));
+        }
       });
   }
 
@@ -64,8 +64,8 @@ export function createBackgroundTask(parts: BackgroundTaskParts): BackgroundTask
     async stop() {
       controller?.abort();
       controller = null;
-      timer?.cancel();
-      timer = null;
+      nextDueAtMs = Infinity;
+      cancelTimer?.();
       await currentRun;
     },
   };

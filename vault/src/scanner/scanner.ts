@@ -161,6 +161,7 @@ export function createScanner(services: StorageServices): Scanner {
         addTarget({ spaceId: space.id, id: null }, true);
       await scanPendingTargets(isLossConfirmed);
       store.setState(({ fullScanCount }) => ({ fullScanCount: fullScanCount + 1 }));
+      services.logger.info({ walkDurationMs }, 'full scan finished');
     });
   }
 

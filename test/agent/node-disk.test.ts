@@ -1,0 +1,89 @@
+import { mkdir, symlink, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createTreeWatcher } from '@tuckloft/agent/disk/directory-watcher';
+import { toDiskError } from '@tuckloft/agent/disk/disk-errors';
+import { createNodeDisk } from '@tuckloft/agent/disk/node-disk';
+import { FAT_MAX_FILE_BYTES, LINUX_FILE_SYSTEMS, toDiskVolume } from '@tuckloft/agent/disk/volume';
+import { getNodePlatform } from '@tuckloft/agent/serve/node-platform';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { createCleanupStack } from '../support/cleanup-stack';
+import { readDiskTree } from '../support/disk-tree';
+import { createTemporaryDirectory } from '../support/temporary-directory';
+
+const cleanup = createCleanupStack();
+afterEach(cleanup.runAll);
+
+const EXT4_TYPE = 0xef53;
+
+describe('symbolic links', () => {
+  it('does not open a file that is a link', async () => {
+    const directory = await createTemporaryDirectory(cleanup);
+    await writeFile(join(directory, 'target'), 'text');
+    await symlink('target', join(directory, 'link'));
+
+    await expect(createNodeDisk(directory).openFile('/link', 'read')).rejects.toMatchObject({
+      code: 'invalid_path',
+    });
+  });
+
+  it('accepts a storage directory that is itself a link', async () => {
+    const directory = await createTemporaryDirectory(cleanup);
+    await mkdir(join(directory, 'target'));
+    await writeFile(join(directory, 'target/a'), 'text');
+    await symlink('target', join(directory, 'link'));
+
+    expect(await readDiskTree(createNodeDisk(join(directory, 'link')), '')).toEqual({
+      '/a': 'text',
+    });
+  });
+});
+
+it.each([
+  ['ext4', 'linux', EXT4_TYPE, { nameRules: 'posix', maxFileBytes: null }],
+  [
+    'FAT32',
+    'linux',
+    LINUX_FILE_SYSTEMS.fat,
+    { nameRules: 'windows', maxFileBytes: FAT_MAX_FILE_BYTES },
+  ],
+  ['exFAT', 'linux', LINUX_FILE_SYSTEMS.exfat, { nameRules: 'windows', maxFileBytes: null }],
+  ['NTFS', 'win32', 0, { nameRules: 'windows', maxFileBytes: null }],
+] as const)('describes %s on %s', (_name, platform, type, expected) => {
+  expect(toDiskVolume({ type, bavail: 10, bsize: 512 }, platform)).toEqual({
+    freeBytes: 5120,
+    ...expected,
+  });
+});
+
+it.each([
+  ['ENOSPC', 'Disk full'],
+  ['EFBIG', 'The file is too large for this disk'],
+  ['EBUSY', 'Another program is using the file'],
+  ['EIO', 'The storage device could not use its disk'],
+])('reports %s as "%s"', (code, message) => {
+  expect(toDiskError(Object.assign(new Error('/private/path'), { code, errno: -1 }))).toMatchObject(
+    { message },
+  );
+});
+
+it.each([
+  ['win32', '', 'windows'],
+  ['darwin', '', 'macos'],
+  ['linux', '', 'linux'],
+  ['linux', '/etc/synoinfo.conf', 'nas'],
+] as const)('reports %s with "%s" as %s', (systemPlatform, existingPath, expected) => {
+  expect(getNodePlatform(systemPlatform, (path) => path === existingPath)).toBe(expected);
+});
+
+it('passes an event of the shared recursive watch to the listener of its directory', async () => {
+  const directory = await createTemporaryDirectory(cleanup);
+  const albumDirectory = join(directory, 'Album');
+  await mkdir(albumDirectory);
+  const listener = vi.fn();
+  const unsubscribe = createTreeWatcher(directory)(albumDirectory, listener);
+  cleanup.add(() => unsubscribe?.());
+
+  await writeFile(join(albumDirectory, 'a.txt'), 'text');
+
+  await expect.poll(() => listener).toHaveBeenCalled();
+});
