@@ -42,7 +42,8 @@ async function buildProgram(
     minify: true,
     sourcemap: 'linked',
     sourcesContent: false,
-    external: externalPackages,
+    // Sequelize loads pg-hstore only for a column type that the hub does not use.
+    external: [...externalPackages, 'pg-hstore'],
     banner: { js: REQUIRE_BANNER },
   });
   await copyPackages(externalPackages, workspaceDirectory, outputDirectory);

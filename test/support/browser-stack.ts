@@ -1,3 +1,4 @@
+import { getOriginSettings } from '@tuckloft/dev/server/dev-origins';
 import { startDevServer } from '@tuckloft/dev/server/dev-server';
 import { findLatestSignInCode } from '@tuckloft/dev/server/dev-state';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
@@ -31,8 +32,7 @@ export async function startBrowserStack(
     environment: {
       ...store.environment,
       PORT: String(hubPort),
-      APPS_URL: `http://*.localhost:${hubPort}`,
-      CORS_ORIGINS: appUrl,
+      ...getOriginSettings(port, hubPort),
       ...hubOptions.environment,
     },
   });

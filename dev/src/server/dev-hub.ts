@@ -4,6 +4,7 @@ import { parseHubSettings } from '@tuckloft/hub/settings/hub-settings';
 import type { Logger } from 'pino';
 import { startMailCatcher, type MailCatcher } from '../stand-ins/mail-catcher';
 import { createTestStore, type TestStore } from '../stand-ins/test-store';
+import { getOriginSettings } from './dev-origins';
 
 export interface DevHubOptions {
   databaseUrl: string;
@@ -33,13 +34,12 @@ export async function startDevHub({
   const store = await createTestStore();
   const settings = parseHubSettings({
     ...store.environment,
+    ...getOriginSettings(appPort, port),
     DATABASE_URL: databaseUrl,
     SMTP_URL: mail.smtpUrl,
     MAIL_FROM: 'hub@tuckloft.test',
     PUBLIC_URL: url,
     HOST: host,
-    APPS_URL: host === '127.0.0.1' ? `http://*.localhost:${port}` : undefined,
-    CORS_ORIGINS: `http://localhost:${appPort} http://127.0.0.1:${appPort}`,
   });
   const hub = await createHub({ settings, clock: systemClock, logger });
   return { url, mail, store, close: () => hub.close().finally(mail.close) };

@@ -5,6 +5,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import { createProxyServer } from 'httpxy';
 import type { TestStore } from '../stand-ins/test-store';
 import { devPurchaseSchema, type DevState } from './dev-api-contract';
+import { DEV_HOSTNAMES } from './dev-origins';
 import { createGalleryRouter } from './gallery-routes';
 import { PUBLIC_SCRIPTS_DIRECTORY } from './repository-paths';
 
@@ -45,7 +46,7 @@ export async function startDevServer(
 
 /** Keeps a web page that rebinds its name to 127.0.0.1 away from the codes and the gallery. */
 const rejectForeignHost: RequestHandler = (request, response, next) => {
-  if (['localhost', '127.0.0.1'].includes(request.hostname)) next();
+  if (DEV_HOSTNAMES.includes(request.hostname)) next();
   else response.sendStatus(403);
 };
 
