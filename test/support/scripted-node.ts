@@ -51,6 +51,13 @@ export interface PairedScriptedNode extends ScriptedNode {
   sharedSpaceId: string;
 }
 
+export const SCRIPTED_NODE_DETAILS = {
+  name: 'Attic PC',
+  platform: 'linux',
+  agentVersion: '0.1.0',
+  capabilities: { remoteApps: true, durableWrites: true, videoFrames: true, samba: false },
+} as const;
+
 export function buildNodeReport(
   report: Partial<NodeReport> = {},
   health: Partial<NodeHealth> = {},
@@ -126,10 +133,7 @@ export async function connectScriptedNode(
     publicKey: identity.publicKey,
     hubOrigin,
     signature: await signText(identity, formatChallenge(hubOrigin, nonce)),
-    name: 'Attic PC',
-    platform: 'linux',
-    agentVersion: '0.1.0',
-    capabilities: { remoteApps: true, durableWrites: true, videoFrames: true, samba: false },
+    ...SCRIPTED_NODE_DETAILS,
     manifest: null,
     report: buildNodeReport(),
     ...options.registration,

@@ -26,7 +26,7 @@ const UPDATE_DESCENDANT_PATHS_SQL = `
 
 /** Writes `files` in one statement. Of several states of one entry, the last is kept. */
 export async function upsertFiles(
-  { database, clock }: HubContext,
+  { database, clock }: Pick<HubContext, 'database' | 'clock'>,
   files: FileEntry[],
   snapshotId: string | null,
   transaction: Transaction,

@@ -24,6 +24,8 @@ export function createSecurityHeaders({ publicUrl, appsUrl }: HubSettings): Requ
         formAction: ["'none'"],
       },
     },
+    // A remote web app that the browser refuses to frame opens in a tab, and talks to its opener.
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
   });
 }
