@@ -42,8 +42,7 @@ async function buildProgram(
     minify: true,
     sourcemap: 'linked',
     sourcesContent: false,
-    // Sequelize loads pg-hstore only for a column type that the hub does not use.
-    external: [...externalPackages, 'pg-hstore'],
+    external: externalPackages,
     banner: { js: REQUIRE_BANNER },
   });
   await copyPackages(externalPackages, workspaceDirectory, outputDirectory);
