@@ -1,4 +1,5 @@
 import type { ClientParts } from '@tuckloft/core/client/client-parts';
+import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 
 export type TransferGate = ReturnType<typeof createTransferGate>;
@@ -7,14 +8,14 @@ export type TransferGate = ReturnType<typeof createTransferGate>;
 export function createTransferGate() {
   const startOffsets: number[] = [];
   let stallOffset = Infinity;
-  let resumeStreams: (() => void)[] = [];
+  const stalledStreams: { resolve(): void; reject(error: Error): void }[] = [];
 
   async function* gateStream(content: ByteStream, offset: number): ByteStream {
     startOffsets.push(offset);
     let position = offset;
     for await (const buffer of content) {
       if (position >= stallOffset)
-        await new Promise<void>((resolve) => resumeStreams.push(resolve));
+        await new Promise<void>((resolve, reject) => stalledStreams.push({ resolve, reject }));
       position += buffer.byteLength;
       yield buffer;
     }
@@ -24,11 +25,16 @@ export function createTransferGate() {
     /** The offset at which each read of a source, or write to a sink, began. */
     startOffsets,
     stallAt: (offset: number) => void (stallOffset = offset),
-    isStalled: () => resumeStreams.length > 0,
+    isStalled: () => stalledStreams.length > 0,
     release(): void {
       stallOffset = Infinity;
-      for (const resumeStream of resumeStreams) resumeStream();
-      resumeStreams = [];
+      for (const stream of stalledStreams.splice(0)) stream.resolve();
+    },
+    /** Ends the stalled streams as a cut connection would. */
+    interrupt(): void {
+      stallOffset = Infinity;
+      for (const stream of stalledStreams.splice(0))
+        stream.reject(new TuckloftError('connection_lost'));
     },
     overrideParts: ({ localFiles }: ClientParts): Partial<ClientParts> => ({
       localFiles: {

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import type { ClientParts } from '@tuckloft/core/client/client-parts';
+import { MAX_PAGE_SIZE } from '@tuckloft/core/rules/limits';
+import { expect, it } from 'vitest';
+import { startTestDevice } from '../support/client-fixture';
+import { createEntryTree } from '../support/entry-tree';
+import { buildChange, pairScriptedNode } from '../support/scripted-node';
+import { setUpSystemSuite } from '../support/system-suite';
+
+const { hub, cleanup } = await setUpSystemSuite();
+
+/** The device syncs only when told to. `interceptor.rewriteUrl` runs before each of its requests. */
+async function startWithFiles(filePaths: string[]) {
+  const interceptor = { rewriteUrl: async (url: string) => url };
+  const overrideParts = ({ fetch }: ClientParts): Partial<ClientParts> => ({
+    runsBackgroundWork: false,
+    fetch: async (url, init) => fetch(await interceptor.rewriteUrl(url), init),
+  });
+  const device = await startTestDevice(cleanup, hub, { overrideParts });
+  const node = await pairScriptedNode(cleanup, hub.url, { client: device.account.hub });
+  const tree = createEntryTree(node.privateSpaceId, filePaths);
+  const changes = tree.listEntries().map((file) => buildChange('create', file));
+  while (changes.length > 0) await node.publishChanges(changes.splice(0, MAX_PAGE_SIZE));
+
+  async function listReplicaPaths(): Promise<string[]> {
+    const rows = await device.account.database.queryRows<{ path: string }>(
+      'SELECT path FROM files ORDER BY path',
+    );
+    return rows.map(({ path }) => path);
+  }
+  return { device, node, tree, interceptor, listReplicaPaths };
+}
+
+const TWO_PAGES_OF_PATHS = Array.from({ length: MAX_PAGE_SIZE + 1 }, (_, index) => `/Old/${index}`);
+
+it('is right when a folder is renamed between two pages of its snapshot', async () => {
+  const { device, node, tree, interceptor, listReplicaPaths } =
+    await startWithFiles(TWO_PAGES_OF_PATHS);
+  interceptor.rewriteUrl = async (url) => {
+    if (!url.includes('cursor=')) return url;
+    await node.publishChanges([
+      buildChange('move', { ...tree.getEntry('/Old'), path: '/New', name: 'New' }),
+    ]);
+    return url;
+  };
+
+  await device.account.sync.syncNow();
+
+  expect(await listReplicaPaths()).toEqual(
+    ['/New', ...TWO_PAGES_OF_PATHS.map((path) => path.replace('Old', 'New'))].sort(),
+  );
+});
+
+it('lists from the hub while a snapshot is incomplete, and resumes it after a restart', async () => {
+  const { device, node, interceptor, listReplicaPaths } = await startWithFiles(TWO_PAGES_OF_PATHS);
+  interceptor.rewriteUrl = (url) =>
+    url.includes('cursor=')
+      ? Promise.reject(new TypeError('connection reset'))
+      : Promise.resolve(url);
+  await expect(device.account.sync.syncNow()).rejects.toThrow();
+  await device.restart();
+  const requestedUrls: string[] = [];
+  interceptor.rewriteUrl = async (url) => {
+    requestedUrls.push(url);
+    return url;
+  };
+
+  await device.account.files.listFiles(node.privateSpaceId, {});
+  await device.account.sync.syncNow();
+
+  expect(requestedUrls.filter((url) => url.includes(node.privateSpaceId))).toEqual([
+    expect.stringContaining('/files'),
+    expect.stringContaining('/snapshot?cursor='),
+  ]);
+  expect(await listReplicaPaths()).toHaveLength(TWO_PAGES_OF_PATHS.length + 1);
+});
+
+it('is fetched again when the node republishes its whole listing', async () => {
+  const { device, node, tree, listReplicaPaths } = await startWithFiles([
+    '/kept.txt',
+    '/rolled-back.txt',
+  ]);
+  await device.account.sync.syncNow();
+  const snapshotId = randomUUID();
+  await node.channel.call('publishSnapshotPage', {
+    snapshotId,
+    files: [tree.getEntry('/kept.txt')],
+  });
+  await node.channel.call('commitSnapshot', { snapshotId, lastChangeId: randomUUID() });
+
+  await device.account.sync.syncNow();
+
+  expect(await listReplicaPaths()).toEqual(['/kept.txt']);
+});
+
+it("is fetched again when its position is outside the hub's log", async () => {
+  const { device, node, tree, interceptor, listReplicaPaths } = await startWithFiles(['/old.txt']);
+  await device.account.sync.syncNow();
+  await node.publishChanges([
+    buildChange('delete', tree.getEntry('/old.txt')),
+    buildChange('create', tree.addFile('/new.txt')),
+  ]);
+  interceptor.rewriteUrl = async (url) => url.replace(/after=\d+/, 'after=999999999');
+
+  await device.account.sync.syncNow();
+
+  expect(await listReplicaPaths()).toEqual(['/new.txt']);
+});
