@@ -1,5 +1,9 @@
 import { createHash } from 'node:crypto';
-import { BOOTSTRAP_PATH, WORKER_PATH } from '@tuckloft/core/contract/hub/app-origin-paths';
+import {
+  APP_SANDBOX,
+  BOOTSTRAP_PATH,
+  WORKER_PATH,
+} from '@tuckloft/core/contract/hub/app-origin-paths';
 import type { RequestHandler } from 'express';
 import { z } from 'zod';
 import type { HubSettings } from '../settings/hub-settings';
@@ -8,7 +12,6 @@ import { script as workerScript } from './worker-script.generated';
 
 const BOOTSTRAP_STYLE =
   'iframe{position:fixed;inset:0;width:100%;height:100%;border:0;background:#fff}';
-const BOOTSTRAP_HTML = `<!doctype html><html lang="en"><meta charset="utf-8"><title>Remote app</title><style>${BOOTSTRAP_STYLE}</style><body><script>${bootstrapScript}</script></body></html>`;
 
 /**
  * Answers every request to an entry's origin under `APPS_URL`. A remote app's scripts run there, so
@@ -16,13 +19,15 @@ const BOOTSTRAP_HTML = `<!doctype html><html lang="en"><meta charset="utf-8"><ti
  */
 export function createAppOriginMiddleware(settings: HubSettings): RequestHandler {
   const appsDomain = settings.appsUrl && new URL(settings.appsUrl.replace('*.', '')).hostname;
+  const allowedOrigins = [settings.publicUrl, ...settings.corsOrigins].join(' ');
+  const bootstrapHtml = renderBootstrapPage(allowedOrigins);
   const bootstrapPolicy = [
-    "default-src 'none'",
+    "default-src 'self'",
     `script-src ${formatHashSource(bootstrapScript)}`,
     `style-src ${formatHashSource(BOOTSTRAP_STYLE)}`,
     "worker-src 'self'",
-    "frame-src 'self'",
-    `frame-ancestors ${[settings.publicUrl, ...settings.corsOrigins].join(' ')}`,
+    `frame-ancestors ${allowedOrigins}`,
+    `sandbox ${APP_SANDBOX}`,
   ].join('; ');
 
   function isAppHostname(hostname = ''): boolean {
@@ -38,13 +43,19 @@ export function createAppOriginMiddleware(settings: HubSettings): RequestHandler
       'origin-agent-cluster': '?1',
     });
     if (request.path === BOOTSTRAP_PATH) {
-      response.set('content-security-policy', bootstrapPolicy).type('html').send(BOOTSTRAP_HTML);
+      response.set('content-security-policy', bootstrapPolicy).type('html').send(bootstrapHtml);
     } else if (request.path === WORKER_PATH) {
       response.type('js').send(workerScript);
     } else {
       response.status(404).type('text').send('Open this app in Tuckloft first.');
     }
   };
+}
+
+function renderBootstrapPage(allowedOrigins: string): string {
+  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Remote app</title>
+    <meta name="viewport" content="width=device-width"><style>${BOOTSTRAP_STYLE}</style>
+    <body data-allowed-origins="${allowedOrigins}"><script>${bootstrapScript}</script></body></html>`;
 }
 
 function formatHashSource(text: string): string {

@@ -1,3 +1,4 @@
+import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { ImportProgress, RemoteFile } from '@tuckloft/core/contract/node/remote-routes';
 import { getTimestamp, sleep } from '@tuckloft/core/ports/clock';
 import { getBaseName, joinPath, normalizePath } from '@tuckloft/core/rules/paths';

@@ -1,5 +1,5 @@
-// Runs on a remote app's own origin, in a frame of the app. It starts that origin's service worker,
-// passes the worker's requests to the app, and shows the remote app in a frame of its own.
+// Runs on a remote app's own origin, in a frame or tab that the app has opened. It starts that
+// origin's service worker, passes its requests to the app, and shows the remote app in a frame.
 import { WORKER_PATH } from '@tuckloft/core/contract/hub/app-origin-paths';
 import type { ForwardedRequest, FrameCommand, FrameEvent } from './frame-protocol';
 
@@ -7,10 +7,13 @@ import type { ForwardedRequest, FrameCommand, FrameEvent } from './frame-protoco
 const KEEP_ALIVE_INTERVAL_MS = 10_000;
 
 const frame = document.createElement('iframe');
+const appWindow = (window.opener as Window | null) ?? window.parent;
+const allowedOrigins = document.body.dataset.allowedOrigins?.split(' ') ?? [];
+/** Any site can open this page in a tab, so no request is sent before a command proves the origin. */
+let verifiedOrigin: string | null = null;
 
 function sendEvent(event: FrameEvent, ports: readonly MessagePort[] = []) {
-  // This page's `frame-ancestors` policy admits only the app as its parent.
-  window.parent.postMessage(event, '*', [...ports]);
+  if (verifiedOrigin) appWindow.postMessage(event, verifiedOrigin, [...ports]);
 }
 
 function forwardRequest({ data: request, ports }: MessageEvent<ForwardedRequest>) {
@@ -38,6 +41,7 @@ function openExternalLinkInTab(event: MouseEvent) {
 function runCommand(command: FrameCommand) {
   switch (command.type) {
     case 'open':
+      document.title = command.title;
       frame.src = location.origin + command.startPath;
       document.body.append(frame);
       break;
@@ -65,10 +69,12 @@ async function startWorker() {
 frame.title = 'Page';
 frame.allow = 'autoplay; fullscreen';
 frame.addEventListener('load', observePage);
-window.addEventListener('message', ({ data, source }: MessageEvent<FrameCommand>) => {
-  if (source === window.parent) runCommand(data);
+window.addEventListener('message', ({ data, source, origin }: MessageEvent<FrameCommand>) => {
+  if (source !== appWindow || !allowedOrigins.includes(origin)) return;
+  verifiedOrigin = origin;
+  runCommand(data);
 });
 startWorker().then(
-  () => sendEvent({ type: 'ready' }),
-  () => sendEvent({ type: 'unsupported' }),
+  () => appWindow.postMessage({ type: 'ready' } satisfies FrameEvent, '*'),
+  () => appWindow.postMessage({ type: 'unsupported' } satisfies FrameEvent, '*'),
 );

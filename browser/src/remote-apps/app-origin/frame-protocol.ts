@@ -18,7 +18,7 @@ export type FrameEvent =
 
 /** From the app to the bootstrap page. */
 export type FrameCommand =
-  | { type: 'open'; startPath: string }
+  | { type: 'open'; title: string; startPath: string }
   | { type: 'goBack' }
   | { type: 'reload' }
   | { type: 'setCookies'; cookies: TunnelResponse['scriptCookies'] };
