@@ -11,7 +11,7 @@ import {
   type ResponseHeadMessage,
 } from '../service-worker/gateway-protocol';
 
-const WORKER_URL = '/service-worker.generated.js';
+const WORKER_URL = '/service-worker.js';
 /** Firefox stops a worker 30 s after its last event, even while it streams a response. */
 const KEEP_ALIVE_INTERVAL_MS = 10_000;
 

@@ -1,13 +1,17 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../kit/Button';
 import { IconButton } from '../../../kit/IconButton';
 import { getPressAnchor, useMenu, type MenuItem } from '../../../kit/menu/use-menu';
+import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/use-layout';
 import type { BrowserAction } from '../actions/browser-action';
 
-export function MoreButton({ items, label = 'More' }: { items: MenuItem[]; label?: string }) {
+export function MoreButton({ items }: { items: MenuItem[] }) {
   const { openMenu } = useMenu();
   return (
     <IconButton
       icon="more"
-      label={label}
+      label="More"
       onPress={(event) => openMenu({ items, anchor: getPressAnchor(event) })}
     />
   );
@@ -16,3 +20,20 @@ export function MoreButton({ items, label = 'More' }: { items: MenuItem[]; label
 export function ActionButton({ action }: { action: BrowserAction }) {
   return <IconButton icon={action.icon} label={action.label} onPress={() => action.onPress()} />;
 }
+
+/** Shows the action's label where there is room for it. */
+export function BulkActionButton({ action }: { action: BrowserAction }) {
+  if (!useLayout().hasSidebar) return <ActionButton action={action} />;
+  return (
+    <Button
+      variant={action.isDestructive ? 'danger' : 'quiet'}
+      size="small"
+      icon={action.icon}
+      label={action.label}
+      onPress={() => action.onPress()}
+      style={styles.labelled}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ labelled: { marginEnd: spacing.sm } });

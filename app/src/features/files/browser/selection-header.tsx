@@ -2,7 +2,7 @@ import { formatNumber } from '@tuckloft/core/format/format-count';
 import { IconButton } from '../../../kit/IconButton';
 import type { ScreenHeaderProps } from '../../../kit/ScreenHeader';
 import { joinGroups, type BrowserAction } from '../actions/browser-action';
-import { ActionButton, MoreButton } from './HeaderButtons';
+import { ActionButton, BulkActionButton, MoreButton } from './HeaderButtons';
 import type { SelectionControls } from './use-selection';
 
 /** While selecting, the title is the count and the buttons are the bulk actions. */
@@ -23,7 +23,7 @@ export function getSelectionHeader(
     actions: (
       <>
         {primaryActions.map((action) => (
-          <ActionButton key={action.label} action={action} />
+          <BulkActionButton key={action.label} action={action} />
         ))}
         {otherActions.length > 0 ? (
           <MoreButton items={joinGroups([selectAllAction], otherActions)} />

@@ -78,6 +78,7 @@ function SpaceTrash({ location }: { location: SpaceLocation }) {
       canErase && {
         label: 'Delete forever',
         icon: 'deleteForever',
+        isDestructive: true,
         isPrimary: true,
         onPress: () => changeSelected(eraseFiles),
       },
