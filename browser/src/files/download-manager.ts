@@ -50,9 +50,13 @@ export function createDownloadManager(gateway: ContentGateway): DownloadManager 
     // Chromium bypasses the service worker for `<a download>`, but not for a frame's navigation.
     const frame = Object.assign(document.createElement('iframe'), { hidden: true, src: url });
     document.body.append(frame);
+    // The bytes pass through this tab, so the browser asks before it is closed.
+    const confirmUnload = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', confirmUnload);
     try {
       await completion;
     } finally {
+      window.removeEventListener('beforeunload', confirmUnload);
       release();
       // Removing the frame before the browser has turned the response into a download cancels it.
       setTimeout(() => frame.remove(), 60_000);

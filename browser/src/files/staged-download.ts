@@ -49,15 +49,17 @@ export function createStagedDownload(
   async function write(offset: number, content: ByteStream) {
     await truncate(offset);
     let partOffset = offset;
-    let part = new Blob();
+    let endOffset = offset;
+    let buffers: BlobPart[] = [];
     for await (const bytes of content) {
-      part = new Blob([part, bytes.slice()]);
-      if (part.size < CHUNK_BYTES) continue;
-      await savePart(partOffset, part);
-      partOffset += part.size;
-      part = new Blob();
+      buffers.push(bytes.slice());
+      endOffset += bytes.byteLength;
+      if (endOffset - partOffset < CHUNK_BYTES) continue;
+      await savePart(partOffset, new Blob(buffers));
+      partOffset = endOffset;
+      buffers = [];
     }
-    await savePart(partOffset, part);
+    await savePart(partOffset, new Blob(buffers));
   }
 
   async function* read(): ByteStream {
