@@ -49,6 +49,8 @@ const screenRequest: RequestHandler = (request, response, next) => {
   if ((request.get('content-encoding') ?? 'identity') !== 'identity') {
     return sendError(response, 415, 'Content-Encoding is not supported');
   }
+  // With an unescaped `#`, the request would act on a shorter path than the client meant.
+  if (request.url.includes('#')) return sendError(response, 400, 'The URL has a fragment');
   try {
     parseDrivePath({ pathname: request.path });
   } catch (error) {

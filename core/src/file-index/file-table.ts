@@ -29,6 +29,7 @@ const UPSERT_SQL = `
     .join(', ')}`;
 
 // `child.id <> ?` ends the recursion if a replica that is still catching up holds a cycle.
+// Without the redundant `IN`, SQLite scans the whole table.
 const UPDATE_DESCENDANT_PATHS_SQL = `
   WITH RECURSIVE moved (id, spaceId, isFolder, path, pathKey) AS (
     SELECT id, spaceId, isFolder, path, pathKey FROM files WHERE id = ?
@@ -38,7 +39,8 @@ const UPDATE_DESCENDANT_PATHS_SQL = `
     FROM moved JOIN files AS child ON child.spaceId = moved.spaceId AND child.parentId = moved.id
     WHERE moved.isFolder AND child.id <> ?
   )
-  UPDATE files SET path = moved.path, pathKey = moved.pathKey FROM moved WHERE files.id = moved.id`;
+  UPDATE files SET path = moved.path, pathKey = moved.pathKey FROM moved
+  WHERE files.id = moved.id AND files.id IN (SELECT id FROM moved)`;
 
 /** Creates the `files` table of live entries, which a node's index and an app's replica share. */
 export function migrateFileTable(database: SqlDatabase): Promise<void> {
