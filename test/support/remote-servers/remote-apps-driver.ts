@@ -63,6 +63,11 @@ export class RemoteAppsDriver {
   }
 }
 
+/** Serves the app from the same site as `APPS_URL`, which a private window needs to frame web apps. */
+export function toSameSiteStack(stack: BrowserStack): BrowserStack {
+  return { ...stack, appUrl: stack.appUrl.replace('127.0.0.1', 'tuckloft.localhost') };
+}
+
 /** Signs the owner in on a fresh installation, and opens the node's remote apps. */
 export async function openRemoteAppsScreen(
   cleanup: CleanupStack,
