@@ -5,6 +5,7 @@ import {
 } from '@tuckloft/app/src/features/photos/photo-platform';
 import { createBrowserDirectories } from './browser-directories';
 import { openBrowserPreviewStore } from './browser-preview-store';
+import { readVideoFrame } from './video-frame';
 
 function subscribeToKeys(listener: (key: string) => void): () => void {
   const handleKeyDown = ({ key, target, altKey, ctrlKey, metaKey }: KeyboardEvent) => {
@@ -20,6 +21,7 @@ export function createBrowserPhotoParts(): PhotoPlatformParts {
     gallery: null,
     directories: createBrowserDirectories(),
     openPreviewStore: openBrowserPreviewStore,
+    readVideoFrame,
     subscribeToKeys,
   };
 }

@@ -57,6 +57,7 @@ export async function openBackupService(
     lastPass: null,
   }));
   const getSettings = () => store.getState().settings;
+  const getTotals = () => sumCounts(store.getState().counts);
   const sources = createSourceRegistry(context, platformSources, store);
   const scheduler = createPassScheduler(clock, runPass);
   let isManualRunUnfinished = false;
@@ -86,6 +87,7 @@ export async function openBackupService(
 
   async function sendPendingItems(spaceId: string, plans: BackupPlan[], request: PassRequest) {
     const isManual = request.trigger === 'manual';
+    const earlierFailedCount = getTotals().failed;
     const { verifiedCount, failedCount } = await runBackupPass(context, plans, {
       ...request,
       spaceId,
@@ -94,7 +96,7 @@ export async function openBackupService(
       onProgress: publishProgress,
     }).finally(sources.refreshCounts);
     if (request.signal.aborted) return;
-    if (verifiedCount + failedCount > 0) {
+    if (verifiedCount > 0 || getTotals().failed > earlierFailedCount) {
       store.setState({ lastPass: { finishedAt: getTimestamp(clock), verifiedCount, failedCount } });
     }
     await scheduleItemRetry(spaceId, plans);
@@ -110,10 +112,10 @@ export async function openBackupService(
       if (spaceId && !waitReason) await sendPendingItems(spaceId, plans, request);
       store.setState({ waitReason });
       failedPassCount = 0;
-      if (plans.length > 0 && sumCounts(store.getState().counts).pending === 0) {
-        isManualRunUnfinished = false;
-        await saveSettings({ lastRunAt: getTimestamp(clock) });
-      }
+      if (getTotals().pending > 0) return;
+      isManualRunUnfinished = false;
+      const wasEverySourceRead = plans.length === sources.listPlans().length;
+      if (wasEverySourceRead) await saveSettings({ lastRunAt: getTimestamp(clock) });
     } catch (err) {
       if (request.signal.aborted) return;
       logger.warn({ err }, 'backup pass stopped');

@@ -25,7 +25,7 @@ export interface BackupState {
   /** Null unless items are being sent. */
   progress: PassProgress | null;
   waitReason: WaitReason | null;
-  /** The latest pass that attempted at least one item and ran to its end. */
+  /** The latest pass that ran to its end with a new result. A repeated failure is not one. */
   lastPass: { finishedAt: string; verifiedCount: number; failedCount: number } | null;
 }
 

@@ -85,7 +85,7 @@ export async function sendItems(
       progress.finishItem(assetKey, null);
       return;
     }
-    logger.warn({ err, assetKey }, 'failed to back up an item');
+    logger.warn({ err }, 'failed to back up an item');
     const outcome = { state: 'failed', error: toErrorBody(err).message } as const;
     await saveStatements([
       ...(hasErrorCode(err, 'hash_mismatch', 'source_changed')

@@ -2,14 +2,24 @@ import type { TimelineDay } from './timeline-queries';
 
 export const MIN_COLUMN_COUNT = 3;
 export const MAX_COLUMN_COUNT = 8;
-/** Items of one day that are loaded together. Every column count divides it, so no row spans two pages. */
+/** Items of one day that are loaded together. Every column count divides it, so no run spans two pages. */
 export const DAY_PAGE_SIZE = 840;
 
-export type TimelineRow =
-  /** `period` is `YYYY-MM` for a month and `YYYY-MM-DD` for a day. */
-  | { type: 'month' | 'day'; period: string; itemCount: number }
-  /** `dayOffset` is the index, within the day, of the row's first item. */
-  | { type: 'tiles'; period: string; itemCount: number; dayOffset: number };
+export interface ItemPosition {
+  day: string;
+  /** Index within the day. */
+  dayOffset: number;
+}
+
+/** Consecutive tiles of one day within one row. The day's first run carries its heading. */
+export interface TileRun extends ItemPosition {
+  tileCount: number;
+  dayItemCount: number;
+}
+
+export type TimelineRow = { key: string; month: string } & (
+  { type: 'month'; itemCount: number } | { type: 'dayStart' | 'dayContinuation'; runs: TileRun[] }
+);
 
 export interface TimelineMonth {
   /** `YYYY-MM` */
@@ -22,35 +32,39 @@ export interface TimelineLayout {
   months: TimelineMonth[];
 }
 
-export interface ItemPosition {
-  day: string;
-  dayOffset: number;
-}
-
-/** Lays out the whole Timeline from the day counts alone, so that no item needs to be loaded. */
+/**
+ * Lays out the whole Timeline from the day counts alone, so that no item needs to be loaded. Days
+ * of one month share a row when they fit in it whole.
+ */
 export function buildTimelineLayout(days: TimelineDay[], columnCount: number): TimelineLayout {
   const rows: TimelineRow[] = [];
   const months: TimelineMonth[] = [];
-  let monthRow: TimelineRow | undefined;
+  let monthRow: (TimelineRow & { type: 'month' }) | undefined;
   for (const { day, itemCount } of days) {
     const month = day.slice(0, 7);
-    if (monthRow?.period !== month) {
-      monthRow = { type: 'month', period: month, itemCount: 0 };
+    if (monthRow?.month !== month) {
+      monthRow = { type: 'month', key: month, month, itemCount: 0 };
       months.push({ month, rowIndex: rows.length });
       rows.push(monthRow);
     }
     monthRow.itemCount += itemCount;
-    rows.push({ type: 'day', period: day, itemCount });
     for (let dayOffset = 0; dayOffset < itemCount; dayOffset += columnCount) {
-      rows.push({
-        type: 'tiles',
-        period: day,
-        dayOffset,
-        itemCount: Math.min(columnCount, itemCount - dayOffset),
-      });
+      const tileCount = Math.min(columnCount, itemCount - dayOffset);
+      const run = { day, dayOffset, tileCount, dayItemCount: itemCount };
+      const lastRow = rows.at(-1);
+      if (lastRow?.type === 'dayStart' && countTiles(lastRow.runs) + itemCount <= columnCount) {
+        lastRow.runs.push(run);
+      } else {
+        const type = dayOffset === 0 ? 'dayStart' : 'dayContinuation';
+        rows.push({ type, key: `${day}+${dayOffset}`, month, runs: [run] });
+      }
     }
   }
   return { rows, months };
+}
+
+function countTiles(runs: TileRun[]): number {
+  return runs.reduce((total, { tileCount }) => total + tileCount, 0);
 }
 
 /** Returns the month that holds the row at `fraction`, from 0 to 1, of the layout. */
@@ -63,13 +77,13 @@ export function findMonthAt(
     .at(-1);
 }
 
-export function countItems(days: TimelineDay[]): number {
+export function countTimelineItems(days: TimelineDay[]): number {
   return days.reduce((total, { itemCount }) => total + itemCount, 0);
 }
 
 /** Converts a position to an index into all items, newest first. */
 export function getItemIndex(days: TimelineDay[], position: ItemPosition): number {
-  return countItems(days.filter(({ day }) => day > position.day)) + position.dayOffset;
+  return countTimelineItems(days.filter(({ day }) => day > position.day)) + position.dayOffset;
 }
 
 export function findItemPosition(days: TimelineDay[], itemIndex: number): ItemPosition | null {

@@ -47,6 +47,7 @@ function Player({ item, url, onRetry }: PlayerPageProps & { url: string }) {
         surfaceType="textureView"
         playsInline
         nativeControls
+        fullscreenOptions={{ enable: true }}
         style={styles.video}
       />
       {item.category === 'music' && (

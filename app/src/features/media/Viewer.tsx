@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { usePlatform } from '../../platform/use-platform';
 import { darkColors } from '../../theme/colors';
+import { useLayout } from '../../theme/use-layout';
 import { DetailsSheet } from './DetailsSheet';
 import { useViewerGestures } from './use-viewer-gestures';
 import type { ViewerAction, ViewerItem } from './viewer-item';
@@ -12,6 +13,10 @@ import { ViewerPage } from './ViewerPage';
 import { getFittedSize } from './zoom-geometry';
 
 const FADE_DISTANCE = 400;
+const PAGING_ACTIONS = [
+  { name: 'next', label: 'Next' },
+  { name: 'previous', label: 'Previous' },
+];
 
 export interface ViewerProps {
   itemCount: number;
@@ -41,11 +46,11 @@ export function Viewer({
   const [areControlsHidden, setAreControlsHidden] = useState(false);
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   const item = getItem(index);
-  const isPicture = item?.category === 'image';
+  const isPicture = !item || item.category === 'image';
   const showPrevious = index > 0 ? () => onIndexChange(index - 1) : null;
   const showNext = index < itemCount - 1 ? () => onIndexChange(index + 1) : null;
 
-  const { gesture, ...motion } = useViewerGestures({
+  const { gesture, canSwipe, ...motion } = useViewerGestures({
     index,
     itemCount,
     viewport,
@@ -55,6 +60,7 @@ export function Viewer({
     onTap: () => setAreControlsHidden((isHidden) => !isHidden),
     onDismiss: onClose,
   });
+  const hasArrows = useLayout().hasTwoColumns || !canSwipe;
   const { dismissOffset } = motion;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - dismissOffset.get() / FADE_DISTANCE),
@@ -85,7 +91,15 @@ export function Viewer({
     <>
       <Animated.View style={[styles.backdrop, fadeStyle]} />
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.pages}>
+        <View
+          collapsable={false}
+          accessible={isPicture}
+          accessibilityActions={PAGING_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'next' ? showNext?.() : showPrevious?.()
+          }
+          style={styles.pages}
+        >
           {[index - 1, index, index + 1].map(renderPage)}
         </View>
       </GestureDetector>
@@ -97,8 +111,8 @@ export function Viewer({
             notice={notice}
             onClose={onClose}
             onShowDetails={() => setAreDetailsOpen(true)}
-            onPrevious={showPrevious}
-            onNext={showNext}
+            onPrevious={hasArrows ? showPrevious : null}
+            onNext={hasArrows ? showNext : null}
           />
         </View>
       )}

@@ -7,7 +7,6 @@ import { Text } from '../../kit/Text';
 import { Touchable } from '../../kit/Touchable';
 import { darkColors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import { useLayout } from '../../theme/use-layout';
 import { formatTakenAt } from './format-taken-at';
 import type { ViewerAction, ViewerItem } from './viewer-item';
 
@@ -17,16 +16,15 @@ interface ViewerControlsProps {
   notice?: ReactNode;
   onClose(): void;
   onShowDetails(): void;
-  /** Null at the first item. */
+  /** Null hides the arrow. */
   onPrevious: (() => void) | null;
-  /** Null at the last item. */
   onNext: (() => void) | null;
 }
 
 export function ViewerControls(props: ViewerControlsProps) {
   const { item, actions, notice, onClose, onShowDetails, onPrevious, onNext } = props;
   const insets = useSafeAreaInsets();
-  const { hasTwoColumns } = useLayout();
+
   const sideInsets = {
     paddingLeft: insets.left + spacing.sm,
     paddingRight: insets.right + spacing.sm,
@@ -57,14 +55,12 @@ export function ViewerControls(props: ViewerControlsProps) {
       </View>
       <View style={[styles.arrows, sideInsets]}>
         <View>
-          {hasTwoColumns && onPrevious && (
+          {onPrevious && (
             <IconButton isFilled icon="chevronLeft" label="Previous" onPress={onPrevious} />
           )}
         </View>
         <View>
-          {hasTwoColumns && onNext && (
-            <IconButton isFilled icon="chevronRight" label="Next" onPress={onNext} />
-          )}
+          {onNext && <IconButton isFilled icon="chevronRight" label="Next" onPress={onNext} />}
         </View>
       </View>
       {notice}

@@ -10,7 +10,7 @@ import { NO_ZOOM, type Size } from './zoom-geometry';
 
 const PAGE_GAP = 24;
 
-interface ViewerPageProps extends Omit<ViewerGestures, 'gesture'> {
+interface ViewerPageProps extends Omit<ViewerGestures, 'gesture' | 'canSwipe'> {
   item: ViewerItem;
   pageIndex: number;
   isCurrent: boolean;

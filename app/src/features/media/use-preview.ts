@@ -3,10 +3,11 @@ import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import type { PreviewSize } from '@tuckloft/core/contract/node/media-routes';
 import type { PreviewHandle } from '@tuckloft/core/ports/preview-store';
 import { isConnectivityError, runWithRetries } from '@tuckloft/core/transfers/retries';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../../account/use-account';
 import { usePhotos } from '../photos/use-photos';
+import { useFrameSupplier } from './use-frame-supplier';
 
 interface Preview {
   uri: string | null;
@@ -34,6 +35,9 @@ export function usePreview(file: FileEntry | undefined, size: PreviewSize): Prev
     if (isReachable && preview.error) setRestartCount(restartCount + 1);
   }
 
+  const supplyFrame = useFrameSupplier();
+  const supplyFileFrame = useEffectEvent(async () => file && supplyFrame(file));
+
   useEffect(() => {
     if (!id || !spaceId || !contentHash || (category !== 'image' && category !== 'video')) return;
     const controller = new AbortController();
@@ -42,19 +46,24 @@ export function usePreview(file: FileEntry | undefined, size: PreviewSize): Prev
     const showError = (error: unknown) => {
       if (!signal.aborted) setResult({ contentHash, uri: null, error });
     };
-    // A video's frame may come from the uploading phone, shortly after the video itself.
-    const shouldRetry = (error: unknown) =>
-      isConnectivityError(error) || (category === 'video' && hasErrorCode(error, 'unsupported'));
-
-    const openPreview = () => previews.openPreview({ id, spaceId, contentHash }, size, signal);
-    runWithRetries(openPreview, { clock, signal, shouldRetry, onRetry: showError }).then(
-      (openedHandle) => {
-        handle = openedHandle;
-        if (signal.aborted) handle.release();
-        else setResult({ contentHash, uri: handle.uri, error: null });
-      },
-      showError,
-    );
+    const openStoredPreview = () =>
+      previews.openPreview({ id, spaceId, contentHash }, size, signal);
+    const openPreview = () =>
+      openStoredPreview().catch(async (error: unknown) => {
+        if (!hasErrorCode(error, 'unsupported') || signal.aborted || !(await supplyFileFrame()))
+          throw error;
+        return openStoredPreview();
+      });
+    runWithRetries(openPreview, {
+      clock,
+      signal,
+      shouldRetry: isConnectivityError,
+      onRetry: showError,
+    }).then((openedHandle) => {
+      handle = openedHandle;
+      if (signal.aborted) handle.release();
+      else setResult({ contentHash, uri: handle.uri, error: null });
+    }, showError);
     return () => {
       controller.abort();
       handle?.release();

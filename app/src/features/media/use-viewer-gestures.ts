@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -47,7 +48,10 @@ export function useViewerGestures(options: ViewerGestureOptions) {
     },
   );
 
+  // In a browser a gesture captures the pointer, which disables the player's own controls.
+  const canSwipe = isPicture || Platform.OS !== 'web';
   const pan = Gesture.Pan()
+    .enabled(canSwipe)
     .averageTouches(true)
     .hitSlop({ bottom: isPicture ? 0 : -PLAYER_CONTROLS_HEIGHT })
     .onStart(({ numberOfPointers, velocityX, velocityY }) => {
@@ -115,7 +119,7 @@ export function useViewerGestures(options: ViewerGestureOptions) {
     .onStart(() => scheduleOnRN(onTap));
 
   const gesture = Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
-  return { gesture, position, dismissOffset, zoom, isZoomed };
+  return { gesture, canSwipe, position, dismissOffset, zoom, isZoomed };
 }
 
 export type ViewerGestures = ReturnType<typeof useViewerGestures>;

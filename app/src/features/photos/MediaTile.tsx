@@ -15,7 +15,7 @@ export interface TileBadge {
 
 interface MediaTileProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'children'> {
   label: string;
-  size: number;
+  size: { width: number; height: number };
   /** Undefined outside a selection. */
   isSelected?: boolean;
   badge?: TileBadge;
@@ -38,7 +38,7 @@ export function MediaTile({
       aria-label={label}
       aria-checked={isSelected}
       feedback="fade"
-      style={[styles.tile, { width: size, height: size, backgroundColor: colors.tile }]}
+      style={[styles.tile, size, { backgroundColor: colors.tile }]}
       {...handlers}
     >
       {children}

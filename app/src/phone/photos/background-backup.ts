@@ -1,3 +1,6 @@
+import type { BackupService } from '@tuckloft/core/backup/backup-service';
+import type { Account } from '@tuckloft/core/client/account';
+import type { SessionState } from '@tuckloft/core/client/client';
 import {
   addExpirationListener,
   BackgroundTaskResult,
@@ -6,16 +9,24 @@ import {
 } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
-import type { Client } from '@tuckloft/core/client/client';
-import type { PhotoPlatform } from '../../features/photos/photo-platform';
 
 const TASK_NAME = 'photo-backup';
 /** The shortest interval that either system allows. The system chooses the actual time. */
 const MINIMUM_INTERVAL_MINUTES = 15;
 
+/** The part of the app's runtime that the task uses. */
 interface BackgroundRuntime {
-  client: Pick<Client, 'restoreSession' | 'sessionStore'>;
-  platform: { photos: Pick<PhotoPlatform, 'getServices'> };
+  client: {
+    restoreSession(): Promise<void>;
+    sessionStore: { getState(): Pick<SessionState, 'status' | 'account'> };
+  };
+  platform: {
+    photos: {
+      getServices(
+        account: Account,
+      ): Promise<{ backup: Pick<BackupService, 'runAutomaticPass' | 'interruptPass'> }>;
+    };
+  };
 }
 
 /** Call it at module scope of the entry: the system can start the task without mounting React. */

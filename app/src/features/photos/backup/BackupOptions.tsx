@@ -15,7 +15,7 @@ export function BackupOptions() {
   const { target, openTargetMenu } = useBackupTarget();
   const [isAlbumSheetOpen, setIsAlbumSheetOpen] = useState(false);
   const note = gallery
-    ? 'Originals are copied unchanged, newest first. With the app closed, the phone decides when backup may run, so keep it open for a large one.'
+    ? 'Originals are copied unchanged, newest first. With the app closed, the phone decides when backup may run, so leave this screen open for a large one.'
     : 'Backup runs while Tuckloft is open in this browser.';
 
   return (

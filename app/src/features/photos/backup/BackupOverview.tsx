@@ -42,7 +42,7 @@ export function BackupOverview() {
     <FormGroup
       note={
         settings.lastRunAt
-          ? `Last checked ${formatRelativeTime(settings.lastRunAt, nowMs)}.`
+          ? `Last checked ${formatRelativeTime(settings.lastRunAt, nowMs)}. Items that you have since removed here are not counted.`
           : undefined
       }
     >

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { GALLERY_SOURCE_ID } from '@tuckloft/core/backup/backup-plan';
 import { EMPTY_COUNTS } from '@tuckloft/core/backup/item-ledger';
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
@@ -10,6 +11,7 @@ import { useAppNavigation } from '../../../navigation/use-app-navigation';
 import { usePlatform } from '../../../platform/use-platform';
 import { useNodes } from '../../../queries/nodes';
 import { NoSpaceState } from '../../spaces/NoSpaceState';
+import { useKeepAwake } from '../use-keep-awake';
 import { useBackupState } from '../use-photos';
 import { useSourceScan } from '../use-source-scan';
 import { BackupOptions } from './BackupOptions';
@@ -24,6 +26,8 @@ export function PhotoBackupScreen() {
   const hasNodes = useNodes().nodes.length > 0;
   const hasTargets = usePossibleTargets().length > 0;
   const title = gallery ? 'Photo backup' : 'Backup';
+  const isSending = useBackupState((state) => state.progress !== null);
+  useKeepAwake(useIsFocused() && isSending);
   useSourceScan();
 
   if (!hasTargets) {

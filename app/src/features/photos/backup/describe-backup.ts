@@ -23,7 +23,7 @@ export function describeBackup(state: BackupState, nodeName: string): BackupSumm
   const { settings, sources, progress, waitReason, isRunning } = state;
   const { pending, failed, verified, uploaded } = sumCounts(state.counts);
   if (progress) return describeProgress(progress);
-  if (waitReason && (pending > 0 || waitReason.kind === 'noTarget'))
+  if (waitReason && (pending > 0 || !isConnectivityWait(waitReason)))
     return describeWait(waitReason, nodeName);
   if (isRunning && (pending > 0 || Object.keys(sources).length === 0)) {
     return {
@@ -66,7 +66,7 @@ export function describeBackup(state: BackupState, nodeName: string): BackupSumm
     return {
       icon: 'backup',
       color: 'muted',
-      title: 'Nothing to back up yet',
+      title: 'Nothing new to back up',
       shortTitle: 'Backup on',
       detail: `New items go to ${nodeName} as they appear.`,
     };
@@ -78,6 +78,13 @@ export function describeBackup(state: BackupState, nodeName: string): BackupSumm
     shortTitle: 'Backed up',
     detail: `${nodeName} has checked every copy.`,
   };
+}
+
+/** With nothing to send, being out of reach is no problem worth showing. */
+function isConnectivityWait(reason: WaitReason): boolean {
+  return reason.kind === 'error'
+    ? isConnectivityError(fromErrorBody(reason.error))
+    : reason.kind !== 'noTarget';
 }
 
 function describeProgress({ doneCount, totalCount, remainingMs }: PassProgress): BackupSummary {

@@ -1,4 +1,5 @@
 import type { BackupSettings } from '@tuckloft/core/backup/backup-settings';
+import { sumCounts } from '@tuckloft/core/backup/backup-state';
 import type { BackupSource } from '@tuckloft/core/ports/backup-source';
 import { useToast } from '../../../kit/toast/use-toast';
 import { usePlatform } from '../../../platform/use-platform';
@@ -8,7 +9,7 @@ import { useBackupState, usePhotos } from '../use-photos';
 export function useBackupSettings() {
   const { backup } = usePhotos();
   const { gallery } = usePlatform().photos;
-  const { showError } = useToast();
+  const { showToast, showError } = useToast();
   const settings = useBackupState((state) => state.settings);
 
   async function askForPhotosOnce(): Promise<void> {
@@ -20,11 +21,23 @@ export function useBackupSettings() {
     await backup.updateSettings(changes);
   }
 
+  async function backUpNow(): Promise<void> {
+    await askForPhotosOnce();
+    const { lastPass } = backup.store.getState();
+    await backup.backUpNow();
+    // A pass with nothing to send changes nothing on the screen, so it is acknowledged here.
+    const state = backup.store.getState();
+    const { failed } = sumCounts(state.counts);
+    const isComplete =
+      state.settings.lastRunAt !== settings.lastRunAt && !state.waitReason && failed === 0;
+    if (isComplete && state.lastPass === lastPass) showToast('Everything is backed up');
+  }
+
   return {
     settings,
     updateSettings: (changes: Partial<BackupSettings>) =>
       void applyChanges(changes).catch(showError),
-    backUpNow: () => void askForPhotosOnce().then(backup.backUpNow).catch(showError),
+    backUpNow: () => void backUpNow().catch(showError),
     requestAccess: (source: BackupSource) =>
       void source
         .requestPermission()

@@ -45,7 +45,7 @@ export function FreeableList({ items, gallery, header, isSelected, onToggle }: F
       <View style={styles.cell}>
         <MediaTile
           label={`${name}, ${formatBytes(sizeBytes)}`}
-          size={tileSize}
+          size={{ width: tileSize, height: tileSize }}
           isSelected={isSelected(item)}
           badge={{ icon: type === 'video' ? 'play' : undefined, text: formatBytes(sizeBytes) }}
           onPress={() => onToggle(item)}

@@ -7,6 +7,7 @@ import { useDialogs } from '../../../kit/dialogs/use-dialogs';
 import { useToast } from '../../../kit/toast/use-toast';
 import { useTargetName } from '../backup/use-backup-summary';
 import { useCancellableTask } from '../use-cancellable-task';
+import { useKeepAwake } from '../use-keep-awake';
 import { useBackupState, usePhotos } from '../use-photos';
 import { DELETION_EFFECTS } from './free-up-messages';
 
@@ -20,6 +21,8 @@ export function useFreeUp(sourceId: string) {
   const { task, runTask } = useCancellableTask();
   const [result, setResult] = useState<FreeUpResult | null>(null);
 
+  useKeepAwake(task !== null);
+
   // Leaving the screen cancels, so that nothing is deleted out of the user's sight.
   const cancelTask = task?.cancel;
   useEffect(() => cancelTask, [cancelTask]);
@@ -30,7 +33,7 @@ export function useFreeUp(sourceId: string) {
       throw new Error(`source ${sourceId} has no target or no deleter`);
     const isConfirmed = await dialogs.confirm({
       title: `Delete ${formatCount(items.length, 'item')} from this phone?`,
-      message: `Items are deleted only after ${nodeName} has checked its copies again.\n\n${DELETION_EFFECTS[source.deleter.effect]}`,
+      message: `${DELETION_EFFECTS[source.deleter.effect]}\n\n${nodeName} checks each copy again first, and keeps it.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

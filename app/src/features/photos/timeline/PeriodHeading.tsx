@@ -5,6 +5,7 @@ import { SelectionMark } from '../../../kit/SelectionMark';
 import { Text } from '../../../kit/Text';
 import { Touchable } from '../../../kit/Touchable';
 import { radii, sizes, spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/use-layout';
 import { formatDay, formatMonth } from './format-period';
 import type { TimelineSelection } from './use-timeline-selection';
 
@@ -17,11 +18,12 @@ interface PeriodHeadingProps {
 
 export function PeriodHeading({ type, period, itemCount, selection }: PeriodHeadingProps) {
   const { clock } = useAccount();
+  const { hasSidebar } = useLayout();
   const isMonth = type === 'month';
   const title = isMonth ? formatMonth(period) : formatDay(period, clock.now());
   const isSelected = selection.isPeriodSelected(period, itemCount);
   return (
-    <View style={[styles.heading, isMonth && styles.month]}>
+    <View style={[styles.heading, isMonth && styles.month, !hasSidebar && styles.inset]}>
       {selection.isActive && (
         <Touchable
           role="checkbox"
@@ -37,6 +39,8 @@ export function PeriodHeading({ type, period, itemCount, selection }: PeriodHead
         role="heading"
         aria-level={isMonth ? 2 : 3}
         variant={isMonth ? 'section' : 'bodyStrong'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.title}
       >
         {title}
@@ -55,15 +59,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.gutter,
   },
   month: { marginTop: spacing.md, marginBottom: -spacing.sm },
+  inset: { paddingStart: spacing.gutter },
   title: { flexShrink: 1 },
   count: { marginStart: spacing.sm, marginTop: spacing.xs },
   mark: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    marginStart: -10,
+    marginStart: -spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.capsule,

@@ -27,15 +27,24 @@ interface ScrubberProps {
   height: number;
   /** The list's scroll position, from 0 to 1. */
   scrollFraction: SharedValue<number>;
+  /** The month at the top of the list while it moves. */
+  scrolledMonth: string | null;
   onScrub(month: TimelineMonth): void;
 }
 
 /** A handle at the edge that drags through the months. The month sheet is its keyboard equivalent. */
-export function Scrubber({ layout, height, scrollFraction, onScrub }: ScrubberProps) {
+export function Scrubber({
+  layout,
+  height,
+  scrollFraction,
+  scrolledMonth,
+  onScrub,
+}: ScrubberProps) {
   const colors = useColors();
   const trackLength = height - HANDLE_SIZE - 2 * spacing.md;
   const dragFraction = useSharedValue<number | null>(null);
   const [draggedMonth, setDraggedMonth] = useState<string | null>(null);
+  const shownMonth = draggedMonth ?? scrolledMonth;
   const bubbleStyle = [styles.bubble, { backgroundColor: colors.raised }];
 
   function handleDrag(fraction: number) {
@@ -73,10 +82,10 @@ export function Scrubber({ layout, height, scrollFraction, onScrub }: ScrubberPr
           </View>
         ))}
       <Animated.View style={[styles.row, handlePosition]}>
-        {draggedMonth !== null && (
-          <View style={[bubbleStyle, styles.month]}>
+        {shownMonth !== null && (
+          <View style={[bubbleStyle, styles.month, draggedMonth !== null && styles.clearOfFinger]}>
             <Text variant="bodyStrong" numberOfLines={1}>
-              {formatMonth(draggedMonth)}
+              {formatMonth(shownMonth)}
             </Text>
           </View>
         )}
@@ -123,7 +132,8 @@ const styles = StyleSheet.create({
     boxShadow: '0 1px 5px #00000047',
   },
   year: { right: HANDLE_SIZE },
-  month: { marginEnd: 56, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  clearOfFinger: { marginEnd: 56 },
+  month: { pointerEvents: 'none', paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   handleTarget: {
     width: HANDLE_SIZE,
     alignItems: 'flex-end',

@@ -9,14 +9,22 @@ import type { TimelineDay } from '@tuckloft/core/timeline/timeline-queries';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { getGridMetrics } from '../grid-metrics';
+import { sizes, spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/use-layout';
+import { getGridMetrics, TILE_GAP } from '../grid-metrics';
+import { DayTiles } from './DayTiles';
 import { MonthSheet } from './MonthSheet';
 import { PeriodHeading } from './PeriodHeading';
 import { Scrubber } from './Scrubber';
-import { TileRow } from './TileRow';
-import type { TimelineSelection } from './use-timeline-selection';
 
-const MIN_ROWS_FOR_SCRUBBER = 20;
+import type { TimelineSelection } from './use-timeline-selection';
+import { useTransientValue } from './use-transient-value';
+
+const MIN_ROWS_FOR_SCRUBBER = 16;
+const MONTH_LABEL_MS = 1_200;
+const PHONE_PADDING = { paddingLeft: 0, paddingRight: 0 };
+/** Aligns the tiles with the title, and gives the scrubber a column of its own. */
+const DESKTOP_PADDING = { paddingLeft: spacing.gutter, paddingRight: sizes.touchTarget };
 
 interface TimelineGridProps {
   spaceId: string;
@@ -27,8 +35,7 @@ interface TimelineGridProps {
   onOpen(position: ItemPosition): void;
 }
 
-const getRowKey = (row: TimelineRow) =>
-  row.type === 'tiles' ? `${row.period}+${row.dayOffset}` : row.period;
+const getRowKey = (row: TimelineRow) => row.key;
 const getRowType = (row: TimelineRow) => row.type;
 
 export function TimelineGrid(props: TimelineGridProps) {
@@ -36,24 +43,37 @@ export function TimelineGrid(props: TimelineGridProps) {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [isAtTop, setIsAtTop] = useState(true);
+  const [scrolledMonth, showScrolledMonth] = useTransientValue<string>(MONTH_LABEL_MS);
   const scrollFraction = useSharedValue(0);
-  const { columnCount, tileSize } = getGridMetrics(size.width);
+  const padding = useLayout().hasSidebar ? DESKTOP_PADDING : PHONE_PADDING;
+  const { columnCount, tileSize } = getGridMetrics(
+    size.width - padding.paddingLeft - padding.paddingRight,
+  );
   const layout = useMemo(() => buildTimelineLayout(days, columnCount), [days, columnCount]);
 
   const renderRow = useCallback(
     ({ item: row }: { item: TimelineRow }) =>
-      row.type === 'tiles' ? (
-        <TileRow
-          spaceId={spaceId}
-          day={row.period}
-          dayOffset={row.dayOffset}
+      row.type === 'month' ? (
+        <PeriodHeading
+          type="month"
+          period={row.month}
           itemCount={row.itemCount}
-          tileSize={tileSize}
           selection={selection}
-          onOpen={onOpen}
         />
       ) : (
-        <PeriodHeading {...row} selection={selection} />
+        <View style={styles.row}>
+          {row.runs.map((run, index) => (
+            <DayTiles
+              key={index}
+              spaceId={spaceId}
+              run={run}
+              tileSize={tileSize}
+              hasTrailingGap={index < row.runs.length - 1}
+              selection={selection}
+              onOpen={onOpen}
+            />
+          ))}
+        </View>
       ),
     [spaceId, tileSize, selection, onOpen],
   );
@@ -64,6 +84,9 @@ export function TimelineGrid(props: TimelineGridProps) {
       contentOffset.y / Math.max(1, contentSize.height - layoutMeasurement.height),
     );
     setIsAtTop(contentOffset.y <= 0);
+    // The first visible row may show only a sliver.
+    const rowIndex = (listRef.current?.getFirstVisibleIndex() ?? 0) + 1;
+    showScrolledMonth(layout.rows[rowIndex]?.month ?? null);
   }
 
   function scrollToMonth({ rowIndex }: TimelineMonth) {
@@ -83,6 +106,7 @@ export function TimelineGrid(props: TimelineGridProps) {
           renderItem={renderRow}
           keyExtractor={getRowKey}
           getItemType={getRowType}
+          contentContainerStyle={padding}
           // At the top, new photos come into view. Further down, they do not move what is shown.
           maintainVisibleContentPosition={{ disabled: isAtTop }}
           showsVerticalScrollIndicator={false}
@@ -94,6 +118,7 @@ export function TimelineGrid(props: TimelineGridProps) {
           layout={layout}
           height={size.height}
           scrollFraction={scrollFraction}
+          scrolledMonth={scrolledMonth}
           onScrub={scrollToMonth}
         />
       )}
@@ -111,4 +136,7 @@ export function TimelineGrid(props: TimelineGridProps) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
+});

@@ -4,12 +4,14 @@ import type { ItemPosition } from '@tuckloft/core/timeline/timeline-layout';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../../components/OfflineBanner';
+import { Button } from '../../../kit/Button';
 import { ErrorState } from '../../../kit/ErrorState';
 import { IconButton } from '../../../kit/IconButton';
 import { LoadingState } from '../../../kit/LoadingState';
 import { Screen } from '../../../kit/Screen';
 import type { ScreenHeaderProps } from '../../../kit/ScreenHeader';
 import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/use-layout';
 import { useBackAction } from '../../files/browser/use-back-action';
 import { useSpaceChanges } from '../../files/use-space-changes';
 import { ViewerModal } from '../../media/ViewerModal';
@@ -53,6 +55,7 @@ function SpaceTimeline({ location, onSelectSpace }: SpaceTimelineProps) {
   });
   const [viewedPosition, setViewedPosition] = useState<ItemPosition | null>(null);
   const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
+  const { hasSidebar } = useLayout();
   const closeViewer = () => setViewedPosition(null);
   useSpaceChanges(spaceId);
   useBackAction(selection.isActive ? selection.stopSelecting : null);
@@ -65,9 +68,19 @@ function SpaceTimeline({ location, onSelectSpace }: SpaceTimelineProps) {
         leading: (
           <IconButton icon="close" label="Stop selecting" onPress={selection.stopSelecting} />
         ),
-        actions: getActions(files).map((action) => (
-          <IconButton key={action.label} isDisabled={files.length === 0} {...action} />
-        )),
+        actions: getActions(files).map((action) =>
+          hasSidebar ? (
+            <Button
+              key={action.label}
+              variant="plain"
+              size="small"
+              isDisabled={files.length === 0}
+              {...action}
+            />
+          ) : (
+            <IconButton key={action.label} isDisabled={files.length === 0} {...action} />
+          ),
+        ),
       };
     }
     return {

@@ -1,4 +1,4 @@
-import { countItems, findItemPosition } from '@tuckloft/core/timeline/timeline-layout';
+import { countTimelineItems, findItemPosition } from '@tuckloft/core/timeline/timeline-layout';
 import type { TimelineDay, TimelineItem } from '@tuckloft/core/timeline/timeline-queries';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAccount } from '../../../account/use-account';
@@ -55,7 +55,7 @@ export function useTimelineSnapshot(
   useEffect(() => loadNearbyPages(), [currentIndex, removedIndexes]);
 
   return {
-    itemCount: countItems(days) - removedIndexes.length,
+    itemCount: countTimelineItems(days) - removedIndexes.length,
     getItem(index: number): TimelineItem | undefined {
       const location = locateItem(index);
       return location ? pages[location.pageKey]?.[location.indexInPage] : undefined;

@@ -1,61 +1,60 @@
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import { formatPlaybackTime } from '@tuckloft/core/format/format-duration';
-import type { ItemPosition } from '@tuckloft/core/timeline/timeline-layout';
+import type { ItemPosition, TileRun } from '@tuckloft/core/timeline/timeline-layout';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../format/format-date';
 import { Icon } from '../../../kit/Icon';
+import { spacing } from '../../../theme/metrics';
 import { useColors } from '../../../theme/use-colors';
 import { FileThumbnail } from '../../media/FileThumbnail';
 import { TILE_GAP } from '../grid-metrics';
 import { MediaTile, type TileBadge } from '../MediaTile';
+import { PeriodHeading } from './PeriodHeading';
 import { useRowItems } from './use-timeline';
 import type { TimelineSelection } from './use-timeline-selection';
 
-interface TileRowProps extends ItemPosition {
+interface DayTilesProps {
   spaceId: string;
-  itemCount: number;
+  run: TileRun;
   tileSize: number;
+  /** Narrows the tiles to leave a gap before the next day in the row. */
+  hasTrailingGap: boolean;
   selection: TimelineSelection;
   onOpen(position: ItemPosition): void;
 }
 
-export function TileRow({
+export function DayTiles({
   spaceId,
-  day,
-  dayOffset,
-  itemCount,
+  run,
   tileSize,
+  hasTrailingGap,
   selection,
   onOpen,
-}: TileRowProps) {
+}: DayTilesProps) {
+  const { day, dayOffset, tileCount, dayItemCount } = run;
   const colors = useColors();
-  const items = useRowItems(spaceId, { day, dayOffset }, itemCount);
+  const items = useRowItems(spaceId, run, tileCount);
+  const size = {
+    width: tileSize - (hasTrailingGap ? spacing.sm / tileCount : 0),
+    height: tileSize,
+  };
 
-  // Tiles are keyed by column, so that a recycled row keeps its views.
-  function renderTile(columnIndex: number) {
-    const item = items[columnIndex];
-    if (!item) {
-      return (
-        <View
-          key={columnIndex}
-          style={{ width: tileSize, height: tileSize, backgroundColor: colors.tile }}
-        />
-      );
-    }
+  // Tiles are keyed by index, so that a recycled row keeps its views.
+  function renderTile(index: number) {
+    const item = items[index];
+    if (!item) return <View key={index} style={[size, { backgroundColor: colors.tile }]} />;
     const { file } = item;
     const isVideo = file.category === 'video';
     const toggleItem = () => selection.toggleItem(item);
     return (
       <MediaTile
-        key={columnIndex}
+        key={index}
         label={`${isVideo ? 'Video' : 'Photo'} ${file.name}, ${formatDate(day)}`}
-        size={tileSize}
+        size={size}
         badge={getBadge(file)}
         isSelected={selection.isActive ? selection.isSelected(item) : undefined}
         onPress={
-          selection.isActive
-            ? toggleItem
-            : () => onOpen({ day, dayOffset: dayOffset + columnIndex })
+          selection.isActive ? toggleItem : () => onOpen({ day, dayOffset: dayOffset + index })
         }
         onLongPress={toggleItem}
       >
@@ -69,8 +68,13 @@ export function TileRow({
   }
 
   return (
-    <View style={styles.row}>
-      {Array.from({ length: itemCount }, (_, columnIndex) => renderTile(columnIndex))}
+    <View style={{ width: tileCount * (tileSize + TILE_GAP) - TILE_GAP }}>
+      {dayOffset === 0 && (
+        <PeriodHeading type="day" period={day} itemCount={dayItemCount} selection={selection} />
+      )}
+      <View style={styles.tiles}>
+        {Array.from({ length: tileCount }, (_, index) => renderTile(index))}
+      </View>
     </View>
   );
 }
@@ -82,5 +86,5 @@ function getBadge({ category, durationMs, groupId }: FileEntry): TileBadge | und
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
+  tiles: { flexDirection: 'row', gap: TILE_GAP },
 });

@@ -1,1 +1,0 @@
-export { splitIntoBatches } from './split-into-batches';
