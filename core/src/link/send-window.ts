@@ -33,7 +33,7 @@ export interface SendWindow {
   sendPing(): void;
   handlePong(): void;
   hasPendingPing(): boolean;
-  /** Resolves every waiting write without calling it. */
+  /** Resolves every waiting and later write without calling it. */
   close(): void;
 }
 
@@ -56,6 +56,7 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
   let baseMeasuredAt = clock.now();
   let lastPongAt = clock.now();
   let isDraining = false;
+  let isClosed = false;
   let virtualTime = 0;
 
   function sendPing(): void {
@@ -116,6 +117,7 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
 
   return {
     scheduleWrite(flow, byteCount, write) {
+      if (isClosed) return Promise.resolve();
       const startTime = Math.max(flow.finishTime, virtualTime);
       flow.finishTime = startTime + byteCount;
       // A small write goes ahead of the bulk writes that are due at the same virtual time.
@@ -143,6 +145,7 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
     },
     hasPendingPing: () => pendingPings.length > 0,
     close() {
+      isClosed = true;
       for (const pendingWrite of pendingWrites.splice(0)) pendingWrite.resolve();
     },
   };

@@ -46,6 +46,7 @@ export function createNodeRouter(
   let race: AbortController | undefined;
   let cancelProbeTimer: CancelTimer | undefined;
   let probeCount = 0;
+  let hasRestartedDial = false;
   let lastError: Error | undefined;
 
   function publishStatus(): void {
@@ -136,6 +137,7 @@ export function createNodeRouter(
         waiters.push({ resolve, reject });
         if (waiters.length > 1) return;
         attempts.clear();
+        hasRestartedDial = false;
         probeCount = 0;
         void runRace();
         publishStatus();
@@ -144,8 +146,14 @@ export function createNodeRouter(
     handleNetworkChange() {
       for (const link of openLinks) link.checkLiveness();
       probeCount = 0;
-      const canImprove = activeRoute ? activeRoute.kind !== 'websocket' : waiters.length > 0;
-      if (canImprove) void runRace();
+      if (activeRoute) {
+        if (activeRoute.kind !== 'websocket') void runRace();
+      } else if (waiters.length > 0 && !hasRestartedDial) {
+        // Only once: each restart begins the 8 seconds again, so a flapping network would never
+        // reach the relay.
+        hasRestartedDial = true;
+        void runRace();
+      }
     },
     disconnect() {
       stopRace();

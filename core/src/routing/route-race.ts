@@ -103,6 +103,7 @@ export async function raceRoutes(parts: RaceParts, options: RaceOptions): Promis
 
   function recordBrokerError(error: unknown): void {
     errors.broker = error;
+    if (isAccessError(error)) cancelRoutesUpTo('websocket');
   }
 
   async function tryBrokeredRoutes(): Promise<void> {
@@ -131,9 +132,13 @@ export async function raceRoutes(parts: RaceParts, options: RaceOptions): Promis
   return selectError(errors);
 }
 
+function isAccessError(error: unknown): boolean {
+  return hasErrorCode(error, 'access_removed', 'unauthorized');
+}
+
 function selectError({ refusal, broker, keyMismatch }: RaceErrors): unknown {
   // The hub knows why a caller has no access; a node only knows that the key is not listed.
-  if (hasErrorCode(broker, 'access_removed', 'unauthorized')) return broker;
+  if (isAccessError(broker)) return broker;
   // A stranger at the old address of a node that is known to be away is no cause for alarm.
   if (hasErrorCode(broker, 'node_offline', 'hub_unreachable')) return refusal ?? broker;
   return (

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { PassThrough } from 'node:stream';
 import { MAX_UNREAD_BYTES } from '@tuckloft/core/link/link';
 import type { NodeConnection, NodeHandlers } from '@tuckloft/core/link/node-connection';
 import { MAX_WINDOW_BYTES } from '@tuckloft/core/link/send-window';
@@ -98,4 +99,22 @@ it("drops requests when one peer's unread bytes together pass the limit", async 
   const { sources } = startUploads(connection, MAX_UNREAD_BYTES / MEBIBYTE);
 
   await expect.poll(() => sources.some(({ isClosed }) => isClosed)).toBe(true);
+});
+
+it('closes a source that yields after its link has closed with a full window', async () => {
+  const { connection, proxy, manager, server } = await startTappedLinkPair(
+    cleanup,
+    stalledHandlers,
+  );
+  await manager.connect(server.nodeId);
+  proxy.transformChunk = () => null;
+  const slowSource = new PassThrough();
+  const response = openDuplexStream(connection, { body: slowSource });
+  await expect.poll(startUploads(connection, 8).getPulledBytes).toBeGreaterThan(MEBIBYTE);
+  manager.close();
+  await expect(response).rejects.toMatchObject({ code: 'connection_lost' });
+
+  slowSource.write(Buffer.alloc(MEBIBYTE));
+
+  await expect.poll(() => slowSource.destroyed).toBe(true);
 });

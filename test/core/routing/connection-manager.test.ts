@@ -123,6 +123,25 @@ describe('dialing', () => {
     expect(getStatus()?.attempts).toMatchObject([{ kind: 'websocket', outcome: 'blocked' }]);
   });
 
+  it('starts again only once on a flapping network', async () => {
+    const networkMonitor = createSwitchableNetwork();
+    const openSession = vi.fn(() => new Promise<never>(() => {}));
+    const { manager, server } = await startLinkPair(
+      cleanup,
+      {},
+      {
+        client: { networkMonitor, broker: { openSession, sendOffer: vi.fn() } },
+      },
+    );
+    void Promise.allSettled([manager.connect(server.nodeId)]);
+
+    for (const kind of ['cellular', 'wifi', 'cellular'] as const)
+      networkMonitor.switchNetwork(kind);
+    await new Promise(setImmediate);
+
+    expect(openSession).toHaveBeenCalledTimes(2);
+  });
+
   it('happens again after a link is lost', async () => {
     const { connection, server, getStatus } = await startLinkPair(cleanup, echoHandlers);
     await sendEcho(connection, 'first');
