@@ -101,6 +101,19 @@ describe('scanning', () => {
     expect(await readDiskText(disk, '/Shared/A.txt')).toBe('upper');
   });
 
+  it('does not give a new folder the directory of one that is listed under another name', async () => {
+    const { shared, disk, scanDisk } = await startTestFileStore(cleanup);
+    const { id } = await shared.createFolder('/album');
+    await writeOutsideFile(disk, '/Shared/ALBUM/a.txt', 'text');
+    await scanDisk();
+    await shared.deleteFile(id);
+
+    await shared.createFolder('/ALBUM');
+    await scanDisk();
+
+    expect(await shared.listPaths()).toEqual(['/ALBUM', '/ALBUM (2)', '/ALBUM (2)/a.txt']);
+  });
+
   it('makes no version when only the time of a file changes', async () => {
     const { shared, disk, scanDisk } = await startTestFileStore(cleanup);
     const file = await shared.uploadFile('/a.txt', 'text');

@@ -109,3 +109,12 @@ it('reports use by category, with the shares of the trash and of versions', asyn
     versionBytes: 2,
   });
 });
+
+it('still reports the bytes of a revoked member', async () => {
+  const { openSpace, changeAccessList, getReport } = await startTestFileStore(cleanup);
+  await openSpace(WRITER, WRITER.spaceId).uploadFile('/a.txt', '1234');
+
+  await changeAccessList({ users: [OWNER] });
+
+  expect((await getReport()).userUsage).toContainEqual({ userId: WRITER.userId, usedBytes: 4 });
+});

@@ -1,7 +1,8 @@
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 import type { DiskStat } from '../disk/disk';
-import { hashDiskFile, isSameStat, readBlocks, type ByteRange } from '../disk/disk-files';
+import { isSameStat, readBlocks, type ByteRange } from '../disk/disk-files';
+import { hashDiskFile } from '../disk/disk-hashing';
 import type { StorageServices } from '../storage-services';
 import type { ContentCheck } from './catalog';
 import { planRefresh } from './outside-edit';

@@ -24,6 +24,11 @@ export interface SubtreeSize {
 export interface FileIndex {
   findFile(fileId: string): Promise<StoredFile | null>;
   findFileByPath(spaceId: string, path: string): Promise<StoredFile | null>;
+  /** The child of `folder` that has `diskName` but is listed under another name. */
+  findAliasedFile(
+    folder: { spaceId: string; id: string | null },
+    diskName: string,
+  ): Promise<StoredFile | null>;
   listFilesByHash(spaceId: string, contentHash: string): Promise<StoredFile[]>;
   listFilesByInode(spaceId: string, inode: string): Promise<StoredFile[]>;
   /** `root` and its descendants, each after its parent. */
@@ -73,6 +78,12 @@ export function createFileIndex(database: SqlDatabase, storage: StorageState): F
     findFile: async (fileId) => (await selectFiles('id = ?', [fileId]))[0] ?? null,
     findFileByPath: async (spaceId, path) =>
       (await selectFiles('spaceId = ? AND pathKey = ?', [spaceId, foldCase(path)]))[0] ?? null,
+    async findAliasedFile({ spaceId, id }, diskName) {
+      // The last two terms select the partial index, which holds only such entries.
+      const condition =
+        "spaceId = ? AND parentId IS ? AND diskName = ? AND diskName <> name AND diskName <> ''";
+      return (await selectFiles(condition, [spaceId, id, diskName]))[0] ?? null;
+    },
     listFilesByHash: (spaceId, contentHash) =>
       selectFiles(`contentHash = ? AND spaceId = ? LIMIT ${MAX_HASH_MATCH_COUNT}`, [
         contentHash,

@@ -20,7 +20,7 @@ const MIGRATIONS: Migration[] = [
     'ALTER TABLE files ADD COLUMN damagedHash TEXT',
     'CREATE INDEX files_by_content ON files (contentHash, spaceId)',
     'CREATE INDEX files_by_inode ON files (inode, spaceId) WHERE inode IS NOT NULL',
-    `CREATE INDEX files_with_alias ON files (spaceId, parentId)
+    `CREATE INDEX files_with_alias ON files (spaceId, parentId, diskName)
       WHERE diskName <> name AND diskName <> ''`,
     'CREATE INDEX files_with_damage ON files (spaceId) WHERE damagedHash IS NOT NULL',
 

@@ -68,13 +68,13 @@ export function createFileEntry(
   declaredMimeType?: string,
 ): StoredFile {
   return {
-    ...location,
-    ...getTypeFields(location.name, declaredMimeType),
-    ...getContentFields(author, content),
     isFolder: false,
     version: 1,
     deleted: false,
     galleryDate: null,
+    ...location,
+    ...getTypeFields(location.name, declaredMimeType),
+    ...getContentFields(author, content),
   };
 }
 
@@ -111,8 +111,8 @@ function getDiskFields({ modifiedAtMs, inode }: DiskStat) {
 
 function getContentFields(author: Author, { contentHash, stat, modifiedAt }: HashedContent) {
   return {
-    ...getDiskFields(stat),
     contentHash,
+    ...getDiskFields(stat),
     sizeBytes: stat.sizeBytes,
     modifiedAt,
     modifiedByDevice: author.deviceName,

@@ -1,7 +1,7 @@
 import type { FileChange } from '@tuckloft/core/contract/models/sync-event';
+import { fromFileRow, type FileRow } from '@tuckloft/core/file-index/file-row';
 import type { SqlDatabase, SqlStatement } from '@tuckloft/core/ports/sql-database';
 import { v4 as createUuid } from 'uuid';
-import { parseRowJson, toFileEntry } from './stored-file';
 
 const PAGE_SIZE = 1000;
 const UUID_LAST_GROUP_LENGTH = 12;
@@ -38,7 +38,7 @@ export function buildForceSnapshotStatement(): SqlStatement {
 }
 
 function toEntry({ seq, batchId, op, at, previousPath, rowJson }: OutboxRow): OutboxEntry {
-  const file = { ...toFileEntry(parseRowJson(rowJson)), deleted: op === 'delete' };
+  const file = { ...fromFileRow(JSON.parse(rowJson) as FileRow), deleted: op === 'delete' };
   const payload = { file, previousPath: previousPath ?? undefined };
   // The random batch id keeps change ids unique when a restored disk reuses a `seq`.
   const changeId =

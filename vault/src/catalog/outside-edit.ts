@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@tuckloft/core/contract/errors';
 import type { DiskStat } from '../disk/disk';
-import { hashDiskFile } from '../disk/disk-files';
+import { hashDiskFile } from '../disk/disk-hashing';
 import {
   OUTSIDE_AUTHOR,
   toOutsideContent,

@@ -10,7 +10,7 @@ import {
   normalizePath,
   ROOT_PATH,
 } from '@tuckloft/core/rules/paths';
-import { toDiskName } from '../disk/disk-names';
+import { addIdSuffix, toDiskName } from '../disk/disk-names';
 import { createFileId, createFolderEntry, type Author, type Location } from './new-entries';
 import type { StoredFile } from './stored-file';
 import {
@@ -44,6 +44,8 @@ export async function chooseLocation(
     );
     const occupant = await findPlannedFile(transaction, folder.spaceId, location.path);
     if (occupant && occupant.id !== fileId) continue;
+    const aliasedFile = await transaction.index.findAliasedFile(folder, location.diskName);
+    if (aliasedFile && aliasedFile.id !== fileId) continue;
     // On a case-insensitive disk, a change of letter case finds the file itself at its new path.
     if (occupant && foldCase(occupant.diskName) === foldCase(location.diskName)) return location;
     if (!(await transaction.disk.stat(joinPath(folder.diskPath, location.diskName))))
@@ -88,7 +90,7 @@ export async function prepareFolder(
     const parent = await prepareFolder(transaction, spaceId, getParentPath(path), author);
     const entry =
       (await findPlannedFile(transaction, spaceId, path)) ??
-      addFolderEntry(transaction, parent, getBaseName(path), author);
+      (await addFolderEntry(transaction, parent, getBaseName(path), author));
     if (!entry.isFolder) throw createNameInUseError(entry.name);
     folder = toChildFolder(parent, entry);
   }
@@ -101,14 +103,21 @@ export function toChildFolder(parent: Folder, { id, path, diskName }: Location):
   return { spaceId: parent.spaceId, id, path, diskPath: joinPath(parent.diskPath, diskName) };
 }
 
-function addFolderEntry(
+async function addFolderEntry(
   transaction: Transaction,
   parent: Folder,
   name: string,
   author: Author,
-): StoredFile {
+): Promise<StoredFile> {
   const id = createFileId();
-  const location = toLocation(parent, id, name, toDiskName(name, id, transaction.nameRules));
+  const diskName = toDiskName(name, id, transaction.nameRules);
+  const isDiskNameTaken = (await transaction.index.findAliasedFile(parent, diskName)) !== null;
+  const location = toLocation(
+    parent,
+    id,
+    name,
+    isDiskNameTaken ? addIdSuffix(diskName, id) : diskName,
+  );
   const entry = createFolderEntry(location, author, transaction.at);
   addRecord(transaction, 'create', entry);
   return entry;

@@ -34,17 +34,17 @@ export const STORED_FILE_COLUMNS = [...FILE_COLUMNS, ...STORAGE_COLUMNS];
 export function fromStoredFileRow(row: StoredFileRow): StoredFile {
   const { diskName, diskModifiedAtMs, inode, userId, galleryDate, damagedHash } = row;
   return {
-    ...fromFileRow(row),
     diskName,
     diskModifiedAtMs,
     inode,
     userId,
     galleryDate,
     damagedHash,
+    ...fromFileRow(row),
   };
 }
 
-/** Reads a row of `files` that the trash, the versions or the outbox keep as JSON. */
+/** Reads a row of `files` that another table keeps as JSON. */
 export function parseRowJson(rowJson: string): StoredFile {
   return fromStoredFileRow(JSON.parse(rowJson) as StoredFileRow);
 }

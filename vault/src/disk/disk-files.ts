@@ -1,5 +1,3 @@
-import { createCancelledError } from '@tuckloft/core/link/cancellation';
-import type { CreateHasher } from '@tuckloft/core/ports/hashing';
 import { getParentPath, joinPath, ROOT_PATH, splitPath } from '@tuckloft/core/rules/paths';
 import { collectBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { toString } from 'uint8arrays';
@@ -65,19 +63,6 @@ export async function* readDiskFile(
   } finally {
     await file.close();
   }
-}
-
-export async function hashDiskFile(
-  { disk, createHasher }: { disk: Disk; createHasher: CreateHasher },
-  path: string,
-  { range, signal }: { range?: ByteRange; signal?: AbortSignal } = {},
-): Promise<string> {
-  const hasher = await createHasher();
-  for await (const block of readDiskFile(disk, path, range)) {
-    if (signal?.aborted) throw createCancelledError();
-    hasher.update(block);
-  }
-  return hasher.digestHex();
 }
 
 /** Returns null when the file is absent, or when a crash or damage left it invalid. */

@@ -1,6 +1,7 @@
 import { addNameSuffix } from '@tuckloft/core/rules/paths';
 import type { DiskVolume } from './disk';
 
+const ID_SUFFIX_LENGTH = 6;
 const WINDOWS_FORBIDDEN_PATTERN = /[<>:"\\|?*\p{Cc}]|[. ]$/gu;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|conin\$|conout\$|(com|lpt)[\d¹²³]) *(\.|$)/i;
 
@@ -16,5 +17,9 @@ function toWindowsName(name: string): string {
 /** Returns `name` if the disk allows it. Otherwise the end of `id` keeps the safe name unique. */
 export function toDiskName(name: string, id: string, nameRules: DiskVolume['nameRules']): string {
   if (isNameAllowed(name, nameRules)) return name;
-  return addNameSuffix(toWindowsName(name), `~${id.slice(-6)}`);
+  return addIdSuffix(toWindowsName(name), id);
+}
+
+export function addIdSuffix(name: string, id: string): string {
+  return addNameSuffix(name, `~${id.slice(-ID_SUFFIX_LENGTH)}`);
 }

@@ -1,3 +1,4 @@
+import type { AccessList } from '@tuckloft/core/contract/models/access-list';
 import type { NodeHealth, NodeReport } from '@tuckloft/core/contract/models/node-status';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createBackgroundTask } from '../background-task';
@@ -41,6 +42,13 @@ function getFullness(freeBytes: number, capacityBytes: number): NodeHealth['disk
   return freeBytes < capacityBytes * NEARLY_FULL_FRACTION ? 'nearlyFull' : 'ok';
 }
 
+/** Includes revoked members, whose private files stay. */
+function listChargedUserIds(accessList: AccessList | null): string[] {
+  if (!accessList) return [];
+  const spaceOwnerIds = accessList.spaces.flatMap(({ ownerUserId }) => ownerUserId ?? []);
+  return [...new Set([...accessList.users.map(({ userId }) => userId), ...spaceOwnerIds])];
+}
+
 export function createNodeReporter(
   services: StorageServices,
   scanner: StoreApi<ScannerState>,
@@ -77,7 +85,7 @@ export function createNodeReporter(
     const { indexing, areFilesMissing } = scanner.getState();
     const usedBytes = usage.getUsedBytes();
     const capacityBytes = usedBytes + freeBytes;
-    const users = access.getState().accessList?.users ?? [];
+    const userIds = listChargedUserIds(access.getState().accessList);
     setHealth(
       {
         disk: areFilesMissing ? 'filesMissing' : getFullness(freeBytes, capacityBytes),
@@ -88,7 +96,7 @@ export function createNodeReporter(
         capacityBytes,
         usedBytes,
         spaceUsage: storage.listServedSpaces().map(({ id }) => usage.getSpaceUsage(id)),
-        userUsage: users.map(({ userId }) => ({ userId, usedBytes: usage.getUserBytes(userId) })),
+        userUsage: userIds.map((userId) => ({ userId, usedBytes: usage.getUserBytes(userId) })),
       },
     );
   }

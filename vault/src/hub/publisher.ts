@@ -49,7 +49,7 @@ export function createPublisher(
         'publishChanges',
         {
           previousChangeId: await outbox.getPublishedChangeId(),
-          changes: entries.map(({ changeId, change }) => ({ ...change, changeId })),
+          changes: entries.map(({ changeId, change }) => ({ changeId, ...change })),
         },
         { timeoutMs: COMMIT_TIMEOUT_MS },
       );

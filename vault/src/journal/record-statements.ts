@@ -141,8 +141,9 @@ function buildDeletedHashesStatement(root: StoredFile): SqlStatement {
   const subtree = buildSubtreeCondition(root);
   return {
     sql: `INSERT OR IGNORE INTO deleted_hashes
-      SELECT spaceId, contentHash FROM files AS removed
-      WHERE ${subtree.sql} AND NOT isFolder AND NOT EXISTS (
+      SELECT spaceId, contentHash
+      FROM (SELECT DISTINCT spaceId, contentHash FROM files WHERE ${subtree.sql} AND NOT isFolder) AS removed
+      WHERE NOT EXISTS (
         SELECT 1 FROM files
         WHERE contentHash = removed.contentHash AND spaceId = removed.spaceId AND NOT (${subtree.sql})
       )`,

@@ -13,7 +13,8 @@ import { planOutsideEdit, statEntry } from '../catalog/outside-edit';
 import { matchesDisk, type StoredFile } from '../catalog/stored-file';
 import { addMoveRecord, addRecord, type Folder, type Transaction } from '../catalog/transaction';
 import type { DiskEntry } from '../disk/disk';
-import { hashDiskFile, isSameStat } from '../disk/disk-files';
+import { isSameStat } from '../disk/disk-files';
+import { hashDiskFile } from '../disk/disk-hashing';
 import type { StorageServices } from '../storage-services';
 import { resolveFolder, type DiskChange } from './folder-diff';
 import { chooseOutsideLocation } from './outside-location';
@@ -107,19 +108,6 @@ async function planAddition(
   );
 }
 
-/** Disk names in `folder` that belong to entries which are listed under another name. */
-async function listAliasedDiskNames(
-  { database }: StorageServices,
-  folder: Folder,
-): Promise<Set<string>> {
-  const rows = await database.queryRows<{ diskName: string }>(
-    `SELECT diskName FROM files INDEXED BY files_with_alias
-     WHERE spaceId = ? AND parentId IS ? AND diskName <> name AND diskName <> ''`,
-    [folder.spaceId, folder.id],
-  );
-  return new Set(rows.map(({ diskName }) => diskName));
-}
-
 /** Hashes added and edited files outside the write queue, then commits those that have not changed again. */
 export async function indexFiles(
   services: StorageServices,
@@ -136,14 +124,12 @@ export async function indexFiles(
   await writer.runTransaction(async (transaction) => {
     const folder = await resolveFolder(services, listedFolder);
     if (!folder) return;
-    const aliasedDiskNames = await listAliasedDiskNames(services, folder);
     for (const change of hashedChanges) {
       if (!change) continue;
       const { entry, fileId, contentHash } = change;
       if (!isSameStat(entry, await disk.stat(joinPath(folder.diskPath, entry.name)))) continue;
       if (fileId === null) {
-        if (!aliasedDiskNames.has(entry.name))
-          await planAddition(services, transaction, folder, change);
+        await planAddition(services, transaction, folder, change);
         continue;
       }
       const file = await index.findFile(fileId);

@@ -1,7 +1,8 @@
 import { hasErrorCode } from '@tuckloft/core/contract/errors';
-import { getNumberedName } from '@tuckloft/core/rules/paths';
+import { getNumberedName, joinPath } from '@tuckloft/core/rules/paths';
 import type { Location } from '../catalog/new-entries';
 import { getMaxNameBytes, toLocation } from '../catalog/placement';
+import type { StoredFile } from '../catalog/stored-file';
 import { addRecord, findPlannedFile, type Folder, type Transaction } from '../catalog/transaction';
 import type { DiskEntry } from '../disk/disk';
 
@@ -15,6 +16,10 @@ export async function chooseOutsideLocation(
   entry: DiskEntry,
   fileId: string,
 ): Promise<Location | null> {
+  const replacedFile = await findFileByDiskName(transaction, folder, entry.name);
+  if (replacedFile?.isFolder === (entry.kind === 'directory')) return null;
+  // A file replaced a folder of the same name, or the reverse.
+  if (replacedFile) addRecord(transaction, 'lose', replacedFile);
   try {
     for (let number = 1; ; number++) {
       const name = getNumberedName(
@@ -24,15 +29,19 @@ export async function chooseOutsideLocation(
       );
       const location = toLocation(folder, fileId, name, entry.name);
       const occupant = await findPlannedFile(transaction, folder.spaceId, location.path);
-      if (!occupant || occupant.id === fileId) return location;
-      if (occupant.diskName !== entry.name) continue;
-      if (occupant.isFolder === (entry.kind === 'directory')) return null;
-      // A file replaced a folder of the same name, or the reverse.
-      addRecord(transaction, 'lose', occupant);
-      return location;
+      if (!occupant || occupant.id === fileId || occupant.id === replacedFile?.id) return location;
     }
   } catch (error) {
     if (hasErrorCode(error, 'invalid_name', 'invalid_path')) return null;
     throw error;
   }
+}
+
+async function findFileByDiskName(
+  { index }: Transaction,
+  folder: Folder,
+  diskName: string,
+): Promise<StoredFile | null> {
+  const file = await index.findFileByPath(folder.spaceId, joinPath(folder.path, diskName));
+  return file?.diskName === diskName ? file : index.findAliasedFile(folder, diskName);
 }

@@ -9,7 +9,7 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import type { Disk } from '../disk/disk';
 import { readJsonFile, writeFileAtomically } from '../disk/disk-files';
-import { toDiskName } from '../disk/disk-names';
+import { addIdSuffix, toDiskName } from '../disk/disk-names';
 import {
   MARKER_BACKUP_PATH,
   MARKER_PATH,
@@ -114,7 +114,7 @@ function createMarkerSpace(
   const isTaken = otherSpaces.some(({ contentPath }) => contentPath === path);
   return {
     ...space,
-    contentPath: isTaken ? `${path}~${space.id.slice(-6)}` : path,
+    contentPath: isTaken ? addIdSuffix(path, space.id) : path,
     metadataPath: joinPath(SPACES_DIRECTORY, space.id),
   };
 }

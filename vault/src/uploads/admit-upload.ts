@@ -79,11 +79,12 @@ export async function admitUpload(
   request: UploadRequest,
 ): Promise<UploadAdmission> {
   const { caller, spaceId } = grant;
-  const { sizeBytes } = request;
+  const { sizeBytes, path, dedupeScope, mimeType, base, gallery } = request;
   checkDestination(grant, peerPublicKey, request);
   checkFileFits(sizeBytes, volume);
   const key = getUploadKey(peerPublicKey, request.uploadId);
-  const admission = { destination: { ...request, spaceId, caller }, authorize };
+  const destination = { spaceId, caller, path, dedupeScope, mimeType, base, gallery };
+  const admission = { destination, authorize };
   const lastActiveAtMs = services.clock.now();
 
   const earlierUpload = registry.uploads.get(key);
@@ -99,7 +100,7 @@ export async function admitUpload(
     await registry.removeUpload(earlierUpload);
   }
 
-  const duplicateAnswer = await checkDuplicates(services, admission.destination, request, signal);
+  const duplicateAnswer = await checkDuplicates(services, destination, request, signal);
   if (duplicateAnswer) return duplicateAnswer;
   if (registry.uploads.has(key) || registry.uploads.size >= MAX_ADMITTED_UPLOAD_COUNT) {
     throw new TuckloftError('unavailable', 'The storage device is busy. Try again in a moment');

@@ -105,9 +105,9 @@ async function planNewFile(
   const folder = await prepareFolder(transaction, spaceId, getParentPath(path), caller);
   const location = await chooseLocation(transaction, folder, getBaseName(path), createFileId());
   const file: StoredFile = {
-    ...createFileEntry(location, caller, content, mimeType),
     groupId: gallery?.groupId,
     isCompanion: gallery?.isCompanion || undefined,
+    ...createFileEntry(location, caller, content, mimeType),
     galleryDate: gallery?.galleryDate ?? null,
   };
   addPlacementStep(transaction, content, joinPath(folder.diskPath, file.diskName));

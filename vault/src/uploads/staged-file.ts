@@ -5,7 +5,8 @@ import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 import type { HashedContent } from '../catalog/new-entries';
 import type { Transaction } from '../catalog/transaction';
 import type { Disk, DiskFile } from '../disk/disk';
-import { DISK_BLOCK_BYTES, withOpenFile } from '../disk/disk-files';
+import { withOpenFile } from '../disk/disk-files';
+import { advanceHash, type HashProgress } from '../disk/disk-hashing';
 import { groupIntoBlocks } from './write-blocks';
 
 /** A complete file that was flushed and read back. */
@@ -30,7 +31,7 @@ export interface StagedFile extends StagingTarget {
   confirmedOffset: number;
   /** True once the file may hold bytes past `confirmedOffset`. */
   isStarted: boolean;
-  readBack: { hasher: Sha256Hasher; offset: number } | null;
+  readBack: HashProgress | null;
 }
 
 export interface WriteOptions {
@@ -40,7 +41,7 @@ export interface WriteOptions {
 }
 
 export function createStagedFile(target: StagingTarget, confirmedOffset = 0): StagedFile {
-  return { ...target, confirmedOffset, isStarted: confirmedOffset > 0, readBack: null };
+  return { confirmedOffset, isStarted: confirmedOffset > 0, readBack: null, ...target };
 }
 
 /** Starts work that is awaited later, without its failure counting as unhandled until then. */
@@ -58,17 +59,8 @@ async function hashWrittenBytes(
   isCancelled: () => boolean,
 ): Promise<Sha256Hasher> {
   const readBack = (staged.readBack ??= { hasher: await createHasher(), offset: 0 });
-  const buffer = new Uint8Array(Math.min(DISK_BLOCK_BYTES, endOffset - readBack.offset));
-  while (readBack.offset < endOffset) {
-    if (isCancelled()) throw new TuckloftError('connection_lost');
-    const byteCount = await file.read(
-      buffer.subarray(0, endOffset - readBack.offset),
-      readBack.offset,
-    );
-    if (byteCount === 0) throw new TuckloftError('hash_mismatch');
-    readBack.hasher.update(buffer.subarray(0, byteCount));
-    readBack.offset += byteCount;
-  }
+  await advanceHash(file, readBack, endOffset, isCancelled);
+  if (readBack.offset < endOffset) throw new TuckloftError('hash_mismatch');
   return readBack.hasher;
 }
 
