@@ -13,6 +13,8 @@ import { normalizePath } from '@tuckloft/core/rules/paths';
 import { runWithRetries } from '@tuckloft/core/transfers/retries';
 import { createFileSource } from '../cli/local/file-source';
 
+const FOLDER_CACHE_LIFETIME_MS = 1_000;
+
 export interface RemoteDriveParts {
   account: Account;
   spaceId: string;
@@ -34,26 +36,44 @@ export function createRemoteDrive({
   const getConnection = () => account.getSpaceConnection(spaceId);
   const toSpacePath = (path: string) => normalizePath(rootPath + path);
 
+  // Every request looks up all its ancestors, and so would cost one link request per level.
+  const folderCache = new Map<string, FileEntry>();
+  let cacheStartedAtMs = 0;
+  let operationCount = 0;
+
   async function runOperation(operation: FileOperation): Promise<FileEntry> {
-    return (
-      await getConnection().call('POST /operations', { operationId: randomUUID(), operation })
-    ).file;
+    try {
+      return (
+        await getConnection().call('POST /operations', { operationId: randomUUID(), operation })
+      ).file;
+    } finally {
+      operationCount += 1;
+      folderCache.clear();
+    }
+  }
+
+  async function findEntry(path: string): Promise<FileEntry | null> {
+    if (account.clock.now() - cacheStartedAtMs > FOLDER_CACHE_LIFETIME_MS) {
+      cacheStartedAtMs = account.clock.now();
+      folderCache.clear();
+    }
+    const cachedFolder = folderCache.get(path);
+    if (cachedFolder) return cachedFolder;
+    const initialOperationCount = operationCount;
+    const { file } = await getConnection().call('GET /spaces/:id/entry', {
+      id: spaceId,
+      path: toSpacePath(path),
+    });
+    if (file?.isFolder && operationCount === initialOperationCount) folderCache.set(path, file);
+    return file;
   }
 
   return {
     toSpacePath,
     runOperation,
+    findEntry,
     createFolder: (path: string) =>
       runOperation({ type: 'createFolder', spaceId, path: toSpacePath(path) }),
-
-    async findEntry(path: string): Promise<FileEntry | null> {
-      return (
-        await getConnection().call('GET /spaces/:id/entry', {
-          id: spaceId,
-          path: toSpacePath(path),
-        })
-      ).file;
-    },
 
     iterateChildren: (path: string) =>
       iterateFiles(
