@@ -7,7 +7,7 @@ import {
 } from '@tuckloft/app/src/features/notifications/backup-notifications';
 import type { Notifier } from '@tuckloft/app/src/features/notifications/notifier';
 import { systemClock } from '@tuckloft/core/ports/clock';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { createTestLogger } from '../support/test-logger';
 
@@ -112,4 +112,15 @@ test('turning backup off cancels the reminder', async () => {
   parts.backupStore.setState({ settings: { enabled: false, lastRunAt: null } });
 
   await expect.poll(() => system.reminderTimeMs).toBeNull();
+});
+
+test('turning backup on asks for permission to notify', async () => {
+  const { parts } = await startWatching();
+  vi.spyOn(parts.notifier, 'getPermission').mockResolvedValue('undetermined');
+  const requestPermission = vi.spyOn(parts.notifier, 'requestPermission');
+  parts.backupStore.setState({ settings: { enabled: false, lastRunAt: null } });
+
+  parts.backupStore.setState({ settings: { enabled: true, lastRunAt: null } });
+
+  await expect.poll(() => requestPermission).toHaveBeenCalledOnce();
 });

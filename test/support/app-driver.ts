@@ -41,6 +41,10 @@ export class AppDriver {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  getHeading(name: string): Locator {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
   getField(label: string): Locator {
     return this.page.getByRole('textbox', { name: label, exact: true });
   }
@@ -64,6 +68,20 @@ export class AppDriver {
       .getByRole('tablist', { name: 'Sections' })
       .getByRole('tab', { name: label })
       .click();
+  }
+
+  /** Pressing the selected tab again returns to its first screen. */
+  async resetTab(label: TabLabel): Promise<void> {
+    await this.openTab(label);
+    await this.openTab(label);
+    await this.getHeading(label).waitFor();
+  }
+
+  /** Goes from any tab to the Device detail of the node named `name`. */
+  async openDevice(name: string): Promise<void> {
+    await this.resetTab('Devices');
+    await this.getButton(new RegExp(`^${name} `)).click();
+    await this.getHeading(name).waitFor();
   }
 
   /** Changes the simulated phone, as in `setSwitches({ network: 'offline' })`. A reload resets it. */
@@ -90,7 +108,7 @@ export class AppDriver {
     await this.getField('6-digit code').waitFor();
     await this.getField('6-digit code').fill(this.stack.hub.mail.findSignInCode(email) ?? '');
     await this.getButton('Sign in').click();
-    await this.page.getByRole('heading', { name: 'Devices', exact: true }).waitFor();
+    await this.getHeading('Devices').waitFor();
   }
 
   /** Goes from Devices to Pairing and submits `code`. */

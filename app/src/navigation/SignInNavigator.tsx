@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useStore } from 'zustand';
 import { useClient } from '../account/use-client';
@@ -8,6 +8,8 @@ import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
 import { BASE_PATH, INVITE_PATH, URL_SCHEME_PREFIX } from './app-urls';
 import { AppNavigationContainer } from './AppNavigationContainer';
 
+const SIGN_IN_PATH = 'sign-in';
+
 const Stack = createNativeStackNavigator<SignInParamList>();
 
 const linking: LinkingOptions<SignInParamList> = {
@@ -15,8 +17,11 @@ const linking: LinkingOptions<SignInParamList> = {
   config: {
     path: BASE_PATH,
     initialRouteName: 'Welcome',
-    screens: { Welcome: 'welcome', SignIn: { path: 'sign-in', alias: [INVITE_PATH] } },
+    screens: { Welcome: 'welcome', SignIn: SIGN_IN_PATH },
   },
+  // Signing in uses up an invitation, so its URL must not stay in the address bar, as an alias would.
+  getStateFromPath: (path, config) =>
+    getStateFromPath(path.replace(`/${INVITE_PATH}?`, `/${SIGN_IN_PATH}?`), config),
 };
 
 export function SignInNavigator() {

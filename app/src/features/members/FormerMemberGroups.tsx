@@ -20,7 +20,7 @@ export function FormerMemberGroups({ grant, revokedAt }: FormerMemberGroupsProps
         <FormRow label="Access removed" value={formatDate(revokedAt)} />
         <FormRow label="Still stored" value={formatBytes(grant.usedBytes)} />
       </FormGroup>
-      {grant.usedBytes > 0 && <EraseStep grant={grant} />}
+      {(grant.usedBytes > 0 || grant.erasableAt !== null) && <EraseStep grant={grant} />}
     </>
   );
 }
@@ -65,7 +65,7 @@ function EraseNoticeGroup({ grant }: { grant: Grant }) {
 
 function EraseGroup({ grant, spaceId }: { grant: Grant; spaceId: string }) {
   const dialogs = useDialogs();
-  const { showToast, showError } = useToast();
+  const { showError } = useToast();
   const eraseSpace = useEraseMemberSpace(grant);
 
   async function confirmErasure() {
@@ -75,10 +75,11 @@ function EraseGroup({ grant, spaceId }: { grant: Grant; spaceId: string }) {
       confirmLabel: 'Erase',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await eraseSpace.mutateAsync(spaceId);
-    showToast('Their private files were erased');
+    if (isConfirmed) await eraseSpace.mutateAsync(spaceId);
   }
+
+  if (eraseSpace.isSuccess)
+    return <Notice tone="good" message="Their private files were erased." />;
 
   return (
     <FormGroup note="Files that they added to the shared space stay.">

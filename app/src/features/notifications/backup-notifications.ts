@@ -40,6 +40,10 @@ export function watchBackupNotifications(parts: BackupNotificationParts): () => 
     runInOrder(call).catch((err: unknown) => logger.warn({ err }, 'backup notification failed'));
   }
 
+  async function requestFirstPermission(): Promise<void> {
+    if ((await notifier.getPermission()) === 'undetermined') await notifier.requestPermission();
+  }
+
   function getReminderTime(): number | null {
     const { lastRunAt } = backupStore.getState().settings;
     const { notifyBackupOverdue, backupEnabledAtMs } = preferences.getState();
@@ -62,7 +66,8 @@ export function watchBackupNotifications(parts: BackupNotificationParts): () => 
     }
   }
 
-  const unsubscribeBackup = backupStore.subscribe(({ lastPass }, previous) => {
+  const unsubscribeBackup = backupStore.subscribe(({ lastPass, settings }, previous) => {
+    if (settings.enabled && !previous.settings.enabled) callNotifier(requestFirstPermission);
     updateReminder();
     if (lastPass && lastPass !== previous.lastPass && preferences.getState().notifyBackupResults) {
       callNotifier(() => notifier.showNotification(describePass(lastPass)));

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { formatError } from '../../format/format-error';
 import { Button } from '../Button';
@@ -12,9 +13,20 @@ interface PromptDialogProps {
 }
 
 export function PromptDialog({ request, onClose }: PromptDialogProps) {
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+  const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { text: request.initialValue ?? '' },
   });
+  const [selection, setSelection] = useState<PromptRequest['initialSelection']>();
+  // The selection is controlled for one render only, so that the user can then move the cursor.
+  useEffect(() => setSelection(undefined), [selection]);
+
+  function focusField() {
+    setFocus('text');
+    const text = getValues('text');
+    if (text === request.initialValue)
+      setSelection(request.initialSelection ?? { start: 0, end: text.length });
+  }
+
   const cancelDialog = () => onClose(null);
   const submitForm = handleSubmit(async ({ text }) => {
     try {
@@ -30,7 +42,7 @@ export function PromptDialog({ request, onClose }: PromptDialogProps) {
       message={request.message}
       isPersistent={formState.isDirty}
       onClose={cancelDialog}
-      onShow={() => setFocus('text')}
+      onShow={focusField}
       buttons={
         <>
           <Button variant="plain" size="small" label="Cancel" onPress={cancelDialog} />
@@ -52,7 +64,7 @@ export function PromptDialog({ request, onClose }: PromptDialogProps) {
         autoCapitalize={request.isSecret ? 'none' : 'sentences'}
         keyboardType={request.keyboardType}
         autoCorrect={false}
-        selectTextOnFocus
+        selection={selection}
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}
       />

@@ -23,6 +23,8 @@ export interface PromptRequest extends DialogText {
   label: string;
   confirmLabel: string;
   initialValue?: string;
+  /** The part of `initialValue` that starts selected, by default all. iOS alerts ignore it. */
+  initialSelection?: { start: number; end: number };
   isSecret?: boolean;
   isDestructive?: boolean;
   keyboardType?: KeyboardTypeOptions;

@@ -1,5 +1,5 @@
 import { createContext, useEffect, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore, type StoreApi } from 'zustand';
 import { darkColors } from '../../theme/colors';
@@ -19,6 +19,8 @@ interface ToastContent {
 
 export interface ToastState {
   content: ToastContent | null;
+  /** Measured height of the latest toast. */
+  height: number;
   /** Mounted outlets, oldest first. */
   outletIds: string[];
 }
@@ -41,15 +43,31 @@ export function ToastOutlet() {
   }, [store, outletId]);
 
   if (!content || outletIds.at(-1) !== outletId) return null;
-  return <Toast {...content} onClose={() => store.setState({ content: null })} />;
+  return (
+    <Toast
+      {...content}
+      onClose={() => store.setState({ content: null })}
+      onLayout={(event) => store.setState({ height: event.nativeEvent.layout.height })}
+    />
+  );
 }
 
-function Toast({ message, action, onClose }: ToastContent & { onClose(): void }) {
+/** The height of the visible toast, or 0, for lifting a floating button above it. */
+export function useToastHeight(): number {
+  const store = useRequiredContext(ToastStoreContext, 'ToastStoreContext');
+  return useStore(store, ({ content, height }) => (content ? height : 0));
+}
+
+interface ToastProps extends ToastContent, Pick<ViewProps, 'onLayout'> {
+  onClose(): void;
+}
+
+function Toast({ message, action, onClose, onLayout }: ToastProps) {
   const insets = useSafeAreaInsets();
   return (
     <ColorSchemeOverride value="dark">
       <View style={[styles.layer, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
-        <View role="status" style={[styles.toast, !action && styles.passive]}>
+        <View role="status" onLayout={onLayout} style={[styles.toast, !action && styles.passive]}>
           <Text variant="detail" style={styles.message}>
             {message}
           </Text>

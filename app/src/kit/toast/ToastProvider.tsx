@@ -15,7 +15,9 @@ interface ToastProviderProps {
 }
 
 export function ToastProvider({ logger, children }: ToastProviderProps) {
-  const [store] = useState(() => createStore<ToastState>(() => ({ content: null, outletIds: [] })));
+  const [store] = useState(() =>
+    createStore<ToastState>(() => ({ content: null, height: 0, outletIds: [] })),
+  );
   const content = useStore(store, (state) => state.content);
   const toasts = useMemo<Toasts>(
     () => ({
