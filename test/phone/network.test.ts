@@ -33,12 +33,12 @@ describe('the network monitor', () => {
     expect(monitor.getState()).toEqual({ isConnected: true, isCellular: false });
   });
 
-  it('reports a move from one Wi-Fi network to another', async () => {
+  it('reports a change once, however often the system repeats it', async () => {
     const { monitor, emitNetworkState } = await startMonitor({ type: WIFI, isConnected: true });
     const listener = jest.fn();
     monitor.subscribe(listener);
 
-    emitNetworkState?.({ type: WIFI, isConnected: true });
+    for (const type of [WIFI, CELLULAR, CELLULAR]) emitNetworkState?.({ type, isConnected: true });
 
     expect(listener).toHaveBeenCalledTimes(1);
   });

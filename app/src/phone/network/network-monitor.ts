@@ -2,6 +2,7 @@ import type { NetworkMonitor, NetworkState } from '@tuckloft/core/ports/network-
 import * as Network from 'expo-network';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 function toNetworkState({ isConnected, type }: Network.NetworkState): NetworkState {
   // Not `isInternetReachable`: a home network without internet access still reaches its node.
@@ -13,11 +14,18 @@ function toNetworkState({ isConnected, type }: Network.NetworkState): NetworkSta
 
 /** Listens for the life of the process. */
 export async function createPhoneNetworkMonitor(): Promise<NetworkMonitor> {
-  const initialState = toNetworkState(await Network.getNetworkStateAsync());
-  const store = createStore(() => initialState);
-  const publishState = (state: Network.NetworkState) => store.setState(toNetworkState(state));
+  let lastState = await Network.getNetworkStateAsync();
+  const store = createStore(() => toNetworkState(lastState));
 
-  Network.addNetworkStateListener(publishState);
+  function publishState(state: Network.NetworkState): void {
+    lastState = state;
+    store.setState(toNetworkState(state));
+  }
+
+  Network.addNetworkStateListener((state) => {
+    // Android repeats the state whenever a network's capabilities, such as its speed, change.
+    if (!shallow(state, lastState)) publishState(state);
+  });
   // A suspended app misses network events, and the system may have closed its sockets.
   AppState.addEventListener('change', (appState) => {
     if (appState === 'active') void Network.getNetworkStateAsync().then(publishState);
