@@ -47,7 +47,7 @@ type AddShutdownStep = (step: () => unknown) => void;
 
 async function openDatabase(settings: HubSettings, addShutdownStep: AddShutdownStep) {
   const database = createHubDatabase(settings);
-  addShutdownStep(() => database.sequelize.close());
+  addShutdownStep(database.close);
   await database.sequelize.authenticate().catch((cause: Error) => {
     throw new Error(
       `cannot connect to PostgreSQL at DATABASE_URL: ${cause.message || cause.name}`,

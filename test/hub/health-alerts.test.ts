@@ -1,11 +1,11 @@
 import type { NodeHealth } from '@tuckloft/core/contract/models/node-status';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
-import { DAY_MS } from '@tuckloft/hub/maintenance/durations';
+import { DAY_MS, MINUTE_MS } from '@tuckloft/hub/maintenance/durations';
 import { expect, it } from 'vitest';
 import { buildNodeReport } from '../support/scripted-node';
 import { setUpHubSuite } from './hub-suite';
 
-// A restart waits for the emails in progress, and the new instance checks every node.
+// A restart waits for the emails in progress.
 const { hub, createHousehold, connectNode, findMails } = await setUpHubSuite();
 
 async function reportHealth(...reports: Partial<NodeHealth>[]) {
@@ -51,5 +51,6 @@ it('sends an alert later when the mail server was down', async () => {
     registration: { report: buildNodeReport({}, { disk: 'missing' }) },
   });
   await hub.restart();
+  hub.clock.advanceTime(5 * MINUTE_MS);
   await expect.poll(() => findMails(owner.email, /disk is missing/)).toHaveLength(1);
 });

@@ -101,17 +101,17 @@ it.each([
   expect(headers.get('access-control-allow-origin')).toBe(allowedOrigin);
 });
 
-it('limits guesses by the address that the proxy saw, not by one that the client claims', async () => {
+it('limits guesses by the network that the proxy saw, not by one that the client claims', async () => {
   const guessInvite = (forwardedFor: string) =>
     requestCode('{"email":"a@example.com","inviteCode":"AAAAAAAA"}', {
       'x-forwarded-for': forwardedFor,
     });
   for (let index = 0; index < RATE_LIMITS.failedCodesPerAddress.points; index++) {
-    await guessInvite(`192.0.2.${index}, 203.0.113.1`);
+    await guessInvite(`192.0.2.${index}, 2a00:0:0:1::${index}`);
   }
-  const refusal = await guessInvite('203.0.113.1');
+  const refusal = await guessInvite('2a00:0:0:1::ffff');
   expect([refusal.status, refusal.headers.has('retry-after')]).toEqual([429, true]);
-  expect((await guessInvite('203.0.113.2')).status).toBe(404);
+  expect((await guessInvite('2a00:0:0:2::1')).status).toBe(404);
 });
 
 describe('metrics', () => {

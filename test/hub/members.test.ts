@@ -5,6 +5,13 @@ import { generateEmail } from '../support/hub-fixture';
 import { buildNodeReport } from '../support/scripted-node';
 import { listAllPaths, listNodes, listSpaceIds, publishFiles, setUpHubSuite } from './hub-suite';
 
+const SPACE_USAGE = {
+  fileCount: 1,
+  bytesByCategory: { image: 1, video: 0, music: 0, document: 0, other: 0 },
+  trashBytes: 10,
+  versionBytes: 100,
+};
+
 const { hub, createHousehold, findMails } = await setUpHubSuite();
 
 async function acceptAsNewUser(code: string) {
@@ -97,15 +104,9 @@ describe('grants', () => {
   it("hides the breakdown of a member's private space from the owner", async () => {
     const { owner, node, addMember } = await createHousehold();
     const { privateSpaceId } = await addMember('readwrite');
-    const usage = {
-      fileCount: 1,
-      bytesByCategory: { image: 1, video: 0, music: 0, document: 0, other: 0 },
-      trashBytes: 0,
-      versionBytes: 0,
-    };
     const spaceUsage = [privateSpaceId, node.sharedSpaceId].map((spaceId) => ({
       spaceId,
-      ...usage,
+      ...SPACE_USAGE,
     }));
     await node.channel.call('reportStatus', buildNodeReport({ spaceUsage }));
     expect(await listNodes(owner)).toMatchObject([
@@ -190,6 +191,29 @@ describe('revoking', () => {
     const { node } = await createRevokedMember();
     const { accessList } = await node.channel.call('renewLease', { version: 2 });
     expect(accessList?.users).toMatchObject([{ role: 'owner' }]);
+  });
+
+  it('is answered at once if the node has long been offline', async () => {
+    const { owner, addMember } = await createHousehold();
+    const { grantId } = await addMember('read');
+    await hub.restart();
+    hub.clock.advanceTime(DAY_MS);
+    expect(
+      await owner.client.call(
+        'DELETE /grants/:id',
+        { id: grantId },
+        { timeoutMs: ACCESS_LEASE_MS / 2 },
+      ),
+    ).toBeNull();
+  });
+
+  it('shows the owner the size of the private files that remain', async () => {
+    const { node, member, listGrants } = await createRevokedMember();
+    await node.channel.call(
+      'reportStatus',
+      buildNodeReport({ spaceUsage: [{ spaceId: member.privateSpaceId, ...SPACE_USAGE }] }),
+    );
+    expect(await listGrants()).toMatchObject([{ usedBytes: 111 }]);
   });
 
   it('keeps private files for a new invitation', async () => {

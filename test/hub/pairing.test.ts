@@ -49,6 +49,14 @@ describe('node authentication', () => {
     await expect(connectNode({ registration: { hubOrigin } })).resolves.toHaveProperty('nodeId');
   });
 
+  it('disconnects an unclaimed node that sends a large message', async () => {
+    const { socket, channel } = await connectNode();
+    socket.send('x'.repeat(2_000_000));
+    await expect(channel.call('getChallenge', {})).rejects.toMatchObject({
+      code: 'connection_lost',
+    });
+  });
+
   it('refuses other methods before authentication', async () => {
     const { channel } = await openControlSocket(cleanup, hub.url);
     await expect(channel.call('createPairingCode', {})).rejects.toMatchObject({

@@ -35,6 +35,19 @@ describe('a disk that is moved to a new computer', () => {
     expect(await newNode.publishChanges([])).toBe('diverged');
   });
 
+  it("is not mixed with the new computer's earlier disk when that computer is paired again", async () => {
+    const { owner, node } = await createHousehold();
+    const { nodeId: id, identity } = await pairNode(owner);
+    await owner.client.call('DELETE /nodes/:id', { id });
+    const newNode = await pairNode(owner, {
+      identity,
+      registration: { manifest: readManifest(owner, node) },
+    });
+    await owner.client.call('DELETE /nodes/:id', { id });
+    await claimScriptedNode(newNode, owner);
+    expect(await listSpaceIds(owner)).toEqual([node.privateSpaceId, node.sharedSpaceId]);
+  });
+
   it('does not undo a revocation that it missed', async () => {
     const { owner, node, addMember } = await createHousehold();
     const member = await addMember('read');

@@ -3,6 +3,7 @@ import { sleep } from '@tuckloft/core/ports/clock';
 import { ACCESS_LEASE_MS } from '@tuckloft/core/rules/limits';
 import type { Transaction } from 'sequelize';
 import type { HubContext } from '../hub-context';
+import { LAST_SEEN_PRECISION_MS } from '../nodes/node-models';
 import { notifyNodeUsers, notifyUsers } from '../sync/change-notifications';
 import { buildAccessList } from './build-access-list';
 
@@ -67,7 +68,8 @@ export async function waitUntilEnforced(
 ): Promise<void> {
   const { database, clock } = context;
   const { lastSeenAt } = await database.nodes.findByPk(nodeId, { rejectOnEmpty: true });
-  const leaseEndsAt = lastSeenAt.getTime() + ACCESS_LEASE_MS;
+  const latestRenewalAt = Math.min(clock.now(), lastSeenAt.getTime() + LAST_SEEN_PRECISION_MS);
+  const leaseEndsAt = latestRenewalAt + ACCESS_LEASE_MS;
   while (clock.now() < leaseEndsAt && !(await pushAccessList(context, nodeId))) {
     await sleep(clock, Math.min(PUSH_RETRY_DELAY_MS, leaseEndsAt - clock.now()), signal);
     signal.throwIfAborted();

@@ -5,6 +5,12 @@ import type { HubDatabase } from '../database/hub-database';
 import type { NodeRecord } from '../nodes/node-models';
 import { listMemberships, type Membership } from './memberships';
 
+const NODE_USERS_QUERY = {
+  name: 'users-by-node',
+  text: `SELECT id AS key, owner_id AS id FROM nodes WHERE id = ANY($1) AND owner_id IS NOT NULL
+    UNION ALL SELECT node_id, user_id FROM grants WHERE node_id = ANY($1) AND revoked_at IS NULL`,
+};
+
 interface NodeAccess {
   node: NodeRecord;
   role: Role;
@@ -77,11 +83,7 @@ export function createAccessControl(database: HubDatabase): AccessControl {
       return requireAnySpace(userId, spaceIds, access);
     },
     async listUserIds(nodeId) {
-      const rows = await database.queryRows<{ id: string }>(
-        `SELECT owner_id AS id FROM nodes WHERE id = $nodeId AND owner_id IS NOT NULL
-         UNION ALL SELECT user_id FROM grants WHERE node_id = $nodeId AND revoked_at IS NULL`,
-        { nodeId },
-      );
+      const rows = await database.queryByKey<{ id: string }>(NODE_USERS_QUERY, nodeId);
       return rows.map(({ id }) => id);
     },
   };

@@ -2,8 +2,36 @@ import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { AccessList } from '@tuckloft/core/contract/models/access-list';
 import type { HubContext } from '../hub-context';
 import { lockNode } from '../nodes/lock-node';
+import { LAST_SEEN_PRECISION_MS } from '../nodes/node-models';
 import { changeAccess, pushAccessList } from './access-changes';
 import { buildAccessList } from './build-access-list';
+
+interface LeaseRow {
+  version: number;
+  lastSeenAt: Date;
+}
+
+const LEASE_COLUMNS = 'id AS key, access_version::float8 AS version, last_seen_at AS "lastSeenAt"';
+const LEASE_QUERY = {
+  name: 'lease-by-node',
+  text: `SELECT ${LEASE_COLUMNS} FROM nodes WHERE id = ANY($1) AND owner_id IS NOT NULL`,
+};
+
+/** Returns nothing for an unclaimed node. Most renewals need no write. */
+async function recordLease(
+  { database, clock }: HubContext,
+  nodeId: string,
+): Promise<LeaseRow | undefined> {
+  const [node] = await database.queryByKey<LeaseRow>(LEASE_QUERY, nodeId);
+  if (!node || clock.now() - node.lastSeenAt.getTime() < LAST_SEEN_PRECISION_MS) return node;
+  // The row lock orders this against a revocation: either it sees this time, or this sees its version.
+  const [updatedNode] = await database.queryRows<LeaseRow>(
+    `UPDATE nodes SET last_seen_at = $now WHERE id = $nodeId AND owner_id IS NOT NULL
+     RETURNING ${LEASE_COLUMNS}`,
+    { nodeId, now: new Date(clock.now()) },
+  );
+  return updatedNode;
+}
 
 /**
  * A node is ahead when the hub's database was restored from a backup. Revocations and downgrades
@@ -35,13 +63,8 @@ export async function renewLease(
   nodeId: string,
   nodeVersion: number,
 ): Promise<AccessList | null> {
-  const { database, clock, backgroundTasks } = context;
-  // The row lock orders this against a revocation: either it sees this time, or this sees its version.
-  const [node] = await database.queryRows<{ version: number }>(
-    `UPDATE nodes SET last_seen_at = $now WHERE id = $nodeId AND owner_id IS NOT NULL
-     RETURNING access_version::float8 AS version`,
-    { nodeId, now: new Date(clock.now()) },
-  );
+  const { database, backgroundTasks } = context;
+  const node = await recordLease(context, nodeId);
   if (!node) {
     backgroundTasks.startTask('repeating a missed removal', () => pushAccessList(context, nodeId));
     throw new TuckloftError('forbidden', 'This device is not paired');

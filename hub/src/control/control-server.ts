@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import type { Duplex } from 'node:stream';
 import { hubMethods, MAX_CONTROL_MESSAGE_BYTES } from '@tuckloft/core/contract/control/hub-methods';
 import { nodeMethods } from '@tuckloft/core/contract/control/node-methods';
 import type { HubSessionMethods } from '@tuckloft/core/contract/control/session-methods';
@@ -16,6 +17,13 @@ import { createNodeSession, type NodeCallHandlers } from './node-session';
 const HEARTBEAT_INTERVAL_MS = 25_000;
 /** A node that leaves this much unread is not keeping up, and is disconnected. */
 const MAX_BUFFERED_BYTES = 2 * MAX_CONTROL_MESSAGE_BYTES;
+const MAX_UNCLAIMED_BYTES = 1_000_000;
+
+interface AcceptedSocket {
+  socket: WebSocket;
+  rawSocket: Duplex;
+  clientAddress: string;
+}
 
 export interface ControlServer {
   handleUpgrade: UpgradeHandler;
@@ -38,21 +46,36 @@ function startHeartbeat(socket: WebSocket, isAuthenticated: () => boolean): void
   socket.once('close', () => clearInterval(timer));
 }
 
+/** Anybody can generate a key, so only a claimed node may make the hub buffer large messages. */
+function limitUnclaimedBytes(rawSocket: Duplex, isClaimed: () => Promise<boolean>): void {
+  let receivedBytes = 0;
+  rawSocket.on('data', function countBytes(bytes: Buffer) {
+    receivedBytes += bytes.length;
+    if (receivedBytes <= MAX_UNCLAIMED_BYTES) return;
+    rawSocket.off('data', countBytes).pause();
+    isClaimed().then(
+      (isAllowed) => (isAllowed ? rawSocket.resume() : rawSocket.destroy()),
+      () => rawSocket.destroy(),
+    );
+  });
+}
+
 function serveSocket(
   context: HubContext,
-  socket: WebSocket,
-  clientAddress: string,
+  { socket, rawSocket, clientAddress }: AcceptedSocket,
   sessionHandlers: NodeCallHandlers<HubSessionMethods>,
 ): void {
   const { clock, logger, nodeGateway, rateLimiter, backgroundTasks } = context;
   const socketId = randomUUID();
   const terminate = () => socket.terminate();
-  let isAttached = false;
+  let attachedNodeId: string | null = null;
+  const isClaimed = async () =>
+    attachedNodeId !== null && (await context.access.listUserIds(attachedNodeId)).length > 0;
 
   async function attachNode(nodeId: string): Promise<void> {
     const detachSocket = await nodeGateway.attachSocket(nodeId, { channel, terminate });
     if (socket.readyState === WebSocket.CLOSED) return detachSocket();
-    isAttached = true;
+    attachedNodeId = nodeId;
     logger.info({ nodeId }, 'node connected');
     socket.once('close', () => {
       detachSocket();
@@ -79,7 +102,8 @@ function serveSocket(
   });
   socket.on('error', (error) => logger.debug({ err: error }, 'control socket failed'));
   socket.once('close', () => channel.close());
-  startHeartbeat(socket, () => isAttached);
+  startHeartbeat(socket, () => attachedNodeId !== null);
+  limitUnclaimedBytes(rawSocket, isClaimed);
 }
 
 export function createControlServer(
@@ -102,7 +126,7 @@ export function createControlServer(
       context.rateLimiter.consumePoint('unclaimedSocketsPerAddress', clientAddress).then(
         () =>
           server.handleUpgrade(request, rawSocket, head, (socket) =>
-            serveSocket(context, socket, clientAddress, sessionHandlers),
+            serveSocket(context, { socket, rawSocket, clientAddress }, sessionHandlers),
           ),
         () => refuseUpgrade(rawSocket, '429 Too Many Requests'),
       );

@@ -10,7 +10,9 @@ function isTransientDatabaseError(error: unknown): boolean {
   if (!(error instanceof DatabaseError)) return false;
   // Anything but an answer from the server means that the socket failed during the query.
   if (!(error.parent instanceof pg.DatabaseError)) return true;
-  return TRANSIENT_SQLSTATE_PATTERN.test(error.parent.code ?? '');
+  return (
+    error.parent.severity === 'FATAL' || TRANSIENT_SQLSTATE_PATTERN.test(error.parent.code ?? '')
+  );
 }
 
 /** Turns a database outage into `unavailable`, which callers retry. Other errors are unchanged. */

@@ -11,27 +11,31 @@ import { defineNodeModel, definePairingCodeModel } from '../nodes/node-models';
 import { definePurchaseModel } from '../plans/purchase-model';
 import type { HubSettings } from '../settings/hub-settings';
 import { defineSpaceModel } from '../spaces/space-model';
+import { createBatchedReader } from './batched-reader';
 
-const CONNECT_TIMEOUT_MS = 5_000;
 const ACQUIRE_TIMEOUT_MS = 10_000;
-const STATEMENT_TIMEOUT_MS = 120_000;
-/** Bounds the time for which a frozen instance can hold the lock of the sync log. */
-const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const CONNECTION_OPTIONS = {
+  application_name: 'tuckloft-hub',
+  connectionTimeoutMillis: 5_000,
+  statement_timeout: 120_000,
+  // Bounds the time for which a frozen instance can hold the lock of the sync log.
+  idle_in_transaction_session_timeout: 30_000,
+  keepAlive: true,
+} satisfies pg.ClientConfig;
 
 /** Connects on first use. Models hold the accounts and nodes; listings and the sync log use SQL. */
 export function createHubDatabase(settings: Pick<HubSettings, 'databaseUrl' | 'databasePoolSize'>) {
   const sequelize = new Sequelize(settings.databaseUrl, {
     dialectModule: pg,
-    dialectOptions: {
-      application_name: 'tuckloft-hub',
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      statement_timeout: STATEMENT_TIMEOUT_MS,
-      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-      keepAlive: true,
-    },
+    dialectOptions: { ...CONNECTION_OPTIONS },
     pool: { max: settings.databasePoolSize, acquire: ACQUIRE_TIMEOUT_MS },
     define: { underscored: true, timestamps: false },
     logging: false,
+  });
+
+  const batchedReader = createBatchedReader({
+    ...CONNECTION_OPTIONS,
+    connectionString: settings.databaseUrl,
   });
 
   return {
@@ -51,6 +55,10 @@ export function createHubDatabase(settings: Pick<HubSettings, 'databaseUrl' | 'd
       bind: Record<string, unknown> = {},
       transaction?: Transaction,
     ) => sequelize.query<Row>(sql, { bind, transaction, type: QueryTypes.SELECT }),
+    queryByKey: batchedReader.queryByKey,
+    async close(): Promise<void> {
+      await Promise.all([sequelize.close(), batchedReader.close()]);
+    },
   };
 }
 

@@ -19,6 +19,7 @@ export interface SignedInIdentity {
   userId: string;
   deviceId: string;
   deviceName: string;
+  tokenHash: string;
 }
 
 export type Caller = AnonymousCaller & SignedInIdentity;

@@ -1,7 +1,17 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { Grant } from '@tuckloft/core/contract/models/membership';
+import type { NodeReport } from '@tuckloft/core/contract/models/node-status';
 import type { HubContext } from '../hub-context';
 import type { GrantRecord } from './member-models';
+
+function countSpaceBytes({ spaceUsage }: NodeReport, spaceId: string | undefined): number {
+  const usage = spaceUsage.find((entry) => entry.spaceId === spaceId);
+  if (!usage) return 0;
+  return Object.values(usage.bytesByCategory).reduce(
+    (sum, bytes) => sum + bytes,
+    usage.trashBytes + usage.versionBytes,
+  );
+}
 
 /** Active and revoked grants, oldest first. */
 export async function listGrantViews({ database }: HubContext, nodeId: string): Promise<Grant[]> {
@@ -22,7 +32,10 @@ export async function listGrantViews({ database }: HubContext, nodeId: string): 
       email: grant.email,
       displayName: users.find(({ id }) => id === grant.userId)?.displayName ?? grant.email,
       quotaBytes: grant.quotaBytes,
-      usedBytes: report.userUsage.find(({ userId }) => userId === grant.userId)?.usedBytes ?? 0,
+      // For a revoked member, this is what erasing their private space would free.
+      usedBytes: grant.revokedAt
+        ? countSpaceBytes(report, privateSpace?.id)
+        : (report.userUsage.find(({ userId }) => userId === grant.userId)?.usedBytes ?? 0),
       lastBackupAt: grant.lastBackupAt?.toISOString() ?? null,
       erasableAt: grant.erasableAt?.toISOString() ?? null,
       erasableSpaceId: grant.isErasable && privateSpace ? privateSpace.id : null,

@@ -6,6 +6,7 @@ export interface NodeAttachment {
   accountId: string;
   /** Null while the node is removed, which hides the row from every query by node. */
   nodeId: string | null;
+  /** Rows of one account with the same value belong to one disk, and are attached together. */
   lastNodeId: string;
 }
 

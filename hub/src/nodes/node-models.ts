@@ -11,6 +11,8 @@ import {
 } from 'sequelize';
 import { defineBigIntColumn } from '../database/columns';
 
+export const LAST_SEEN_PRECISION_MS = 60_000;
+
 export interface NodeRecord extends Model<
   InferAttributes<NodeRecord>,
   InferCreationAttributes<NodeRecord>
@@ -39,7 +41,7 @@ export interface NodeRecord extends Model<
   accessVersion: CreationOptional<number>;
   /** Increases with every change that an app would show. */
   revision: CreationOptional<number>;
-  /** Never earlier than the start of the node's newest lease. */
+  /** At most `LAST_SEEN_PRECISION_MS` before the start of the node's newest lease. */
   lastSeenAt: Date;
 }
 

@@ -69,6 +69,10 @@ export function promoteMirror(
     for (const userId of await revokeWidenedGrants(context, promotion, change.transaction)) {
       change.removedUserIds.add(userId);
     }
+    await context.database.invites.destroy({
+      where: { nodeId: [sourceNodeId, mirrorNodeId], usedBy: null },
+      transaction: change.transaction,
+    });
     await transferSpaces(context, change, { accountId: ownerId, sourceNodeId, targetNode });
     return mirrorNodeId;
   });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { StorageManifest } from '@tuckloft/core/contract/control/hub-methods';
 import type { AccessChange } from '../access/access-changes';
 import type { UserRecord } from '../accounts/account-models';
@@ -35,6 +36,18 @@ async function recreateSpaces(
   );
 }
 
+/** Keeps the spaces and grants of the node's previous disk apart, until that disk is paired again. */
+async function setAsideDetachedRows(
+  { database }: HubContext,
+  { transaction }: AccessChange,
+  { node, owner }: Adoption,
+): Promise<void> {
+  const options = { where: { accountId: owner.id, lastNodeId: node.id }, transaction };
+  const lastNodeId = randomUUID();
+  await database.spaces.update({ lastNodeId }, options);
+  await database.grants.update({ lastNodeId }, options);
+}
+
 /** The disk of a node that was replaced is out of date, and must not displace the newer one. */
 function isServedBySuccessor(node: NodeRecord, space: SpaceRecord): boolean {
   return node.formerSpaceIds.includes(space.id) && space.nodeId !== null;
@@ -61,11 +74,19 @@ export async function adoptSpaces(
     where: { id: diskSpaces.map(({ id }) => id) },
     transaction,
   });
-  const ownSpace =
-    knownSpaces.find(
-      (space) => space.accountId === owner.id && !isServedBySuccessor(node, space),
-    ) ??
-    (await spaces.findOne({ where: { accountId: owner.id, lastNodeId: node.id }, transaction }));
+  const unknownSpaces = diskSpaces.filter(
+    (space) => !knownSpaces.some(({ id }) => id === space.id),
+  );
+  const ownDiskSpace = knownSpaces.find(
+    (space) => space.accountId === owner.id && !isServedBySuccessor(node, space),
+  );
+  const detachedSpace = await spaces.findOne({
+    where: { accountId: owner.id, lastNodeId: node.id },
+    transaction,
+  });
+  const ownSpace = ownDiskSpace ?? (unknownSpaces.length === 0 ? detachedSpace : null);
+  if (detachedSpace && ownSpace?.lastNodeId !== node.id)
+    await setAsideDetachedRows(context, change, adoption);
   if (ownSpace) {
     await transferSpaces(context, change, {
       accountId: owner.id,
@@ -73,9 +94,6 @@ export async function adoptSpaces(
       targetNode: node,
     });
   }
-  const unknownSpaces = diskSpaces.filter(
-    (space) => !knownSpaces.some(({ id }) => id === space.id),
-  );
   if (unknownSpaces.length > 0) await recreateSpaces(context, change, adoption, unknownSpaces);
 
   const attachment = createAttachment(node.id, owner.id);

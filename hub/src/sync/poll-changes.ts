@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { EndpointOutput, ParsedInput } from '@tuckloft/core/contract/endpoint';
-import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { HubRoutes } from '@tuckloft/core/contract/hub-routes';
 import { MAX_PAGE_SIZE } from '@tuckloft/core/rules/limits';
 import { listMemberships, type Membership } from '../access/memberships';
+import { requireDevice } from '../accounts/access-tokens';
 import { openMessageQueue } from '../bus/message-queue';
 import type { Caller } from '../http/route-handlers';
 import type { HubContext } from '../hub-context';
@@ -34,14 +34,9 @@ async function readSyncPage(
   const memberships = await listMemberships(database, userId);
   const spaceIds = memberships.flatMap(({ spaces }) => spaces.map(({ id }) => id));
   const reset = request.after < prunedSeq || request.after > lastSeq;
-  const foundEvents = reset
-    ? []
-    : await readEvents(database, {
-        spaceIds,
-        afterSeq: request.after,
-        lastSeq,
-        limit: MAX_PAGE_SIZE + 1,
-      });
+  const hasEvents = !reset && memberships.some(({ latestSeq }) => latestSeq > request.after);
+  const range = { spaceIds, afterSeq: request.after, lastSeq, limit: MAX_PAGE_SIZE + 1 };
+  const foundEvents = hasEvents ? await readEvents(database, range) : [];
   const events = foundEvents.slice(0, MAX_PAGE_SIZE);
   const lastEventOfPartialPage = foundEvents.length > events.length ? events.at(-1) : undefined;
   const nodesVersion = getNodesVersion(memberships);
@@ -61,8 +56,8 @@ export async function pollChanges(
   request: SyncRequest,
   caller: Caller,
 ): Promise<SyncPage> {
-  const { bus, clock, database } = context;
-  const { userId, deviceId, signal } = caller;
+  const { bus, clock } = context;
+  const { userId, tokenHash, signal } = caller;
   if (request.wait === 0) return readSyncPage(context, userId, request);
 
   const deadline = clock.now() + Math.min(request.wait, MAX_WAIT_SECONDS) * 1000;
@@ -78,7 +73,7 @@ export async function pollChanges(
     ) {
       const messages = await notifications.takeMessages(deadline - clock.now(), signal);
       if (messages.length === 0) break;
-      if (!(await database.devices.findByPk(deviceId))) throw new TuckloftError('unauthorized');
+      await requireDevice(context, tokenHash);
       page = await readSyncPage(context, userId, { ...request, nodesVersion: page.nodesVersion });
     }
     return page;

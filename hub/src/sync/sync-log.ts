@@ -12,12 +12,14 @@ interface LogBounds {
   prunedSeq: number;
 }
 
+const LOG_BOUNDS_QUERY = {
+  name: 'log-bounds',
+  text: `SELECT key, last_seq::float8 AS "lastSeq", pruned_seq::float8 AS "prunedSeq"
+    FROM sync_log, unnest($1::text[]) AS key`,
+};
+
 export async function readLogBounds(database: HubDatabase): Promise<LogBounds> {
-  return getOnlyRow(
-    await database.queryRows<LogBounds>(
-      'SELECT last_seq::float8 AS "lastSeq", pruned_seq::float8 AS "prunedSeq" FROM sync_log',
-    ),
-  );
+  return getOnlyRow(await database.queryByKey<LogBounds>(LOG_BOUNDS_QUERY, 'bounds'));
 }
 
 /**
@@ -47,7 +49,6 @@ export async function readEvents(
   database: HubDatabase,
   range: { spaceIds: string[]; afterSeq: number; lastSeq: number; limit: number },
 ): Promise<SyncEvent[]> {
-  if (range.spaceIds.length === 0 || range.afterSeq >= range.lastSeq) return [];
   const rows = await database.queryRows<{ seq: number; change: FileChange }>(
     `SELECT event.seq::float8 AS seq, change FROM unnest($spaceIds::uuid[]) AS space (id), LATERAL (
        SELECT seq, change FROM sync_events
