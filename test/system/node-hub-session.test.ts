@@ -128,6 +128,14 @@ describe('publishing', () => {
     await expect.poll(getHubNode).toMatchObject({ usedBytes: 5, status: 'online' });
   });
 
+  it('publishes a file whose time is in the year 0', async () => {
+    const { shared, listPublishedPaths } = await startSystem();
+
+    await shared.uploadFile('/a.txt', 'text', { modifiedAt: '0000-01-01T00:00:00Z' });
+
+    await expect.poll(listPublishedPaths).toEqual(['/a.txt']);
+  });
+
   it('publishes an operation from the hub before answering it', async () => {
     const { device, shared, listPublishedPaths } = await startSystem();
 

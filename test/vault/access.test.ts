@@ -165,6 +165,17 @@ describe('the shared space', () => {
     });
   });
 
+  it('keeps in its trash what a member moves to their private space', async () => {
+    const { shared, openSpace } = await startTestFileStore(cleanup);
+    const memberSpace = openSpace(WRITER, WRITER.spaceId);
+    const { id } = await shared.uploadFile('/family.jpg', 'photo');
+
+    await memberSpace.runOperation({ type: 'move', fileId: id, spaceId: WRITER.spaceId });
+
+    expect(await memberSpace.listPaths()).toEqual(['/family.jpg']);
+    expect(await shared.listTrash()).toMatchObject([{ file: { id } }]);
+  });
+
   it('ends a download when it is switched off', async () => {
     const { shared, changeAccessList } = await startTestFileStore(cleanup);
     const { id } = await shared.uploadFile('/a.bin', randomBytes(100));

@@ -36,5 +36,3 @@ export function createFileStore(
     },
   };
 }
-
-export type FileStore = ReturnType<typeof createFileStore>;

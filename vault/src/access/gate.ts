@@ -12,7 +12,7 @@ import type { AccessState } from './access-store';
 export interface Caller {
   userId: string;
   deviceName: string;
-  /** Null when the hub or another node acts for the user. */
+  /** Null when the hub acts for the user. */
   devicePublicKey: string | null;
 }
 

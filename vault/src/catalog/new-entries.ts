@@ -5,6 +5,7 @@ import type { DiskStat } from '../disk/disk';
 import type { StoredFile } from './stored-file';
 
 const FOLDER_MIME_TYPE = 'inode/directory';
+const EARLIEST_TIMESTAMP_MS = Date.UTC(1902, 0, 1);
 const LATEST_TIMESTAMP_MS = Date.UTC(9999, 11, 31);
 
 export type Location = Pick<
@@ -32,9 +33,15 @@ export function createFileId(): string {
   return createTimeOrderedUuid();
 }
 
+/** Bounds a file's time to what the hub's database and the contract's timestamps can hold. */
+export function toModifiedAt(timeMs: number): string {
+  return new Date(
+    Math.min(Math.max(timeMs, EARLIEST_TIMESTAMP_MS), LATEST_TIMESTAMP_MS),
+  ).toISOString();
+}
+
 export function toOutsideContent(contentHash: string, stat: DiskStat): HashedContent {
-  const modifiedAtMs = Math.min(Math.max(stat.modifiedAtMs, 0), LATEST_TIMESTAMP_MS);
-  return { contentHash, stat, modifiedAt: new Date(modifiedAtMs).toISOString() };
+  return { contentHash, stat, modifiedAt: toModifiedAt(stat.modifiedAtMs) };
 }
 
 export function createFolderEntry(

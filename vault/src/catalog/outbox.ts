@@ -2,8 +2,8 @@ import type { FileChange } from '@tuckloft/core/contract/models/sync-event';
 import { fromFileRow, type FileRow } from '@tuckloft/core/file-index/file-row';
 import type { SqlDatabase, SqlStatement } from '@tuckloft/core/ports/sql-database';
 import { v4 as createUuid } from 'uuid';
+import { ROW_PAGE_SIZE } from './query-pages';
 
-const PAGE_SIZE = 1000;
 const UUID_LAST_GROUP_LENGTH = 12;
 
 interface OutboxRow extends Pick<FileChange, 'op' | 'at'> {
@@ -54,7 +54,7 @@ export function createOutbox(database: SqlDatabase): Outbox {
   async function listEntries(afterSeq: number, lastSeq: number): Promise<OutboxEntry[]> {
     const rows = await database.queryRows<OutboxRow>(
       'SELECT * FROM outbox WHERE seq > ? AND seq <= ? ORDER BY seq LIMIT ?',
-      [afterSeq, lastSeq, PAGE_SIZE],
+      [afterSeq, lastSeq, ROW_PAGE_SIZE],
     );
     return rows.map(toEntry);
   }

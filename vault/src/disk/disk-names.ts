@@ -5,7 +5,7 @@ const ID_SUFFIX_LENGTH = 6;
 const WINDOWS_FORBIDDEN_PATTERN = /[<>:"\\|?*\p{Cc}]|[. ]$/gu;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|conin\$|conout\$|(com|lpt)[\d¹²³]) *(\.|$)/i;
 
-export function isNameAllowed(name: string, nameRules: DiskVolume['nameRules']): boolean {
+function isNameAllowed(name: string, nameRules: DiskVolume['nameRules']): boolean {
   return nameRules === 'posix' || toWindowsName(name) === name;
 }
 

@@ -63,7 +63,7 @@ async function stageFolderCopy(
 /** Copies a file or folder in the staging directory, and then makes all of it visible at once. */
 export async function copyEntry(
   { services, caller, commit }: OperationContext,
-  operation: OperationOf<'copy'>,
+  operation: Omit<OperationOf<'copy'>, 'type'>,
 ): Promise<StoredFile> {
   const { gate, index } = services;
   const source = await gate.authorizeFile(caller, operation.fileId, 'read');

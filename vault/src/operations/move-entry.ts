@@ -4,11 +4,34 @@ import { createFileId, withLocation } from '../catalog/new-entries';
 import { chooseLocation, prepareFolder } from '../catalog/placement';
 import type { StoredFile } from '../catalog/stored-file';
 import { addMoveRecord, addRecord } from '../catalog/transaction';
+import { copyEntry } from './copy-entry';
 import type { OperationContext, OperationOf } from './operation-context';
 import { checkNotIntoItself, checkSubtreeFits, cloneSubtree, loadDescendants } from './subtree';
+import { planTrash } from './trash-entry';
 
 /** Renames or moves an entry. A taken name keeps both. */
-export function moveEntry(
+export async function moveEntry(
+  context: OperationContext,
+  operation: OperationOf<'move'>,
+): Promise<StoredFile> {
+  const { services, caller, commit } = context;
+  const source = await services.gate.authorizeFile(caller, operation.fileId, 'readwrite');
+  const { spaceId = source.spaceId, parentPath = getParentPath(source.path) } = operation;
+  const isLeavingSharedSpace =
+    spaceId !== source.spaceId && services.storage.getSpace(source.spaceId).kind === 'shared';
+  if (!isLeavingSharedSpace || services.gate.requireUser(caller).role === 'owner')
+    return renameEntry(context, operation);
+
+  // Only the owner may take shared files away for good, so a member's move leaves them in the trash.
+  const commitWithTrash: OperationContext['commit'] = (planCopy) =>
+    commit(async (transaction) => {
+      await planTrash(context, transaction, operation);
+      return planCopy(transaction);
+    });
+  return copyEntry({ ...context, commit: commitWithTrash }, { ...operation, parentPath });
+}
+
+function renameEntry(
   { services, caller, commit }: OperationContext,
   operation: OperationOf<'move'>,
 ): Promise<StoredFile> {

@@ -9,7 +9,7 @@ import type { StorageServices } from '../storage-services';
 import { copyEntry } from './copy-entry';
 import { moveEntry } from './move-entry';
 import type { OperationContext, OperationOf } from './operation-context';
-import { restoreEntry, trashEntry } from './trash-entry';
+import { planTrash, restoreEntry } from './trash-entry';
 
 function createFolder(
   { services, caller, commit }: OperationContext,
@@ -36,7 +36,7 @@ function dispatchOperation(
     case 'copy':
       return copyEntry(context, operation);
     case 'delete':
-      return trashEntry(context, operation);
+      return context.commit((transaction) => planTrash(context, transaction, operation));
     case 'restore':
       return restoreEntry(context, operation);
   }

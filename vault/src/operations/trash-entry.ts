@@ -5,35 +5,31 @@ import { withLocation } from '../catalog/new-entries';
 import { planRefresh } from '../catalog/outside-edit';
 import { chooseLocation, prepareFolder } from '../catalog/placement';
 import type { StoredFile } from '../catalog/stored-file';
-import { addRecord } from '../catalog/transaction';
+import { addRecord, type Transaction } from '../catalog/transaction';
 import { getTrashPath } from '../storage/layout';
 import type { StorageServices } from '../storage-services';
 import type { OperationContext, OperationOf } from './operation-context';
 import { createPathsTooLongError } from './subtree';
 
-export function trashEntry(
-  { services, caller, commit }: OperationContext,
-  { fileId, baseVersion }: OperationOf<'delete'>,
+export async function planTrash(
+  { services, caller }: OperationContext,
+  transaction: Transaction,
+  { fileId, baseVersion }: Omit<OperationOf<'delete'>, 'type'>,
 ): Promise<StoredFile> {
   const { gate, index, storage } = services;
-  return commit(async (transaction) => {
-    const indexedFile = await gate.authorizeFile(caller, fileId, 'readwrite');
-    const file = await planRefresh(transaction, indexedFile);
-    if (!file) {
-      addRecord(transaction, 'remove', indexedFile);
-      return indexedFile;
-    }
-    if (baseVersion !== undefined && file.version > baseVersion) {
-      throw new TuckloftError(
-        'conflict',
-        `"${file.name}" was edited somewhere else, so it was kept`,
-      );
-    }
-    const toPath = getTrashPath(storage.getSpace(file.spaceId), file.id);
-    transaction.steps.push({ type: 'rename', fromPath: await index.getDiskPath(file), toPath });
-    addRecord(transaction, 'trash', file);
-    return file;
-  });
+  const indexedFile = await gate.authorizeFile(caller, fileId, 'readwrite');
+  const file = await planRefresh(transaction, indexedFile);
+  if (!file) {
+    addRecord(transaction, 'remove', indexedFile);
+    return indexedFile;
+  }
+  if (baseVersion !== undefined && file.version > baseVersion) {
+    throw new TuckloftError('conflict', `"${file.name}" was edited somewhere else, so it was kept`);
+  }
+  const toPath = getTrashPath(storage.getSpace(file.spaceId), file.id);
+  transaction.steps.push({ type: 'rename', fromPath: await index.getDiskPath(file), toPath });
+  addRecord(transaction, 'trash', file);
+  return file;
 }
 
 /** Puts a trashed entry back at its old path. Missing folders are created, and a taken name keeps both. */

@@ -7,7 +7,7 @@ import type { StorageServices } from '../storage-services';
 import type { FolderReference } from './folder-diff';
 
 /** Fewer missing files than this are never held, however small the space is. */
-export const MIN_HELD_FILE_COUNT = 10;
+const MIN_HELD_FILE_COUNT = 10;
 /** Losses this close together count as one, so a slow mass deletion is held too. */
 const LOSS_WINDOW_MS = 10 * 60_000;
 

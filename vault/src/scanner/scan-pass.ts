@@ -14,7 +14,7 @@ import { indexFolderNames } from './index-folders';
 import type { MissingEntries } from './missing-files';
 
 /** A file that changed more recently than this may still be open for writing. */
-export const SETTLE_TIME_MS = 1_000;
+const SETTLE_TIME_MS = 1_000;
 const MAX_BATCH_BYTES = 256 * 1024 * 1024;
 
 export interface ScanTarget extends FolderReference {

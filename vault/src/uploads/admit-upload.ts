@@ -79,7 +79,7 @@ export async function admitUpload(
   request: UploadRequest,
 ): Promise<UploadAdmission> {
   const { caller, spaceId } = grant;
-  const { sizeBytes, path, dedupeScope, mimeType, base, gallery } = request;
+  const { sizeBytes, modifiedAt, path, dedupeScope, mimeType, base, gallery } = request;
   checkDestination(grant, peerPublicKey, request);
   checkFileFits(sizeBytes, volume);
   const key = getUploadKey(peerPublicKey, request.uploadId);
@@ -105,7 +105,6 @@ export async function admitUpload(
   if (registry.uploads.has(key) || registry.uploads.size >= MAX_ADMITTED_UPLOAD_COUNT) {
     throw new TuckloftError('unavailable', 'The storage device is busy. Try again in a moment');
   }
-  const modifiedAt = new Date(request.modifiedAt).toISOString();
   registry.uploads.set(key, {
     key,
     userId: caller.userId,

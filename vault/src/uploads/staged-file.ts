@@ -2,7 +2,7 @@ import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
 import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
-import type { HashedContent } from '../catalog/new-entries';
+import { toModifiedAt, type HashedContent } from '../catalog/new-entries';
 import type { Transaction } from '../catalog/transaction';
 import type { Disk, DiskFile } from '../disk/disk';
 import { withOpenFile } from '../disk/disk-files';
@@ -115,7 +115,8 @@ export function writeStagedFile(
       await confirming;
       if (offset < staged.sizeBytes) return null;
 
-      await file.setModifiedTime(Date.parse(staged.modifiedAt));
+      const modifiedAt = toModifiedAt(Date.parse(staged.modifiedAt));
+      await file.setModifiedTime(Date.parse(modifiedAt));
       await file.flush();
       await hashing;
       const contentHash = (await hashUpTo(staged.sizeBytes)).digestHex();
@@ -124,7 +125,7 @@ export function writeStagedFile(
         path: staged.path,
         contentHash,
         stat: await file.stat(),
-        modifiedAt: staged.modifiedAt,
+        modifiedAt,
       };
     } finally {
       isEnded = true;

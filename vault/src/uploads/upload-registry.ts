@@ -12,7 +12,7 @@ import { createStagedFile, type StagedFile } from './staged-file';
 /** How long an idle upload keeps its confirmed chunks. */
 export const RESUMABLE_UPLOAD_LIFETIME_MS = 3 * 24 * 60 * 60_000;
 /** How long an idle upload without a confirmed chunk keeps its quota. */
-export const EMPTY_UPLOAD_LIFETIME_MS = 60 * 60_000;
+const EMPTY_UPLOAD_LIFETIME_MS = 60 * 60_000;
 const EXPIRY_INTERVAL_MS = 10 * 60_000;
 const PROGRESS_SUFFIX = '.json';
 
