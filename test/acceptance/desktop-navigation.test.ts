@@ -3,6 +3,7 @@ import { AppDriver, openApp } from '../support/app-driver';
 import { setUpBrowserSuite } from '../support/browser-suite';
 import { storeFiles } from '../support/files-driver';
 import { expectAccessible, expectVisible } from '../support/screen-assertions';
+import { pairScriptedNode } from '../support/scripted-node';
 import { startTestSystem } from '../support/system-fixture';
 
 const { stack, cleanup, fileCleanup } = await setUpBrowserSuite();
@@ -29,6 +30,18 @@ test('the browser’s Back button retraces tabs and screens', async () => {
   await expectVisible(app.getHeading('Members'));
   await app.page.goBack();
   await expectVisible(app.getHeading(system.node.name));
+});
+
+test('Files stays on its device when another one is added', async () => {
+  await app.openTab('Files');
+  const switcher = app.getButton(/^Switch device/);
+  const initialLabel = await switcher.getAttribute('aria-label');
+
+  await pairScriptedNode(cleanup, stack.hub.url, { client: system.device.account.hub });
+  await app.resetTab('Devices');
+  await app.getButton(/^Attic PC/).waitFor();
+
+  expect(await switcher.getAttribute('aria-label')).toBe(initialLabel);
 });
 
 test('the sidebar switches Files to another device', async () => {

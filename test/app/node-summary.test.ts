@@ -21,10 +21,10 @@ test('a node that left days ago is offline since that date', () => {
   expect(formatOfflinePresence(3 * 24 * 3_600_000)).toBe('Offline since 17 Jan 2027');
 });
 
-test('a cached node is not called online while the hub is unreachable', () => {
+test('a cached node is only last seen online while the hub is unreachable', () => {
   const node = { status: 'online' as const, lastSeenAt: new Date(nowMs - 3_600_000).toISOString() };
 
-  expect(formatPresence(node, { nowMs, isStale: true })).toBe('Last seen 1 h ago');
+  expect(formatPresence(node, { nowMs, isStale: true })).toBe('Last seen online');
 });
 
 test.each([

@@ -69,6 +69,7 @@ export async function renderApp({ isSignedIn }: { isSignedIn: boolean }): Promis
       photos: createPhotoPlatform({
         gallery: new MemoryGallery(),
         directories: null,
+        readVideoFrame: jest.fn(),
         openPreviewStore: createMemoryPreviewStore,
       }),
       remoteApps: {} as RemoteAppsPlatform,

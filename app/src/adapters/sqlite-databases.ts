@@ -8,6 +8,10 @@ import {
 } from 'expo-sqlite';
 import pLimit from 'p-limit';
 
+/** A negative cache size is in KiB. The default of 2 MB cannot hold a large replica's indexes. */
+const COMMON_PRAGMAS =
+  'PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000;';
+
 interface SqliteOptions {
   /** Runs once on each new connection. */
   pragmas: string;
@@ -19,7 +23,7 @@ export function createSqliteDatabases({ pragmas, directory }: SqliteOptions): Da
   return {
     async openDatabase(name) {
       const database = await openDatabaseAsync(getFileName(name), {}, directory);
-      await database.execAsync(`PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; ${pragmas}`);
+      await database.execAsync(COMMON_PRAGMAS + pragmas);
       return wrapDatabase(database);
     },
     deleteDatabase: (name) => deleteDatabaseAsync(getFileName(name), directory),

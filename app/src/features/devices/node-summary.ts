@@ -18,13 +18,13 @@ export const PLATFORM_LABELS: Record<NodePlatform, string> = {
 
 type NodeStorage = Pick<StorageNode, 'usedBytes' | 'quotaBytes' | 'capacityBytes'>;
 
+/** `isStale` means that `node` comes from the cache, because the hub does not answer. */
 export function formatPresence(
   node: Pick<StorageNode, 'status' | 'lastSeenAt'>,
   { nowMs, isStale }: { nowMs: number; isStale: boolean },
 ): string {
-  if (node.status === 'online' && !isStale) return 'Online';
-  const offlineMs = node.status === 'online' ? 0 : nowMs - Date.parse(node.lastSeenAt);
-  return offlineMs > OFFLINE_THRESHOLD_MS
+  if (node.status === 'online') return isStale ? 'Last seen online' : 'Online';
+  return nowMs - Date.parse(node.lastSeenAt) > OFFLINE_THRESHOLD_MS
     ? `Offline since ${formatRecentTime(node.lastSeenAt, nowMs)}`
     : `Last seen ${formatRelativeTime(node.lastSeenAt, nowMs)}`;
 }

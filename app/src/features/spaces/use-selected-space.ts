@@ -1,5 +1,5 @@
 import type { SpaceLocation } from '@tuckloft/core/client/node-directory';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '../../account/use-account';
@@ -27,5 +27,12 @@ export function useSelectedSpace(tab: keyof typeof PREFERENCE_KEYS): SelectedSpa
     (spaceId: string) => preferences.setState({ [key]: spaceId }),
     [preferences, key],
   );
+
+  // The default is remembered too, so that a node added later does not silently take its place.
+  const defaultSpaceId = selectedSpaceId === null ? selection?.space.id : undefined;
+  useEffect(() => {
+    if (defaultSpaceId && preferences.getState()[key] === null) selectSpace(defaultSpaceId);
+  }, [defaultSpaceId, preferences, key, selectSpace]);
+
   return { selection, selectSpace };
 }
