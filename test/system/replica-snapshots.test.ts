@@ -51,6 +51,27 @@ it('is right when a folder is renamed between two pages of its snapshot', async 
   );
 });
 
+it('applies the creations, deletions and moves of one page in their order', async () => {
+  const { device, node, tree, listReplicaPaths } = await startWithFiles([
+    '/Old/a.txt',
+    '/gone.txt',
+  ]);
+  await device.account.sync.syncNow();
+  const newFile = tree.addFile('/Old/draft.txt');
+  await node.publishChanges([
+    buildChange('delete', tree.getEntry('/gone.txt')),
+    buildChange('delete', tree.getEntry('/Old/a.txt')),
+    buildChange('create', tree.getEntry('/Old/a.txt')),
+    buildChange('create', newFile),
+    buildChange('move', { ...newFile, path: '/Old/"007".txt', name: '"007".txt' }),
+    buildChange('move', { ...tree.getEntry('/Old'), path: '/New', name: 'New' }),
+  ]);
+
+  await device.account.sync.syncNow();
+
+  expect(await listReplicaPaths()).toEqual(['/New', '/New/"007".txt', '/New/a.txt']);
+});
+
 it('lists from the hub while a snapshot is incomplete, and resumes it after a restart', async () => {
   const { device, node, interceptor, listReplicaPaths } = await startWithFiles(TWO_PAGES_OF_PATHS);
   interceptor.rewriteUrl = (url) =>

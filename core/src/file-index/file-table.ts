@@ -1,7 +1,7 @@
 import type { FileEntry } from '../contract/models/file-entry';
 import type { FileChange } from '../contract/models/sync-event';
 import { migrateDatabase, type Migration } from '../database/migrate-database';
-import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
+import type { SqlDatabase, SqlStatement, SqlValue } from '../ports/sql-database';
 import { FILE_COLUMNS, toFileRow } from './file-row';
 
 const MIGRATIONS: Migration[] = [
@@ -21,12 +21,26 @@ const MIGRATIONS: Migration[] = [
   ],
 ];
 
+const CONFLICT_CLAUSE = `ON CONFLICT (id) DO UPDATE SET ${FILE_COLUMNS.filter(
+  (column) => column !== 'id',
+)
+  .map((column) => `${column} = excluded.${column}`)
+  .join(', ')}`;
+
 const UPSERT_SQL = `
   INSERT INTO files (${FILE_COLUMNS.join(', ')}) VALUES (${FILE_COLUMNS.map(() => '?').join(', ')})
-  ON CONFLICT (id) DO UPDATE SET
-  ${FILE_COLUMNS.filter((column) => column !== 'id')
-    .map((column) => `${column} = excluded.${column}`)
-    .join(', ')}`;
+  ${CONFLICT_CLAUSE}`;
+
+const BULK_UPSERT_SQL = `
+  INSERT INTO files (${FILE_COLUMNS.join(', ')})
+  SELECT ${FILE_COLUMNS.map((_column, index) => `value ->> ${index}`).join(', ')}
+  FROM json_each(?) WHERE true ${CONFLICT_CLAUSE}`;
+
+const BULK_DELETE_SQL = `
+  DELETE FROM files WHERE rowid IN (
+    SELECT files.rowid FROM json_each(?) CROSS JOIN files
+    WHERE files.id = value ->> 0 AND spaceId = value ->> 1
+  )`;
 
 // `child.id <> ?` ends the recursion if a replica that is still catching up holds a cycle.
 // Without the redundant `IN`, SQLite scans the whole table.
@@ -47,9 +61,23 @@ export function migrateFileTable(database: SqlDatabase): Promise<void> {
   return migrateDatabase(database, 'files', MIGRATIONS);
 }
 
-export function buildUpsertStatement(file: FileEntry): SqlStatement {
+function toRowValues(file: FileEntry): SqlValue[] {
   const row = toFileRow(file);
-  return { sql: UPSERT_SQL, params: FILE_COLUMNS.map((column) => row[column]) };
+  return FILE_COLUMNS.map((column) => row[column]);
+}
+
+export function buildUpsertStatement(file: FileEntry): SqlStatement {
+  return { sql: UPSERT_SQL, params: toRowValues(file) };
+}
+
+/** On phones and in browsers each statement is a call to another thread, so a page takes just one. */
+export function buildBulkUpsertStatement(files: FileEntry[]): SqlStatement {
+  return { sql: BULK_UPSERT_SQL, params: [JSON.stringify(files.map(toRowValues))] };
+}
+
+function getChangeKind({ op, payload }: FileChange): 'delete' | 'folderMove' | 'upsert' {
+  if (op === 'delete') return op;
+  return op === 'move' && payload.file.isFolder ? 'folderMove' : 'upsert';
 }
 
 /** Returns the statements that apply `change`. Applying a change twice has no further effect. */
@@ -61,8 +89,31 @@ export function buildChangeStatements(change: FileChange): SqlStatement[] {
     ];
   }
   const statements = [buildUpsertStatement(file)];
-  if (change.op === 'move' && file.isFolder) {
+  if (getChangeKind(change) === 'folderMove') {
     statements.push({ sql: UPDATE_DESCENDANT_PATHS_SQL, params: [file.id, file.id] });
   }
   return statements;
+}
+
+/** Like `buildChangeStatements` for each change, with consecutive upserts or deletes merged. */
+export function buildBulkChangeStatements(changes: FileChange[]): SqlStatement[] {
+  const groups: [FileChange, ...FileChange[]][] = [];
+  for (const change of changes) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup && getChangeKind(lastGroup[0]) === getChangeKind(change)) lastGroup.push(change);
+    else groups.push([change]);
+  }
+  return groups.flatMap((group) => {
+    switch (getChangeKind(group[0])) {
+      case 'upsert':
+        return buildBulkUpsertStatement(group.map(({ payload }) => payload.file));
+      case 'delete':
+        return {
+          sql: BULK_DELETE_SQL,
+          params: [JSON.stringify(group.map(({ fileId, spaceId }) => [fileId, spaceId]))],
+        };
+      case 'folderMove':
+        return group.flatMap(buildChangeStatements);
+    }
+  });
 }

@@ -4,8 +4,8 @@ import type { HubRoutes } from '../contract/hub-routes';
 import type { SyncEvent } from '../contract/models/sync-event';
 import { openSavedValue } from '../database/saved-value';
 import {
-  buildChangeStatements,
-  buildUpsertStatement,
+  buildBulkChangeStatements,
+  buildBulkUpsertStatement,
   migrateFileTable,
 } from '../file-index/file-table';
 import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
@@ -58,7 +58,7 @@ export async function openReplica(database: SqlDatabase) {
         }),
         snapshotCursor: page.nextCursor,
       };
-      await commitChanges(page.files.map(buildUpsertStatement), {
+      await commitChanges([buildBulkUpsertStatement(page.files)], {
         // No event before the first snapshot can concern the replica.
         seq: position.spaces.length === 0 ? page.seq : position.seq,
         spaces: [...otherSpaces, space],
@@ -71,7 +71,7 @@ export async function openReplica(database: SqlDatabase) {
         (event) => event.seq > (findSpace(event.spaceId)?.snapshotSeq ?? Infinity),
       );
       if (seq !== position.seq) {
-        await commitChanges(newEvents.flatMap(buildChangeStatements), { ...position, seq });
+        await commitChanges(buildBulkChangeStatements(newEvents), { ...position, seq });
       }
       return newEvents;
     },

@@ -6,13 +6,11 @@ import { isTransferActive, type Transfer } from '../transfer';
 import type { TransferQueue } from '../transfer-queue';
 import { createRecordFactory } from './record-factory';
 import { getJobHandler, type TransferRecord } from './transfer-job';
-import { createTransferRecords } from './transfer-records';
+import { createTransferRecords, SAVE_PAGE_SIZE } from './transfer-records';
 import { createTransferScheduler, NO_FAILURE, type SchedulerParts } from './transfer-scheduler';
 
 /** An action that takes longer is reported as queued, and stays listed in Transfers. */
 const ACTION_TIMEOUT_MS = 8_000;
-/** Records saved per transaction. The event loop runs between transactions. */
-const ENQUEUE_BATCH_SIZE = 2_000;
 
 export interface TransferQueueParts extends Omit<SchedulerParts, 'records' | 'onRunEnded'> {
   database: SqlDatabase;
@@ -84,9 +82,10 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
   async function enqueueItems<Item>(items: Item[], buildRecord: (item: Item) => TransferRecord) {
     await loading;
     const transferIds: string[] = [];
-    for (let index = 0; index < items.length; index += ENQUEUE_BATCH_SIZE) {
+    for (let index = 0; index < items.length; index += SAVE_PAGE_SIZE) {
+      // Lets the screen update between pages.
       if (index > 0) await sleep(clock, 0);
-      const batch = items.slice(index, index + ENQUEUE_BATCH_SIZE).map(buildRecord);
+      const batch = items.slice(index, index + SAVE_PAGE_SIZE).map(buildRecord);
       await records.addRecords(batch);
       scheduleRecords(batch);
       transferIds.push(...batch.map(({ transfer }) => transfer.id));

@@ -10,6 +10,8 @@ import type { TransferJob, TransferRecord } from './transfer-job';
 import { buildDeleteStatement, buildSaveStatement, loadTransferRecords } from './transfer-table';
 
 const FLUSH_INTERVAL_MS = 250;
+/** Records per SQL statement. */
+export const SAVE_PAGE_SIZE = 1_000;
 
 export type TransferRecords = ReturnType<typeof createTransferRecords>;
 
@@ -29,6 +31,8 @@ export function createTransferRecords(parts: {
   const store = createStore<TransferQueueState>(buildState);
   let cancelFlushTimer: CancelTimer | null = null;
   let isClosed = false;
+
+  const findRecords = (transferIds: string[]) => transferIds.flatMap((id) => records.get(id) ?? []);
 
   function buildState(): TransferQueueState {
     const transfers = Array.from(records.values(), ({ transfer }) => transfer);
@@ -55,12 +59,11 @@ export function createTransferRecords(parts: {
     if (ids.length === 0 && tasks.length === 0) return;
     unsavedIds.clear();
     try {
-      await database.runBatch(
-        ids.map((id) => {
-          const record = records.get(id);
-          return record ? buildSaveStatement(record) : buildDeleteStatement(id);
-        }),
-      );
+      const statements = [buildDeleteStatement(ids.filter((id) => !records.has(id)))];
+      for (let index = 0; index < ids.length; index += SAVE_PAGE_SIZE) {
+        statements.push(buildSaveStatement(findRecords(ids.slice(index, index + SAVE_PAGE_SIZE))));
+      }
+      await database.runBatch(statements);
     } catch (error) {
       for (const id of ids) unsavedIds.add(id);
       for (const task of tasks) afterSaveTasks.push(task);
@@ -97,14 +100,14 @@ export function createTransferRecords(parts: {
     saveUpdates,
     flushUpdates,
     listRecords: () => [...records.values()],
-    findRecords: (transferIds: string[]) => transferIds.flatMap((id) => records.get(id) ?? []),
+    findRecords,
     async loadRecords(): Promise<void> {
       for (const record of await loadTransferRecords(database))
         records.set(record.transfer.id, record);
     },
     /** Rejects without adding anything when the records cannot be saved. */
     async addRecords(newRecords: TransferRecord[]): Promise<void> {
-      await runExclusive(() => database.runBatch(newRecords.map(buildSaveStatement)));
+      await runExclusive(() => database.runBatch([buildSaveStatement(newRecords)]));
       for (const record of newRecords) records.set(record.transfer.id, record);
       scheduleFlush();
     },

@@ -41,19 +41,23 @@ export async function loadTransferRecords(database: SqlDatabase): Promise<Transf
 }
 
 /** A running transfer is saved as queued, which is its state after a restart. */
-export function buildSaveStatement({ transfer, job }: TransferRecord): SqlStatement {
+function toSavedRecord({ transfer, job }: TransferRecord): TransferRecord {
   const state = transfer.state === 'running' ? 'queued' : transfer.state;
-  const saved: TransferRecord = {
-    transfer: { ...transfer, state, waitReason: null, bytesPerSecond: 0 },
-    job,
-  };
+  return { transfer: { ...transfer, state, waitReason: null, bytesPerSecond: 0 }, job };
+}
+
+export function buildSaveStatement(records: TransferRecord[]): SqlStatement {
   return {
-    sql: `INSERT INTO transfers (id, state, json) VALUES (?, ?, ?)
+    sql: `INSERT INTO transfers (id, state, json)
+      SELECT value ->> '$.transfer.id', value ->> '$.transfer.state', value FROM json_each(?) WHERE true
       ON CONFLICT (id) DO UPDATE SET state = excluded.state, json = excluded.json`,
-    params: [transfer.id, state, JSON.stringify(saved)],
+    params: [JSON.stringify(records.map(toSavedRecord))],
   };
 }
 
-export function buildDeleteStatement(transferId: string): SqlStatement {
-  return { sql: 'DELETE FROM transfers WHERE id = ?', params: [transferId] };
+export function buildDeleteStatement(transferIds: string[]): SqlStatement {
+  return {
+    sql: 'DELETE FROM transfers WHERE id IN (SELECT value FROM json_each(?))',
+    params: [JSON.stringify(transferIds)],
+  };
 }
