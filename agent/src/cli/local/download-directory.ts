@@ -1,11 +1,10 @@
 import { hash } from 'node:crypto';
-import { lstatSync } from 'node:fs';
-import { lstat, mkdir, rename, rm, utimes } from 'node:fs/promises';
+import { lstatSync, renameSync, utimesSync } from 'node:fs';
+import { lstat, mkdir, rm } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSink, LocalFiles } from '@tuckloft/core/ports/local-files';
 import {
-  foldCase,
   getBaseName,
   getNumberedName,
   getParentPath,
@@ -33,7 +32,6 @@ const toLocalName = (name: string) => toDiskName(name, hash('sha256', name), NAM
 
 export function createDownloadDirectory(rootDirectory: string): DownloadDirectory {
   const directories = new Map<string, Promise<string>>();
-  const claimedPathKeys = new Set<string>();
   const flushParentDirectory = createBatcher(Infinity, async (directory, paths: string[]) => {
     await flushDirectory(directory);
     return paths;
@@ -77,10 +75,9 @@ export function createDownloadDirectory(rootDirectory: string): DownloadDirector
   async function renameToFreePath(partialPath: string, preferredPath: string): Promise<string> {
     for (let number = 1; ; number++) {
       const path = join(dirname(preferredPath), getNumberedName(basename(preferredPath), number));
-      const pathKey = foldCase(path);
-      if (claimedPathKeys.has(pathKey) || lstatSync(path, { throwIfNoEntry: false })) continue;
-      claimedPathKeys.add(pathKey);
-      await rename(partialPath, path).finally(() => claimedPathKeys.delete(pathKey));
+      // Synchronous, so that no other download takes the name between the check and the rename.
+      if (lstatSync(path, { throwIfNoEntry: false })) continue;
+      renameSync(partialPath, path);
       return flushParentDirectory(dirname(path), path);
     }
   }
@@ -93,7 +90,7 @@ export function createDownloadDirectory(rootDirectory: string): DownloadDirector
       read: () => readLocalFile(partialPath),
       write: (offset, content) => writeContent(partialPath, offset, content),
       async commit({ modifiedAtMs }) {
-        await utimes(partialPath, new Date(), new Date(modifiedAtMs));
+        utimesSync(partialPath, new Date(), new Date(modifiedAtMs));
         return renameToFreePath(partialPath, preferredPath);
       },
       discard: () => rm(partialPath, { force: true }),

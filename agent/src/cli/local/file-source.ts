@@ -1,4 +1,5 @@
-import { open, stat } from 'node:fs/promises';
+import { closeSync, fstatSync, openSync, read, statSync } from 'node:fs';
+import { promisify } from 'node:util';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSource } from '@tuckloft/core/ports/local-files';
 import { hashStream, type ByteStream } from '@tuckloft/core/streams/byte-stream';
@@ -6,21 +7,23 @@ import { createNodeHasher } from '../../adapters/hasher';
 import { describeError } from './system-errors';
 
 const BLOCK_BYTES = 1024 * 1024;
+// Only content goes through the thread pool. For metadata, the handoff costs more than the call.
+const readBlock = promisify(read);
 
 /** Streams from `offset` to the size that the file has when it is opened. */
 export async function* readLocalFile(path: string, offset = 0): ByteStream {
-  const handle = await open(path, 'r');
+  const descriptor = openSync(path, 'r');
   try {
-    const { size } = await handle.stat();
+    const { size } = fstatSync(descriptor);
     for (let position = offset; position < size;) {
       const buffer = Buffer.allocUnsafeSlow(Math.min(BLOCK_BYTES, size - position));
-      const { bytesRead } = await handle.read(buffer, 0, buffer.byteLength, position);
+      const { bytesRead } = await readBlock(descriptor, buffer, 0, buffer.byteLength, position);
       if (bytesRead === 0) return;
       position += bytesRead;
       yield buffer.subarray(0, bytesRead);
     }
   } finally {
-    await handle.close();
+    closeSync(descriptor);
   }
 }
 
@@ -35,8 +38,12 @@ function throwUnreadable(cause: unknown): never {
 export function createFileSource(path: string): FileSource {
   return {
     async stat() {
-      const { size, mtimeMs } = await stat(path).catch(throwUnreadable);
-      return { sizeBytes: size, modifiedAtMs: Math.round(mtimeMs) };
+      try {
+        const { size, mtimeMs } = statSync(path);
+        return { sizeBytes: size, modifiedAtMs: Math.round(mtimeMs) };
+      } catch (error) {
+        throwUnreadable(error);
+      }
     },
     async *read(offset) {
       try {
