@@ -81,23 +81,17 @@ export function listScannedAssets(
   );
 }
 
-export function buildInsertAssetStatement(
+/** One statement for all `assets`, because on a phone each statement is a native round trip. */
+export function buildInsertAssetsStatement(
   sourceId: string,
-  asset: SourceAsset,
-  presence: AssetPresence,
+  assets: (SourceAsset & { presence: AssetPresence })[],
 ): SqlStatement {
   return {
     sql: `INSERT INTO backup_assets (sourceId, id, revision, name, type, createdAtMs, presence)
-          VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    params: [
-      sourceId,
-      asset.id,
-      asset.revision,
-      asset.name,
-      asset.type,
-      asset.createdAtMs,
-      presence,
-    ],
+          SELECT ?, value ->> 'id', value ->> 'revision', value ->> 'name', value ->> 'type',
+            value ->> 'createdAtMs', value ->> 'presence'
+          FROM json_each(?)`,
+    params: [sourceId, JSON.stringify(assets)],
   };
 }
 

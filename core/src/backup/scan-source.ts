@@ -2,9 +2,10 @@ import type { SourceAsset } from '../ports/backup-source';
 import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
 import {
   buildDeleteAssetStatement,
-  buildInsertAssetStatement,
+  buildInsertAssetsStatement,
   buildPresenceStatement,
   listScannedAssets,
+  type AssetPresence,
 } from './asset-ledger';
 import type { BackupPlan } from './backup-plan';
 
@@ -15,27 +16,30 @@ export async function scanSource(database: SqlDatabase, plan: BackupPlan): Promi
   const albumAssetIds = await listAlbumAssetIds(plan);
   const listedIds = new Set<string>();
 
-  function buildStatements(asset: SourceAsset): SqlStatement[] {
-    // Pages overlap when an asset is added during the listing.
-    if (listedIds.has(asset.id)) return [];
-    listedIds.add(asset.id);
-    const isInAlbums = albumAssetIds?.has(asset.id) ?? true;
-    const presence =
-      isInAlbums && (plan.includeVideos || asset.type !== 'video') ? 'included' : 'excluded';
-    const scanned = scannedById.get(asset.id);
-    if (scanned?.revision === asset.revision) {
-      return scanned.presence === presence
-        ? []
-        : [buildPresenceStatement(scanned.assetKey, presence)];
+  function buildPageStatements(page: SourceAsset[]): SqlStatement[] {
+    const statements: SqlStatement[] = [];
+    const newAssets: (SourceAsset & { presence: AssetPresence })[] = [];
+    for (const asset of page) {
+      // Pages overlap when an asset is added during the listing.
+      if (listedIds.has(asset.id)) continue;
+      listedIds.add(asset.id);
+      const isInAlbums = albumAssetIds?.has(asset.id) ?? true;
+      const presence =
+        isInAlbums && (plan.includeVideos || asset.type !== 'video') ? 'included' : 'excluded';
+      const scanned = scannedById.get(asset.id);
+      if (scanned?.revision !== asset.revision) {
+        if (scanned) statements.push(buildDeleteAssetStatement(scanned.assetKey));
+        newAssets.push({ ...asset, presence });
+      } else if (scanned.presence !== presence) {
+        statements.push(buildPresenceStatement(scanned.assetKey, presence));
+      }
     }
-    const insertStatement = buildInsertAssetStatement(plan.sourceId, asset, presence);
-    return scanned
-      ? [buildDeleteAssetStatement(scanned.assetKey), insertStatement]
-      : [insertStatement];
+    if (newAssets.length > 0) statements.push(buildInsertAssetsStatement(plan.sourceId, newAssets));
+    return statements;
   }
 
   for await (const page of plan.source.listAssets()) {
-    const statements = page.flatMap(buildStatements);
+    const statements = buildPageStatements(page);
     if (statements.length > 0) await database.runBatch(statements);
   }
   const absentStatements = scannedAssets

@@ -8,6 +8,8 @@ const NEIGHBOUR_WINDOW_SECONDS = 3 * 24 * 60 * 60;
 
 // SQLite uses an index on an expression only when a query repeats that expression exactly.
 const IS_TILE = "category IN ('image', 'video') AND NOT isFolder AND NOT isCompanion";
+/** Indexed too, so that counting days reads no table row. */
+const TILE_COLUMNS = 'category, isFolder, isCompanion';
 const STAMP = 'coalesce(takenAt, modifiedAt)';
 const HAS_LOCAL_TIME = `${IS_TILE} AND substr(takenAt, -1) <> 'Z'`;
 const HAS_UTC_TIME = `${IS_TILE} AND substr(${STAMP}, -1) = 'Z'`;
@@ -15,8 +17,10 @@ const HAS_OFFSET = "substr(takenAt, -6, 1) IN ('+', '-')";
 
 const MIGRATIONS: Migration[] = [
   [
-    `CREATE INDEX timeline_by_local_time ON files (spaceId, takenAt) WHERE ${HAS_LOCAL_TIME}`,
-    `CREATE INDEX timeline_by_utc_time ON files (spaceId, ${STAMP}) WHERE ${HAS_UTC_TIME}`,
+    `CREATE INDEX timeline_by_local_time ON files (spaceId, takenAt, ${TILE_COLUMNS})
+      WHERE ${HAS_LOCAL_TIME}`,
+    `CREATE INDEX timeline_by_utc_time ON files (spaceId, ${STAMP}, ${TILE_COLUMNS})
+      WHERE ${HAS_UTC_TIME}`,
     `CREATE INDEX timeline_offsets ON files (spaceId, unixepoch(takenAt), takenAt) WHERE ${HAS_OFFSET}`,
     'CREATE INDEX timeline_companions ON files (spaceId, groupId) WHERE isCompanion',
   ],

@@ -10,6 +10,8 @@ import type { ViewerItem } from './viewer-item';
 
 /** Zooming into a larger original, such as a RAW file, keeps the preview. */
 const MAX_ZOOM_ORIGINAL_BYTES = 30_000_000;
+/** Android crashes when it draws a bitmap of more than 100 MB. */
+const MAX_ZOOM_ORIGINAL_PIXELS = 25_000_000;
 
 interface PicturePageProps {
   item: ViewerItem;
@@ -25,9 +27,7 @@ export function PicturePage({ item, isCurrent, isZoomed, onRetry }: PicturePageP
   const [originalState, setOriginalState] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const hasNoPreview = !item.file || hasErrorCode(preview.error, 'unsupported');
   const benefitsFromOriginal = isZoomed || item.file?.mimeType === 'image/gif';
-  const showsOriginal =
-    hasNoPreview ||
-    (isCurrent && benefitsFromOriginal && item.sizeBytes <= MAX_ZOOM_ORIGINAL_BYTES);
+  const showsOriginal = hasNoPreview || (isCurrent && benefitsFromOriginal && fitsAtFullSize(item));
   const isBlank = !thumbnail.uri && !preview.uri && originalState !== 'loaded';
   const hasFailed = hasNoPreview ? originalState === 'failed' : preview.error !== null;
 
@@ -49,8 +49,21 @@ export function PicturePage({ item, isCurrent, isZoomed, onRetry }: PicturePageP
   );
 }
 
+function fitsAtFullSize({ sizeBytes, file }: ViewerItem): boolean {
+  if (!file?.width || !file.height) return false;
+  return (
+    sizeBytes <= MAX_ZOOM_ORIGINAL_BYTES && file.width * file.height <= MAX_ZOOM_ORIGINAL_PIXELS
+  );
+}
+
 function OriginalLayer({ item, ...imageProps }: ImageProps & { item: ViewerItem }) {
-  return <PictureLayer uri={useItemUrl(item).url} allowDownscaling={!item.file} {...imageProps} />;
+  return (
+    <PictureLayer
+      uri={useItemUrl(item).url}
+      allowDownscaling={!fitsAtFullSize(item)}
+      {...imageProps}
+    />
+  );
 }
 
 export function PictureLayer({ uri, ...imageProps }: ImageProps & { uri: string | null }) {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { SqlDatabase } from '@tuckloft/core/ports/sql-database';
 import { DAY_PAGE_SIZE, type ItemPosition } from '@tuckloft/core/timeline/timeline-layout';
@@ -38,10 +39,13 @@ export function loadPeriod(database: SqlDatabase, spaceId: string, period: strin
 }
 
 export function useTimelineDays(spaceId: string) {
+  const isFocused = useIsFocused();
   const { database } = useAccount();
   return useQuery({
     queryKey: [...getSpaceQueryKey(spaceId), 'timeline-days'],
     queryFn: () => listTimelineDays(database, getScope(spaceId)),
+    // It scans the whole index, so it does not follow changes while another screen is shown.
+    subscribed: isFocused,
   });
 }
 
