@@ -28,7 +28,7 @@ export function createWebTunnel(
       );
       return { ...output, body };
     } catch (error) {
-      if (!signal.aborted && request.headers.accept?.startsWith('text/html')) onPageError(error);
+      if (!signal.aborted && isPageLoad(request)) onPageError(error);
       return {
         status: 502,
         headers: {
@@ -40,6 +40,11 @@ export function createWebTunnel(
       };
     }
   };
+}
+
+/** Every browser sends this `Accept` prefix for navigations, and scripts do not. */
+export function isPageLoad({ headers }: Pick<TunnelRequest, 'headers'>): boolean {
+  return headers.accept?.startsWith('text/html,application/xhtml+xml') ?? false;
 }
 
 export function hasResponseBody(method: string, status: number): boolean {

@@ -55,9 +55,13 @@ export function createRemoteFiles(
       .map((entry) => toRemoteFile(joinPath(path, entry.name), entry));
   }
 
+  function statPath(path: string): Promise<RemoteStat | null> {
+    return limitDuration(storage.statPath(path, signal), RESPONSE_TIMEOUT_MS, clock);
+  }
+
   async function getFile(path: string): Promise<RemoteFile> {
     if (path === ROOT_PATH) throw new TuckloftError('invalid_path', 'Choose a file or a folder');
-    const stat = await limitDuration(storage.statPath(path, signal), RESPONSE_TIMEOUT_MS, clock);
+    const stat = await statPath(path);
     if (!stat) throw new TuckloftError('not_found');
     return toRemoteFile(path, stat);
   }
@@ -76,12 +80,12 @@ export function createRemoteFiles(
   }
 
   async function findFreePath(parentPath: string, name: string): Promise<string> {
+    const path = joinPath(parentPath, name);
+    if (!(await statPath(path))) return path;
     const takenNames = await listTakenNames(parentPath);
-    let freeName = name;
-    for (let number = 2; takenNames.has(foldCase(freeName)); number += 1) {
-      freeName = getNumberedName(name, number);
-    }
-    return joinPath(parentPath, freeName);
+    let number = 2;
+    while (takenNames.has(foldCase(getNumberedName(name, number)))) number += 1;
+    return joinPath(parentPath, getNumberedName(name, number));
   }
 
   async function writeDirectly({ parentPath, name, sizeBytes, content }: NewRemoteFile) {
@@ -148,12 +152,12 @@ export function createRemoteFiles(
         throw new TuckloftError('unsupported', 'Folders cannot be renamed on this kind of server');
       }
       const newPath = await requireFreePath(getParentPath(path), name, path);
-      if (foldCase(newPath) !== foldCase(path))
-        return storage.renamePath(path, newPath, isFolder, signal);
-      // A case-insensitive server takes the two names for one file, and ignores or refuses the rename.
-      const intermediatePath = await findFreePath(getParentPath(path), name);
-      await storage.renamePath(path, intermediatePath, isFolder, signal);
-      await storage.renamePath(intermediatePath, newPath, isFolder, signal);
+      // A case-insensitive server ignores or refuses a change of case, so that takes two steps.
+      const freePath = await findFreePath(getParentPath(path), name);
+      await storage.renamePath(path, freePath, isFolder, signal);
+      if (freePath !== newPath && !(await statPath(newPath))) {
+        await storage.renamePath(freePath, newPath, isFolder, signal);
+      }
     },
 
     async deleteFile(path) {

@@ -39,11 +39,21 @@ export function createWebdavClient(target: RemoteTarget, dialer: TargetDialer): 
     return createClient(url, { ...agents, headers });
   }
 
+  /** Sends no credentials, so that a Digest server never sees the password. */
+  async function requestChallenge(signal?: AbortSignal) {
+    const request = { method: 'PROPFIND', target: rootTarget, headers: { depth: '0' }, signal };
+    return (await sendRequest(request)).resume();
+  }
+
   const callServer: CallServer = async (operation) => {
     try {
       return await operation(client);
     } catch (error) {
       if (error instanceof Error && 'status' in error) throw toStatusError(Number(error.status));
+      // The library keeps only the code of the dialer's error. A direct request throws all of it.
+      if (error instanceof Error && 'code' in error && String(error.code).startsWith('remote_')) {
+        await requestChallenge();
+      }
       throw error;
     }
   };
@@ -51,15 +61,7 @@ export function createWebdavClient(target: RemoteTarget, dialer: TargetDialer): 
   return {
     storage: createWebdavStorage(callServer),
     async verifyConnection(signal) {
-      // The challenge is requested without credentials, so a Digest server never sees the password.
-      const headers = { depth: '0' };
-      const response = await sendRequest({
-        method: 'PROPFIND',
-        target: rootTarget,
-        headers,
-        signal,
-      });
-      response.resume();
+      const response = await requestChallenge(signal);
       if (![207, 401, 403, 404].includes(response.statusCode ?? 0)) {
         throw new TuckloftError('remote_failed', 'There is no WebDAV folder at that address');
       }

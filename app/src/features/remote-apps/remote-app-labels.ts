@@ -13,32 +13,32 @@ export const TYPE_LABELS: Record<RemoteAppType, TypeLabels> = {
   web: {
     name: 'Web',
     icon: 'web',
-    description: 'Any page on your home network, such as a dashboard or a printer.',
+    description: 'Any page on your home network',
   },
-  router: { name: 'Router', icon: 'router', description: 'The settings page of your router.' },
+  router: { name: 'Router', icon: 'router', description: 'Your router’s settings page' },
   downloader: {
     name: 'Downloader',
     icon: 'downloader',
-    description: 'The web page of Transmission, qBittorrent or a similar program.',
+    description: 'Transmission, qBittorrent or similar',
   },
   media: {
     name: 'Media',
     icon: 'media',
-    description: 'The web page of a media server or a camera.',
+    description: 'A media server or a camera',
   },
-  ssh: { name: 'SSH', icon: 'terminal', description: 'A terminal on a computer at home.' },
+  ssh: { name: 'SSH', icon: 'terminal', description: 'A terminal on a computer at home' },
   webdav: {
     name: 'WebDAV',
     icon: 'cloud',
-    description: 'Files on Nextcloud, a NAS or another WebDAV server.',
+    description: 'Files on Nextcloud or a NAS',
   },
-  sftp: { name: 'SFTP', icon: 'server', description: 'Files on a computer that offers SSH.' },
+  sftp: { name: 'SFTP', icon: 'server', description: 'Files on a computer with SSH' },
   samba: {
     name: 'SAMBA',
     icon: 'networkFolder',
-    description: 'A shared folder on Windows, a Mac or a NAS.',
+    description: 'A Windows, Mac or NAS share',
   },
-  s3: { name: 'S3', icon: 'bucket', description: 'A bucket on MinIO or another S3 server.' },
+  s3: { name: 'S3', icon: 'bucket', description: 'A bucket on MinIO or similar' },
 };
 
 export const SAMBA_UNAVAILABLE_MESSAGE =

@@ -4,7 +4,7 @@ import {
   type LoopbackWebGateway,
 } from '@tuckloft/core/remote-apps/loopback-web-gateway';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { useAccount } from '../../account/use-account';
 import type { WebAppFrameProps } from '../../features/remote-apps/remote-apps-platform';
@@ -24,6 +24,7 @@ export function PhoneWebAppFrame({
   const webViewRef = useRef<WebView>(null);
   const { restartCount, restartHandlers } = useWebViewRestart();
   const [gateway, setGateway] = useState<LoopbackWebGateway | null>(null);
+  const [canGoBack, setCanGoBack] = useState(false);
 
   useImperativeHandle(ref, () => ({
     goBack: () => webViewRef.current?.goBack(),
@@ -41,6 +42,15 @@ export function PhoneWebAppFrame({
     starting.then(setGateway, onError);
     return () => void starting.then(({ close }) => close(), onError);
   }, [tunnel, startPath, clock, logger, onError]);
+
+  // Android's Back button goes through the page's history before it closes the screen.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (canGoBack) webViewRef.current?.goBack();
+      return canGoBack;
+    });
+    return () => subscription.remove();
+  }, [canGoBack]);
 
   if (!gateway) return null;
   const { origin, startUrl } = gateway;
@@ -69,8 +79,9 @@ export function PhoneWebAppFrame({
         if (!checkNavigation(targetUrl)) return;
         webViewRef.current?.injectJavaScript(`location.assign(${JSON.stringify(targetUrl)});true;`);
       }}
-      onNavigationStateChange={({ loading, canGoBack }) => {
-        if (!loading) onNavigate({ canGoBack });
+      onNavigationStateChange={(state) => {
+        setCanGoBack(state.canGoBack);
+        if (!state.loading) onNavigate({ canGoBack: state.canGoBack });
       }}
       onError={() => onError(new TuckloftError('connection_lost'))}
       allowsInlineMediaPlayback

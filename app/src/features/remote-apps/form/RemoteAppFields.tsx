@@ -35,19 +35,20 @@ export function TypeFields({ control }: FieldGroupProps) {
   }
 
   return (
-    <FormGroup note={labels.description}>
+    <FormGroup>
+      <FormRow
+        label={`Type: ${labels.name}`}
+        detail={labels.description}
+        icon={labels.icon}
+        trailing={<Icon name="switcher" size={18} color="muted" />}
+        onPress={showTypes}
+      />
       <FieldRow
         control={control}
         name="name"
         label="Name"
         placeholder="Required"
         autoCapitalize="sentences"
-      />
-      <FormRow
-        label="Type"
-        value={labels.name}
-        trailing={<Icon name="switcher" size={18} color="muted" />}
-        onPress={showTypes}
       />
     </FormGroup>
   );
@@ -73,7 +74,7 @@ export function AddressFields({ control, nodeName, onHostEntered }: AddressField
         control={control}
         name="host"
         label="Host"
-        placeholder="Name or IP address"
+        placeholder="Name or IP"
         inputMode="url"
         onBlur={onHostEntered}
         onChangeText={(text, previousText) => {

@@ -1,7 +1,6 @@
 import type { TextInputProps } from 'react-native';
 
-export const SECRET_NOTE =
-  'Kept in this device’s secure storage. It goes only to your storage device, never to the server.';
+export const SECRET_NOTE = 'Saved only on this device. Your Tuckloft server never sees it.';
 
 /** A private key has several lines, and no system can mask a multiline field. */
 export function getSecretInputProps(isPrivateKey: boolean): TextInputProps {
