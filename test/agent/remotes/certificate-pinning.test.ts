@@ -4,7 +4,13 @@ import { serveOnLoopback } from '@tuckloft/dev/remote-apps/sample-server';
 import { issueCertificate } from '@tuckloft/dev/stand-ins/test-store-certificates';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../../support/cleanup-stack';
-import { createTarget, pinTarget, verifyTarget } from '../../support/remote-servers/remote-target';
+import {
+  createTarget,
+  getRemoteFiles,
+  loopbackConnector,
+  pinTarget,
+  verifyTarget,
+} from '../../support/remote-servers/remote-target';
 import { startRouterApp } from '../../support/remote-servers/router-app';
 
 const cleanup = createCleanupStack();
@@ -61,6 +67,17 @@ describe.each(['web', 'webdav', 's3'] as const)(
     });
   },
 );
+
+it('reports the new fingerprint when a WebDAV listing meets a changed certificate', async () => {
+  const { target, fingerprint } = await startHttpsServer('webdav');
+  const client = loopbackConnector({ ...target, fingerprint: 'earlier' });
+  cleanup.add(client.close);
+
+  await expect(getRemoteFiles(client).listFiles('/')).rejects.toMatchObject({
+    code: 'remote_identity_changed',
+    details: { fingerprint },
+  });
+});
 
 it('accepts a pinned certificate', async () => {
   const { target, fingerprint, getRequestCount } = await startHttpsServer('web');

@@ -164,6 +164,18 @@ describe('a session', () => {
       .toMatchObject({ code: 'secret_required' });
   });
 
+  it('is closed when its device signs out', async () => {
+    const { agent, node } = await system.addNode();
+    const device = await system.addDevice();
+    const { port } = await startSshServer(cleanup);
+    await openRemoteApp({ device, node }, createTarget({ type: 'sftp', port }));
+    expect(agent.clock.listPendingDelays()).toContain(IDLE_TIMEOUT_MS);
+
+    await device.client.signOut();
+
+    await expect.poll(agent.clock.listPendingDelays).not.toContain(IDLE_TIMEOUT_MS);
+  });
+
   it('expires while idle, and is then reopened by the next request', async () => {
     const { server, storage } = await openSftpEntry();
 

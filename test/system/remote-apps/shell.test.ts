@@ -1,3 +1,7 @@
+import {
+  createTerminalController,
+  MAX_PENDING_WRITE_COUNT,
+} from '@tuckloft/app/src/features/remote-apps/terminal/terminal-controller';
 import { openRemoteShell } from '@tuckloft/core/remote-apps/remote-shell';
 import { IDLE_TIMEOUT_MS } from '@tuckloft/vault/remotes/remote-sessions';
 import { expect, it } from 'vitest';
@@ -78,4 +82,32 @@ it('stays open while idle', async () => {
   shell.sendInput('echo still here\r');
 
   await expect.poll(shell.getOutput).toContain('\nstill here');
+});
+
+it('holds output back until the terminal page has processed earlier writes', async () => {
+  const writes: string[] = [];
+  const controller = createTerminalController({
+    session,
+    sendCommand: (command) => command.type === 'write' && writes.push(command.text),
+  });
+  cleanup.add(controller.disconnect);
+  controller.handleEvent({ type: 'resize', size: { columnCount: 80, rowCount: 24 } });
+  await expect
+    .poll(() => {
+      controller.handleEvent({ type: 'input', text: '\r' });
+      return writes.length;
+    })
+    .toBe(MAX_PENDING_WRITE_COUNT);
+
+  controller.handleEvent({ type: 'input', text: 'echo last\r' });
+  // A second shell on the same connection answers only after the first one has.
+  await expect.poll((await openShell()).getOutput).toContain('A sample shell');
+  expect(writes).toHaveLength(MAX_PENDING_WRITE_COUNT);
+
+  await expect
+    .poll(() => {
+      controller.handleEvent({ type: 'written' });
+      return writes.join('');
+    })
+    .toContain('\nlast');
 });

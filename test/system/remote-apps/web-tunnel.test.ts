@@ -27,7 +27,7 @@ async function openRouter(options: RouterAppOptions = {}, fields: Partial<Remote
     cookie,
     origin: gateway.origin,
     referer: `${gateway.origin}/`,
-    accept: 'text/html',
+    accept: 'text/html,application/xhtml+xml',
   };
 
   /** Sends what a page inside the web view would. */
