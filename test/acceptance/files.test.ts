@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -72,10 +73,11 @@ describe('actions', () => {
     await expect.poll(() => files.listNames()).toEqual(['a (2).txt', 'a.txt']);
   });
 
-  it('downloads a file', async () => {
-    await files.openNewFolder({ 'café #1.pdf': 'content' });
+  it.each([0, 9_000_000])('downloads a file of %i bytes', async (sizeBytes) => {
+    const content = randomBytes(sizeBytes);
+    await files.openNewFolder({ 'café #1.pdf': content });
     const download = await files.downloadEntry('café #1.pdf');
-    expect(await readFile(await download.path(), 'utf8')).toBe('content');
+    expect(content.equals(await readFile(await download.path()))).toBe(true);
   });
 
   it('keeps an invalid name in the dialog, with the reason', async () => {

@@ -18,7 +18,7 @@ const CONTENT = randomBytes(1000);
 const cleanup = createCleanupStack();
 afterEach(() => cleanup.runAll());
 
-async function publishContent(overrides: Partial<ContentSource> = {}) {
+async function publishContent(overrides: Partial<ContentSource> = {}, content = CONTENT) {
   const clock = createTestClock();
   const gateway = createLoopbackGateway({
     listenOnLoopback,
@@ -28,9 +28,9 @@ async function publishContent(overrides: Partial<ContentSource> = {}) {
   const published = await gateway.publishContent({
     name: 'clip.mp4',
     mimeType: 'video/mp4',
-    sizeBytes: CONTENT.length,
+    sizeBytes: content.length,
     readRange: ({ offset, length = Infinity }) =>
-      streamBytes(CONTENT.subarray(offset, offset + length)),
+      streamBytes(content.subarray(offset, offset + length)),
     ...overrides,
   });
   cleanup.add(published.release);
@@ -58,6 +58,13 @@ describe('ranges', () => {
     expect(response.status).toBe(206);
     expect(response.headers.get('content-range')).toBe(`bytes ${start}-${end}/1000`);
     expect(Buffer.from(await response.arrayBuffer())).toEqual(CONTENT.subarray(start, end + 1));
+  });
+
+  it('joins the segments of a long range', async () => {
+    const content = randomBytes(3_000_000);
+    const { url } = await publishContent({}, content);
+    const response = await fetch(url, { headers: { range: 'bytes=7-' } });
+    expect(content.subarray(7).equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
   });
 
   it('serves the whole content without a Range header', async () => {

@@ -1,5 +1,5 @@
 import type { ArchiveItem, DownloadManager } from '@tuckloft/app/src/features/files/file-platform';
-import { TuckloftError } from '@tuckloft/core/contract/errors';
+import { fromErrorBody, toErrorBody, TuckloftError } from '@tuckloft/core/contract/errors';
 import type { ContentGateway, ContentSource } from '@tuckloft/core/gateway/content-gateway';
 import { makeZip } from 'client-zip';
 import { readStream } from './read-stream';
@@ -21,7 +21,7 @@ async function* toZipEntries(items: AsyncIterable<ArchiveItem>, signal: AbortSig
 /** Wraps `source` so that `completion` settles when its first read ends. */
 function trackCompletion(source: ContentSource) {
   let trackedSource = source;
-  const completion = new Promise<void>((resolve, reject: (reason: unknown) => void) => {
+  const completion = new Promise<void>((resolve, reject) => {
     trackedSource = {
       ...source,
       // The gateway never reads a source that is known to be empty.
@@ -34,7 +34,7 @@ function trackCompletion(source: ContentSource) {
           yield* source.readRange(range, signal);
           resolve();
         } catch (error) {
-          reject(error);
+          reject(fromErrorBody(toErrorBody(error)));
           throw error;
         }
       },

@@ -1,4 +1,4 @@
-import type { PickedItems } from '@tuckloft/app/src/features/files/file-platform';
+import type { PickedItems } from '@tuckloft/app/src/features/files/picked-items';
 import type { PickedFileStore } from './picked-file-store';
 
 /** Resolves to no files when the user cancels. */

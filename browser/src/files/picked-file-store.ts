@@ -1,4 +1,4 @@
-import type { PickedFile } from '@tuckloft/app/src/features/files/file-platform';
+import type { PickedFile } from '@tuckloft/app/src/features/files/picked-items';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { LocalFiles } from '@tuckloft/core/ports/local-files';
 import type { Logger } from '@tuckloft/core/ports/logger';

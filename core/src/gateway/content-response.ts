@@ -3,6 +3,7 @@ import type { ByteStream } from '../streams/byte-stream';
 import type { ByteRange, ContentDisposition, ContentSource } from './content-gateway';
 import { prependBytes, type HttpHeaders } from './http-head';
 
+const FIRST_SEGMENT_BYTES = 512 * 1024;
 const PDF_MIME_TYPE = 'application/pdf';
 /** Subtypes with a `+xml` suffix do not match, which excludes SVG. */
 const MEDIA_MIME_TYPE_PATTERN = /^(image|video|audio)\/[\w.-]+$/;
@@ -81,6 +82,23 @@ function selectRange(
   };
 }
 
+/**
+ * Reads a range in segments of doubling length. A player asks for the rest of the file and abandons
+ * the request at each seek, and whatever the source has already sent delays the next one.
+ */
+async function* readInSegments(
+  source: ContentSource,
+  { offset, length = 0 }: ByteRange,
+  signal: AbortSignal,
+): ByteStream {
+  let doneBytes = 0;
+  while (doneBytes < length) {
+    const segmentBytes = Math.min(Math.max(doneBytes, FIRST_SEGMENT_BYTES), length - doneBytes);
+    yield* source.readRange({ offset: offset + doneBytes, length: segmentBytes }, signal);
+    doneBytes += segmentBytes;
+  }
+}
+
 /** Resolves once the first bytes have arrived, so an unreadable source rejects before any header is sent. */
 export async function createContentResponse(
   content: { source: ContentSource; disposition: ContentDisposition },
@@ -95,7 +113,9 @@ export async function createContentResponse(
   const headers = [...getContentHeaders(source, disposition), ...selection.headers];
   if (!range || request.method === 'HEAD') return { status, headers, body: null };
 
-  const iterator = source.readRange(range, signal)[Symbol.asyncIterator]();
+  const stream =
+    status === 206 ? readInSegments(source, range, signal) : source.readRange(range, signal);
+  const iterator = stream[Symbol.asyncIterator]();
   const first = await iterator.next();
   return { status, headers, body: first.done ? null : prependBytes(first.value, iterator) };
 }

@@ -1,5 +1,5 @@
 import type { SpaceLocation } from '@tuckloft/core/client/node-directory';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../kit/Badge';
 import { Icon } from '../../kit/Icon';
 import { Text } from '../../kit/Text';
@@ -7,6 +7,7 @@ import { Touchable } from '../../kit/Touchable';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useRemoteSourceLinks } from '../remote-apps/use-remote-source-links';
 import { SpaceCapsule } from '../spaces/SpaceCapsule';
+import { HorizontalStrip } from './browser/HorizontalStrip';
 
 interface LocationBarProps {
   location: SpaceLocation;
@@ -17,12 +18,7 @@ interface LocationBarProps {
 export function LocationBar({ location, onSelectSpace }: LocationBarProps) {
   const remoteSources = useRemoteSourceLinks(location.node.id);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <HorizontalStrip>
       <SpaceCapsule selection={location} onSelect={onSelectSpace} />
       {location.space.access === 'read' && (
         <View>
@@ -37,13 +33,11 @@ export function LocationBar({ location, onSelectSpace }: LocationBarProps) {
           </Text>
         </Touchable>
       ))}
-    </ScrollView>
+    </HorizontalStrip>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  content: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter },
   source: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { MenuAnchor } from '../../kit/menu/use-menu';
-import type { PickedItems } from './file-platform';
+import type { PickedItems } from './picked-items';
 
 /**
  * `targetKey` names the innermost view under the pointer whose id comes from `getTargetViewId`.

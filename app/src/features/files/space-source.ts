@@ -11,7 +11,8 @@ import { getBaseName, joinPath } from '@tuckloft/core/rules/paths';
 import pLimit from 'p-limit';
 import { getSpaceLabel } from '../spaces/space-selection';
 import type { ActionOutcome, BrowserSource } from './browser/browser-source';
-import type { FilePlatform, PickedFile } from './file-platform';
+import type { FilePlatform } from './file-platform';
+import type { PickedFile } from './picked-items';
 
 const ACTION_CONCURRENCY = 8;
 

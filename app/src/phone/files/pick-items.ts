@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import type { PickedFile, PickedItems } from '../../features/files/file-platform';
+import type { PickedFile, PickedItems } from '../../features/files/picked-items';
 import { getDirectoryName, pickDirectory } from './pick-directory';
 import { retainFile } from './picked-files';
 

@@ -3,7 +3,7 @@ import { joinPath } from '@tuckloft/core/rules/paths';
 import { useToast } from '../../../kit/toast/use-toast';
 import { usePlatform } from '../../../platform/use-platform';
 import type { BrowserSource, ForegroundTask } from '../browser/browser-source';
-import type { PickedItems } from '../file-platform';
+import type { PickedItems } from '../picked-items';
 import { listActions, type BrowserAction } from './browser-action';
 import { useCreateFolder } from './use-create-folder';
 import type { RunTask } from './use-foreground-task';

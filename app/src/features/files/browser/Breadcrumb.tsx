@@ -1,11 +1,12 @@
 import { joinPath, ROOT_PATH, splitPath } from '@tuckloft/core/rules/paths';
 import { Fragment, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { Icon } from '../../../kit/Icon';
 import { Text } from '../../../kit/Text';
 import { Touchable } from '../../../kit/Touchable';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import { useColors } from '../../../theme/use-colors';
+import { HorizontalStrip } from './HorizontalStrip';
 
 interface BreadcrumbProps {
   rootTitle: string;
@@ -31,14 +32,11 @@ export function Breadcrumb({
   }));
 
   return (
-    <ScrollView
+    <HorizontalStrip
       ref={scrollView}
       role="navigation"
       aria-label="Folder path"
-      horizontal
-      showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
-      style={styles.strip}
       contentContainerStyle={styles.content}
     >
       {ancestors.map((ancestor) => (
@@ -61,13 +59,12 @@ export function Breadcrumb({
       <Text variant="detailStrong" numberOfLines={1} style={styles.name}>
         {segments.at(-1) ?? rootTitle}
       </Text>
-    </ScrollView>
+    </HorizontalStrip>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  content: { alignItems: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  content: { gap: 0, paddingHorizontal: spacing.sm },
   ancestor: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

@@ -1,7 +1,6 @@
 import { categorySchema, type Category } from '@tuckloft/core/contract/models/file-entry';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../kit/Chip';
-import { spacing } from '../../../theme/metrics';
+import { HorizontalStrip } from './HorizontalStrip';
 
 const CATEGORY_LABELS: Record<Category, string> = {
   image: 'Images',
@@ -18,15 +17,7 @@ interface CategoryChipsProps {
 
 export function CategoryChips({ category, onChange }: CategoryChipsProps) {
   return (
-    <ScrollView
-      role="radiogroup"
-      aria-label="Kind of file"
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <HorizontalStrip role="radiogroup" aria-label="Kind of file">
       {[undefined, ...categorySchema.options].map((option) => (
         <Chip
           key={option ?? 'all'}
@@ -35,11 +26,6 @@ export function CategoryChips({ category, onChange }: CategoryChipsProps) {
           onPress={() => onChange(option)}
         />
       ))}
-    </ScrollView>
+    </HorizontalStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-});

@@ -1,7 +1,7 @@
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import type { FileQuery } from '@tuckloft/core/contract/models/file-query';
 import type { ContentSource } from '@tuckloft/core/gateway/content-gateway';
-import type { PickedFile } from '../file-platform';
+import type { PickedFile } from '../picked-items';
 
 export interface BrowserEntry extends Pick<
   FileEntry,

@@ -17,8 +17,8 @@ const FORMAT_COLORS: Partial<Record<string, ColorRole>> = {
   XLS: 'good',
   XLSX: 'good',
   CSV: 'good',
-  TXT: 'switchTrack',
-  MD: 'switchTrack',
+  TXT: 'outline',
+  MD: 'outline',
 };
 
 export const FolderArtwork = memo(function FolderArtwork({ size }: { size: number }) {
