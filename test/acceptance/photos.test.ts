@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { writeSampleGallery } from '@tuckloft/dev/samples/sample-gallery';
 import { SAMPLE_CAMERA } from '@tuckloft/dev/samples/sample-photo';

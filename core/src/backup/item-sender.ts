@@ -24,7 +24,7 @@ interface ItemSenderOptions {
   spaceId: string;
   plan: BackupPlan;
   signal: AbortSignal;
-  saveStatements(statements: SqlStatement[]): Promise<void>;
+  queueStatements(statements: SqlStatement[]): void;
 }
 
 export interface SendOptions {
@@ -36,7 +36,7 @@ export interface SendOptions {
 
 /** Returns a function that takes one asset from pending to its outcome: hash, ask, send, compare. */
 export function createItemSender(context: BackupContext, senderOptions: ItemSenderOptions) {
-  const { spaceId, plan, saveStatements } = senderOptions;
+  const { spaceId, plan, queueStatements } = senderOptions;
   const reader = createAssetReader(context, plan.source);
   const lookUpContent = createContentLookup(context, { ...senderOptions, check: 'stat' });
   const runningUploads = new Map<string, Promise<string>>();
@@ -109,7 +109,7 @@ export function createItemSender(context: BackupContext, senderOptions: ItemSend
   async function ensureDigests(asset: LedgerAsset, openAsset: OpenAsset): Promise<LedgerAsset> {
     if (asset.digests.length > 0) return asset;
     const hashedAsset = await hashAsset(context, plan.source, asset, openAsset);
-    await saveStatements(buildDigestStatements(hashedAsset));
+    queueStatements(buildDigestStatements(hashedAsset));
     return hashedAsset;
   }
 

@@ -1,6 +1,6 @@
-import { runAbortableTasks } from './abortable-tasks';
 import { hasErrorCode } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
+import { runAbortableTasks } from './abortable-tasks';
 import { hashAsset, isRevisionCurrent } from './asset-digests';
 import {
   buildDigestStatements,

@@ -1,10 +1,8 @@
 import { splitIntoBatches } from '../async/split-into-batches';
-import { createBatcher } from '../transfers/batcher';
-import { runAbortableTasks } from './abortable-tasks';
 import { hasErrorCode, toErrorBody } from '../contract/errors';
-import type { SqlStatement } from '../ports/sql-database';
-import { CHUNK_BYTES, MAX_BATCH_SIZE } from '../rules/limits';
+import { CHUNK_BYTES } from '../rules/limits';
 import { isConnectivityError } from '../transfers/retries';
+import { runAbortableTasks } from './abortable-tasks';
 import {
   buildInvalidateStatements,
   buildPresenceStatement,
@@ -16,6 +14,7 @@ import type { BackupContext } from './backup-context';
 import type { BackupPlan } from './backup-plan';
 import { buildOutcomeStatement } from './item-ledger';
 import { createItemSender } from './item-sender';
+import { createLedgerWriter } from './ledger-writer';
 import type { ProgressTracker } from './pass-progress';
 
 const ITEMS_IN_FLIGHT = 128;
@@ -40,15 +39,8 @@ export async function sendItems(
 ): Promise<void> {
   const { database, clock, logger } = context;
   const { spaceId, plan, progress } = options;
-  const commitGrouped = createBatcher(
-    MAX_BATCH_SIZE,
-    async (_spaceId, groups: SqlStatement[][]) => {
-      await database.runBatch(groups.flat());
-      return groups.map(() => undefined);
-    },
-  );
-  const saveStatements = (statements: SqlStatement[]) => commitGrouped(spaceId, statements);
-  const sendItem = createItemSender(context, { ...options, saveStatements });
+  const { queueStatements, flush } = createLedgerWriter(context);
+  const sendItem = createItemSender(context, { ...options, queueStatements });
 
   async function* loadAssets(): AsyncGenerator<LedgerAsset> {
     for (const batchKeys of splitIntoBatches(assetKeys, ITEMS_IN_FLIGHT)) {
@@ -60,6 +52,7 @@ export async function sendItems(
   async function affectsEveryItem(error: unknown, assetKey: number): Promise<boolean> {
     if (hasErrorCode(error, 'quota_reached', 'disk_full')) {
       // Photos may still fit where a long video does not.
+      await flush();
       const [hashedAsset] = await findAssetsByKey(database, [assetKey]);
       return sumSizeBytes(hashedAsset?.digests ?? []) <= CHUNK_BYTES;
     }
@@ -81,13 +74,13 @@ export async function sendItems(
     // A source that cannot answer is not evidence that the asset is gone.
     const revision = await plan.source.getRevision(id).catch(() => undefined);
     if (revision === null) {
-      await saveStatements([buildPresenceStatement(assetKey, 'absent')]);
+      queueStatements([buildPresenceStatement(assetKey, 'absent')]);
       progress.finishItem(assetKey, null);
       return;
     }
     logger.warn({ err }, 'failed to back up an item');
     const outcome = { state: 'failed', error: toErrorBody(err).message } as const;
-    await saveStatements([
+    queueStatements([
       ...(hasErrorCode(err, 'hash_mismatch', 'source_changed')
         ? buildInvalidateStatements(assetKey)
         : []),
@@ -105,11 +98,11 @@ export async function sendItems(
         onProgress: (fraction) => progress.updateItem(assetKey, fraction),
         onPartSent: progress.addSentFile,
       });
-      await saveStatements([buildOutcomeStatement({ assetKey, spaceId }, outcome, clock.now())]);
+      queueStatements([buildOutcomeStatement({ assetKey, spaceId }, outcome, clock.now())]);
       progress.finishItem(assetKey, outcome.state);
     } catch (error) {
       if (signal.aborted || (await affectsEveryItem(error, assetKey))) throw error;
       await recordFailure(asset, error);
     }
-  });
+  }).finally(flush);
 }

@@ -1,6 +1,5 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSink } from '@tuckloft/core/ports/local-files';
-import { File } from 'expo-file-system';
 import { Asset } from 'expo-media-library';
 import { appendFileStream, deleteIfPresent, readFileStream } from '../files/file-streams';
 import { createTemporaryDirectory } from './temporary-files';

@@ -1,6 +1,6 @@
+import { splitIntoBatches } from '@tuckloft/core/async/split-into-batches';
 import type { BackupDirectories } from '@tuckloft/core/ports/backup-directories';
 import type { BackupSource, SourceAsset } from '@tuckloft/core/ports/backup-source';
-import { splitIntoBatches } from '@tuckloft/core/async/split-into-batches';
 import { sleep, systemClock } from '@tuckloft/core/ports/clock';
 import { getCategory } from '@tuckloft/core/rules/categories';
 import { Directory, File } from 'expo-file-system';

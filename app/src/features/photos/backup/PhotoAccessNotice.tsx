@@ -18,7 +18,7 @@ export function PhotoAccessNotice({ gallery }: { gallery: Gallery }) {
         <Notice
           tone="warning"
           title="Photo access is off"
-          message="Tuckloft needs to read your photos to back them up. Allow it in the system settings."
+          message="Backup cannot work without it."
           action={
             openSystemSettings && {
               label: 'Open settings',
@@ -30,7 +30,7 @@ export function PhotoAccessNotice({ gallery }: { gallery: Gallery }) {
     case 'limited':
       return (
         <Notice
-          message="Only the photos that you selected for Tuckloft are backed up."
+          message="Only the photos you selected are backed up."
           action={{ label: 'Select more', onPress: () => requestAccess(gallery) }}
         />
       );
@@ -38,7 +38,7 @@ export function PhotoAccessNotice({ gallery }: { gallery: Gallery }) {
       return (
         <Notice
           icon="photos"
-          message="Tuckloft needs to read your photos. They go only to your own device."
+          message="Backup needs access to your photos."
           action={{ label: 'Allow', onPress: () => requestAccess(gallery) }}
         />
       );
