@@ -208,3 +208,12 @@ describe('editor', () => {
     await app.getButton('Back').click();
   });
 });
+
+it('lists a folder while the storage device is off', async ({ onTestFinished }) => {
+  await files.openNewFolder({ 'Unopened/a.txt': 'a' });
+  await system.agent.stop();
+  onTestFinished(() => system.agent.start());
+  await app.getText('Turn on Study PC').waitFor();
+  await files.openFolder('Unopened');
+  await expect.poll(() => files.listNames()).toEqual(['a.txt']);
+});

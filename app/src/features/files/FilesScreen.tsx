@@ -60,7 +60,7 @@ interface SpaceBrowserProps {
 function SpaceBrowser({ location, path, showFolder }: SpaceBrowserProps) {
   const { node, space } = location;
   const { sync, transfers } = useAccount();
-  const { openScreen, pushScreen } = useAppNavigation();
+  const { pushScreen } = useAppNavigation();
   const { showError } = useToast();
   const source = useSpaceSource(space);
   const queuedFileIds = useStore(
@@ -71,7 +71,7 @@ function SpaceBrowser({ location, path, showFolder }: SpaceBrowserProps) {
 
   function openInEditor(file: FileEntry): boolean {
     if (!isTextFile(file)) return false;
-    openScreen('Editor', { fileId: file.id });
+    pushScreen('Editor', { fileId: file.id });
     return true;
   }
 
@@ -80,7 +80,7 @@ function SpaceBrowser({ location, path, showFolder }: SpaceBrowserProps) {
       file.version > 1 && {
         label: 'Version history',
         icon: 'history',
-        onPress: () => openScreen('Versions', { fileId: file.id }),
+        onPress: () => pushScreen('Versions', { fileId: file.id }),
       },
     );
   const trashActions = listActions(

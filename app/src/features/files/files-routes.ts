@@ -17,7 +17,7 @@ export type FilesParamList = {
 export const filesRoutes: RouteTable<FilesParamList> = {
   Files: { component: FilesScreen, path: 'files', stack: 'FilesTab' },
   Trash: { component: TrashScreen, path: 'trash/:spaceId', stack: 'FilesTab' },
-  Editor: { component: EditorScreen, path: 'edit/:fileId', stack: 'Root' },
-  Versions: { component: VersionsScreen, path: 'versions/:fileId', stack: 'Root' },
+  Editor: { component: EditorScreen, path: 'edit/:fileId', stack: 'FilesTab' },
+  Versions: { component: VersionsScreen, path: 'versions/:fileId', stack: 'FilesTab' },
   Transfers: { component: TransfersScreen, path: 'transfers', stack: 'TransfersTab' },
 };

@@ -31,7 +31,7 @@ export function TextEditor({ session, onReload }: TextEditorProps) {
   const colors = useColors();
   const { confirm } = useDialogs();
   const { showError } = useToast();
-  const { openScreen } = useAppNavigation();
+  const { pushScreen } = useAppNavigation();
   const state = useStore(session.store);
   const { file, status } = state;
   const location = useSpace(file.spaceId);
@@ -59,7 +59,7 @@ export function TextEditor({ session, onReload }: TextEditorProps) {
     {
       label: 'Version history',
       icon: 'history',
-      onPress: () => openScreen('Versions', { fileId: file.id }),
+      onPress: () => pushScreen('Versions', { fileId: file.id }),
     },
     status === 'edited' && {
       label: 'Discard changes',

@@ -59,7 +59,7 @@ function SpaceTrash({ location }: { location: SpaceLocation }) {
 
   function getHeaderProps() {
     if (selection.selectedItems.length === 0) {
-      const canEmpty = canErase && (files.length > 0 || hasOldVersions);
+      const canEmpty = canErase && !error && (files.length > 0 || hasOldVersions);
       const onPress = () => void emptyTrash().catch(showError);
       return {
         title: 'Trash',
