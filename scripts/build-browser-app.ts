@@ -12,13 +12,13 @@ export async function buildBrowserApp(distDirectory: string): Promise<void> {
   const projectDirectory = join(REPOSITORY_DIRECTORY, 'browser');
   await runExpo([
     'export',
-    projectDirectory,
     '--platform',
     'web',
     '--source-maps',
     'external',
     '--output-dir',
     outputDirectory,
+    projectDirectory,
   ]);
   await cp(PUBLIC_SCRIPTS_DIRECTORY, outputDirectory, { recursive: true });
 }

@@ -43,8 +43,9 @@ async function checkBundle(name: string, directory: string): Promise<void> {
 const phoneExportDirectory = join(CACHE_DIRECTORY, 'phone-app');
 await runExpo(
   [
-    ['export', join(REPOSITORY_DIRECTORY, 'app'), '--output-dir', phoneExportDirectory],
+    ['export', '--output-dir', phoneExportDirectory],
     ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--source-maps', 'external'],
+    join(REPOSITORY_DIRECTORY, 'app'),
   ].flat(),
 );
 
