@@ -8,12 +8,13 @@ import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import { generateIdentity } from '@tuckloft/core/link/identity';
 import { createConnectionManager } from '@tuckloft/core/routing/connection-manager';
 import { createHttpBroker } from '@tuckloft/core/routing/session-broker';
+import { PROBE_INTERVAL_MS } from '@tuckloft/core/transfers/queue/outage-tracker';
 import { createMemorySecureStore } from '@tuckloft/dev/stand-ins/memory-secure-store';
 import { createRelaySwitch } from '@tuckloft/dev/stand-ins/relay-switch';
 import { PERMIT_LIFETIME_MS } from '@tuckloft/vault/sends/permits';
 import { describe, expect, it } from 'vitest';
 import type { TestDevice } from '../support/client-fixture';
-import { getTransfer, uploadText, waitForTransfer } from '../support/device-actions';
+import { enqueueText, getTransfer, uploadText, waitForTransfer } from '../support/device-actions';
 import { startTestSystem, type TestSystem } from '../support/system-fixture';
 import { setUpSystemSuite } from '../support/system-suite';
 
@@ -131,6 +132,26 @@ describe('a send', () => {
       state: 'queued',
       waitReason: 'network',
     });
+  });
+
+  it('waits for an offline target without holding up uploads to the source', async () => {
+    const { device, privateSpaceId, addNode } = await startTestSystem(cleanup, hub);
+    const target = await addNode();
+    await target.agent.stop();
+    const transferId = await enqueueSend(
+      device,
+      await uploadText(device, privateSpaceId, '/a.txt'),
+      target.privateSpaceId,
+    );
+    await expect.poll(() => getTransfer(device, transferId).waitReason).toBe('node');
+
+    const uploadId = await enqueueText(device, privateSpaceId, '/b.txt');
+    expect(getTransfer(device, uploadId).waitReason).toBeNull();
+
+    await waitForTransfer(device, uploadId);
+    await target.agent.start();
+    device.clock.advanceTime(PROBE_INTERVAL_MS);
+    expect(await waitForTransfer(device, transferId)).toMatchObject({ state: 'done' });
   });
 
   it("fails with the target's reason", async () => {

@@ -23,6 +23,8 @@ export interface Account extends Pick<
   /** Identifies this user on this hub. It is stable across sign-ins and safe in a file name. */
   id: string;
   installId: string;
+  /** The key that identifies this signed-in device to nodes. */
+  devicePublicKey: string;
   hubUrl: string;
   userStore: StoreApi<{ user: User }>;
   /** Saves a user that the hub returned, as from `PATCH /account`. */

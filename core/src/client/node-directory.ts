@@ -33,7 +33,7 @@ export interface NodeDirectory {
   /** True while the node's changes arrive as sync events. */
   isReachableThroughHub(nodeId: string): boolean;
   findSpace(spaceId: string): SpaceLocation | null;
-  /** Like `findSpace`, but throws `access_removed`. */
+  /** Like `findSpace`, but throws `access_removed`, or `hub_unreachable` before the first list. */
   getSpace(spaceId: string): SpaceLocation;
   dismissRevokedNodes(): Promise<void>;
 }
@@ -96,7 +96,8 @@ export async function openNodeDirectory(parts: {
     findSpace,
     getSpace(spaceId) {
       const location = findSpace(spaceId);
-      if (!location) throw new TuckloftError('access_removed');
+      if (!location)
+        throw new TuckloftError(store.getState().isLoaded ? 'access_removed' : 'hub_unreachable');
       return location;
     },
     dismissRevokedNodes: () => updateCache({ nodes: store.getState().nodes, revokedNodes: [] }),

@@ -55,9 +55,10 @@ export async function openAccount(options: AccountOptions): Promise<OpenAccount>
     },
   });
   const nodes = await openNodeDirectory({ store: nodesStore, hub, database, signal });
+  const identity = parseIdentity(credentials.serializedIdentity);
   const connections = createConnectionManager({
     ...parts,
-    identity: parseIdentity(credentials.serializedIdentity),
+    identity,
     broker: createHttpBroker(hub),
     secureStore,
   });
@@ -100,6 +101,7 @@ export async function openAccount(options: AccountOptions): Promise<OpenAccount>
   const account: Account = {
     id,
     installId: installation.getSettings().installId,
+    devicePublicKey: identity.publicKey,
     hubUrl,
     device,
     clock,

@@ -2,11 +2,11 @@ import { hasErrorCode, toErrorBody } from '@tuckloft/core/contract/errors';
 import type { SendDestination } from '@tuckloft/core/contract/node/send-routes';
 import { rejectOnAbort } from '@tuckloft/core/link/cancellation';
 import { sleep } from '@tuckloft/core/ports/clock';
-import { createConnectionManager } from '@tuckloft/core/routing/connection-manager';
 import { isConnectivityError, runWithRetries } from '@tuckloft/core/transfers/retries';
 import { deriveNodeId } from '@tuckloft/core/rules/node-id';
 import type { Uploader } from '@tuckloft/core/transfers/upload';
 import { createUploader } from '@tuckloft/core/transfers/uploader';
+import { createPeerConnections } from '../hub/peer-connections';
 import type { VaultContext } from '../vault-context';
 import { copyTree } from './copy-tree';
 import type { Send } from './send-table';
@@ -17,15 +17,8 @@ export type SendRunner = ReturnType<typeof createSendRunner>;
 
 /** Runs sends until they end. `onEnded` must not reject. */
 export function createSendRunner(context: VaultContext, onEnded: (send: Send) => Promise<void>) {
-  const { clock, logger, callHub } = context;
-  const connections = createConnectionManager({
-    ...context,
-    secureStore: context.stateStore,
-    broker: {
-      openSession: (input) => callHub('openSession', input),
-      sendOffer: (input) => callHub('sendOffer', input),
-    },
-  });
+  const { clock, logger } = context;
+  const connections = createPeerConnections(context);
   const uploadersByPermit = new Map<string, Uploader>();
   const runs = new Map<string, { controller: AbortController; completion: Promise<void> }>();
 

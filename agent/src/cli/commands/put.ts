@@ -22,7 +22,10 @@ async function findRemoteFile({ account, spaceId }: PutContext, path: string) {
   return file && !file.isFolder ? file : null;
 }
 
-function createTask(context: PutContext, entry: SourceEntry): CopyTask {
+function createTask(
+  context: PutContext,
+  entry: Exclude<SourceEntry, { kind: 'special' }>,
+): CopyTask {
   const { account, spaceId } = context;
   return {
     label: entry.localPath,
@@ -88,7 +91,7 @@ export async function runPut(
     await account.connections.connect(node.id);
     const context = { account, spaceId: space.id, replacesFiles: options.replace ?? false };
     const tasks = entries
-      .filter(({ kind }) => kind !== 'special')
+      .filter((entry) => entry.kind !== 'special')
       .map((entry) => createTask(context, entry));
     await copyFiles(tasks, account.clock);
   });

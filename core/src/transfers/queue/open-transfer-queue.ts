@@ -196,9 +196,8 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
       actionWaiters.forEach((waiter) => waiter.abort());
       await records.close();
       if (!discardsTransfers) return;
-      for (const { transfer, job } of records
-        .listRecords()
-        .filter((record) => !isFinished(record))) {
+      const unfinishedRecords = records.listRecords().filter((record) => !isFinished(record));
+      for (const { transfer, job } of unfinishedRecords) {
         await releaseRecord({ transfer: { ...transfer, state: 'cancelled' }, job });
       }
     },

@@ -1,16 +1,25 @@
 import type { NodeDirectory } from '../../client/node-directory';
+import { hasErrorCode } from '../../contract/errors';
 import type { CancelTimer, Clock } from '../../ports/clock';
 import type { NetworkMonitor } from '../../ports/network-monitor';
 import type { ConnectionManager } from '../../routing/connection-manager';
 import { isConnectivityError, isUnreachableError } from '../retries';
 
-const PROBE_INTERVAL_MS = 10_000;
+export const PROBE_INTERVAL_MS = 10_000;
 
 export interface OutageParts {
   nodes: NodeDirectory;
   connections: ConnectionManager;
   networkMonitor: NetworkMonitor;
   clock: Clock;
+}
+
+/** A refusal counts as reached: the transfer then fails with the node's reason. */
+export function canReachNode(connections: ConnectionManager, nodeId: string): Promise<boolean> {
+  return connections.connect(nodeId).then(
+    () => true,
+    (error) => !isConnectivityError(error),
+  );
 }
 
 /** Knows which nodes cannot be reached now. `onChange` runs whenever that may have changed. */
@@ -41,19 +50,19 @@ export function createOutageTracker(parts: OutageParts, onChange: () => void) {
   }
 
   async function probeNode(nodeId: string): Promise<void> {
-    const isUnreachable = await connections.connect(nodeId).then(() => false, isConnectivityError);
+    const isReachable = await canReachNode(connections, nodeId);
     if (!probeTimers.has(nodeId)) return;
-    if (isUnreachable) scheduleProbe(nodeId);
-    else endOutages([nodeId]);
+    if (isReachable) endOutages([nodeId]);
+    else scheduleProbe(nodeId);
   }
 
   const unsubscribers = [
     networkMonitor.subscribe(() => endOutages([...probeTimers.keys()])),
     nodes.store.subscribe((state, previous) =>
       endOutagesWhere((nodeId) => {
-        const isDown = ({ isHubReachable, nodes }: typeof state) =>
-          !isHubReachable || nodes.some(({ id, status }) => id === nodeId && status !== 'online');
-        return isDown(previous) && !isDown(state);
+        const getPresence = ({ isHubReachable, nodes }: typeof state) =>
+          isHubReachable ? (nodes.find(({ id }) => id === nodeId)?.status ?? 'removed') : 'offline';
+        return getPresence(state) !== 'offline' && getPresence(state) !== getPresence(previous);
       }),
     ),
     connections.store.subscribe((state, previous) =>
@@ -66,8 +75,11 @@ export function createOutageTracker(parts: OutageParts, onChange: () => void) {
 
   return {
     /** True when `error` means that there was no path to the node, so no retry is used. */
-    isOutageError: (error: unknown) =>
+    isOutageError: (error: unknown, spaceIds: string[]) =>
       isUnreachableError(error) ||
+      // A refused sign-in must not fail the queue, which is kept for the next one.
+      hasErrorCode(error, 'unauthorized') ||
+      (hasErrorCode(error, 'access_removed') && spaceIds.every(nodes.findSpace)) ||
       (isConnectivityError(error) && !networkMonitor.getState().isConnected),
     getWaitReason(nodeId: string): 'network' | 'node' | null {
       if (!networkMonitor.getState().isConnected) return 'network';

@@ -5,8 +5,10 @@ import type { NodeConnection } from '../../link/node-connection';
 import { sleep, type Clock } from '../../ports/clock';
 import { MAX_BATCH_SIZE } from '../../rules/limits';
 import { rejectOnAbort } from '../../link/cancellation';
+import type { ConnectionManager } from '../../routing/connection-manager';
 import { throwIfAborted } from '../abort';
 import { createBatcher } from '../batcher';
+import { canReachNode, PROBE_INTERVAL_MS } from './outage-tracker';
 import type { JobAttempt, JobHandler, SendJob, TransferRecord } from './transfer-job';
 
 const STATUS_INTERVAL_MS = 500;
@@ -14,10 +16,11 @@ const STATUS_INTERVAL_MS = 500;
 /** Hands sends to their source node, and then only follows their progress. */
 export function createSendHandler(parts: {
   nodes: NodeDirectory;
+  connections: ConnectionManager;
   getSpaceConnection(spaceId: string): NodeConnection;
   clock: Clock;
 }): JobHandler<SendJob> {
-  const { nodes, getSpaceConnection, clock } = parts;
+  const { nodes, connections, getSpaceConnection, clock } = parts;
 
   /** Every record has the same source space and destination, so they share one permit. */
   async function submitBatch(records: TransferRecord<SendJob>[]): Promise<void> {
@@ -66,11 +69,27 @@ export function createSendHandler(parts: {
   };
   const pendingSubmissions = new Map<string, Promise<unknown>>();
 
+  /** The scheduler would take an offline target for an outage of the source, and hold its transfers. */
+  async function waitForTarget({
+    transfer,
+    signal,
+    updateTransfer,
+  }: JobAttempt<SendJob>): Promise<void> {
+    while (
+      !signal.aborted &&
+      !(await canReachNode(connections, nodes.getSpace(transfer.spaceId).node.id))
+    ) {
+      updateTransfer({ waitReason: 'node' });
+      await sleep(clock, PROBE_INTERVAL_MS, signal);
+    }
+  }
+
   async function ensureSubmitted(attempt: JobAttempt<SendJob>): Promise<void> {
     const { transfer, job, signal } = attempt;
     const status = await fetchStatus(job.sourceSpaceId, transfer.id);
-    throwIfAborted(signal);
     if (status && status.state !== 'paused' && status.state !== 'failed') return;
+    await waitForTarget(attempt);
+    throwIfAborted(signal);
     attempt.updateJob({ ...job, isSubmitted: true });
     const groupKey = `${job.sourceSpaceId} ${transfer.spaceId} ${job.parentPath}`;
     const submission = attempt.saveUpdates().then(() => submitSend(groupKey, attempt));

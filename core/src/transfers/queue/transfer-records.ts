@@ -121,6 +121,8 @@ export function createTransferRecords(parts: {
       markUnsaved(transfer.id);
     },
     updateTransfer(record: TransferRecord, changes: Partial<Transfer>): void {
+      const fields = Object.keys(changes) as (keyof Transfer)[];
+      if (fields.every((field) => changes[field] === record.transfer[field])) return;
       record.transfer = { ...record.transfer, ...changes };
       markUnsaved(record.transfer.id);
     },

@@ -44,6 +44,10 @@ function describeFailure(error: unknown): Partial<Transfer> {
   return { error: message, errorCode: code };
 }
 
+function listSpaceIds({ transfer, job }: TransferRecord): string[] {
+  return job.type === 'send' ? [job.sourceSpaceId, transfer.spaceId] : [transfer.spaceId];
+}
+
 /** Decides when each queued transfer runs, retries and waits. */
 export function createTransferScheduler(parts: SchedulerParts) {
   const { records, handlers, clock, logger } = parts;
@@ -117,7 +121,8 @@ export function createTransferScheduler(parts: SchedulerParts) {
         {
           clock,
           signal,
-          shouldRetry: (error) => isRetryableError(error) && !outages.isOutageError(error),
+          shouldRetry: (error) =>
+            isRetryableError(error) && !outages.isOutageError(error, listSpaceIds(record)),
           onRetry: (error, attempts) =>
             records.updateTransfer(record, {
               ...describeFailure(error),
@@ -140,7 +145,7 @@ export function createTransferScheduler(parts: SchedulerParts) {
     signal: AbortSignal,
     error: unknown,
   ) {
-    if (signal.aborted || outages.isOutageError(error)) {
+    if (signal.aborted || outages.isOutageError(error, listSpaceIds(record))) {
       if (!signal.aborted) outages.reportOutage(channel.nodeId);
       const waitReason = outages.getWaitReason(channel.nodeId);
       records.updateTransfer(record, { ...NO_FAILURE, state: 'queued', waitReason });
