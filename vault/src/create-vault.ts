@@ -1,12 +1,13 @@
 import type { NodeReport } from '@tuckloft/core/contract/models/node-status';
 import { loadIdentity } from '@tuckloft/core/link/identity';
 import { startLinkServer } from '@tuckloft/core/link/link-server';
-import type { NodeHandlers } from '@tuckloft/core/link/node-connection';
+import type { NodeConnection, NodeHandlers } from '@tuckloft/core/link/node-connection';
 import { deriveNodeId } from '@tuckloft/core/rules/node-id';
 import type { StoreApi } from 'zustand/vanilla';
 import { loadAccessStore } from './access/access-store';
 import { authorizePeer, closeLinksOnRevocation } from './access/peer-links';
 import { createFileStore } from './file-store';
+import { connectToHandlers } from './handler-connection';
 import { createControlHandlers } from './hub/control-handlers';
 import { createHubSession, type HubSession, type HubSessionState } from './hub/hub-session';
 import { createMediaFeature } from './media/media-feature';
@@ -23,6 +24,8 @@ export interface Vault {
   hubStatus: StoreApi<HubSessionState>;
   report: StoreApi<NodeReport>;
   scanStatus: StoreApi<ScannerState>;
+  /** For an app in the node's own process. The gate checks `peerPublicKey` as it does on a link. */
+  connectLocally(peerPublicKey: string): NodeConnection;
   /** Lets the running commit finish. Confirmed chunks of uploads are kept for the next start. */
   close(): Promise<void>;
 }
@@ -101,6 +104,7 @@ export async function createVault(parts: VaultParts): Promise<Vault> {
     hubStatus: hubSession.store,
     report: reporter.store,
     scanStatus: fileStore.scanner.store,
+    connectLocally: (peerPublicKey) => connectToHandlers(() => handlers, peerPublicKey),
     close,
   };
 }

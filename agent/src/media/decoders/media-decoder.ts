@@ -1,9 +1,10 @@
 import type { PreviewSize } from '@tuckloft/core/contract/node/media-routes';
+import { describeImageTags } from '@tuckloft/vault/media/image-tags';
 import { PREVIEW_EDGE_PIXELS, type MediaMetadata } from '@tuckloft/vault/media/media-processor';
 import type { Sharp } from 'sharp';
 import type { MediaFile } from '../worker-protocol';
 import { openHeicImage } from './heic-image';
-import { describeImageTags, readImageTags } from './image-metadata';
+import { readImageTags } from './image-metadata';
 import { openImage } from './open-image';
 import { isRawImage, openRawPreview } from './raw-image';
 import { extractVideoFrame } from './video-frame';
