@@ -1,4 +1,4 @@
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import webdav from 'webdav-server';
 import {
   SAMPLE_PASSWORD,
@@ -18,7 +18,6 @@ export function startSampleWebdavServer(rootDirectory: string): Promise<SampleSe
     httpAuthentication: new HTTPDigestAuthentication(users, 'sample'),
     rootFileSystem: new PhysicalFileSystem(rootDirectory),
   });
-  return serveOnLoopback(
-    createServer((request, response) => server.executeRequest(request, response)),
-  );
+  const executeRequest = server.executeRequest as RequestListener;
+  return serveOnLoopback(createServer(executeRequest.bind(server)));
 }

@@ -81,7 +81,10 @@ export function createRemoteFiles(
 
   async function findFreePath(parentPath: string, name: string): Promise<string> {
     const path = joinPath(parentPath, name);
-    if (!(await statPath(path))) return path;
+    return (await statPath(path)) ? findNumberedPath(parentPath, name) : path;
+  }
+
+  async function findNumberedPath(parentPath: string, name: string): Promise<string> {
     const takenNames = await listTakenNames(parentPath);
     let number = 2;
     while (takenNames.has(foldCase(getNumberedName(name, number)))) number += 1;
@@ -152,12 +155,13 @@ export function createRemoteFiles(
         throw new TuckloftError('unsupported', 'Folders cannot be renamed on this kind of server');
       }
       const newPath = await requireFreePath(getParentPath(path), name, path);
-      // A case-insensitive server ignores or refuses a change of case, so that takes two steps.
-      const freePath = await findFreePath(getParentPath(path), name);
-      await storage.renamePath(path, freePath, isFolder, signal);
-      if (freePath !== newPath && !(await statPath(newPath))) {
-        await storage.renamePath(freePath, newPath, isFolder, signal);
+      if (foldCase(newPath) !== foldCase(path)) {
+        return storage.renamePath(path, newPath, isFolder, signal);
       }
+      // A case-insensitive server ignores or refuses a change of case, so that takes two steps.
+      const intermediatePath = await findNumberedPath(getParentPath(path), name);
+      await storage.renamePath(path, intermediatePath, isFolder, signal);
+      await storage.renamePath(intermediatePath, newPath, isFolder, signal);
     },
 
     async deleteFile(path) {
