@@ -10,7 +10,7 @@ import { interceptDisk, type DiskCall, type DiskInterceptor } from './intercepte
 import { readConsistentState, type StoredState } from './stored-state';
 import type { SweepScenario } from './sweep-scenarios';
 
-const STATE_CHANGING_CALLS: DiskCall['name'][] = [
+export const STATE_CHANGING_CALLS: DiskCall['name'][] = [
   'createDirectory',
   'write',
   'truncate',
@@ -73,7 +73,7 @@ function createFaultInjector(mode: FaultMode, faultIndex: number, options: Sweep
 }
 
 /** SQLite's commit is taken as one atomic, durable write. */
-function interceptIndexFile(indexFile: IndexFile, intercept: DiskInterceptor): IndexFile {
+export function interceptIndexFile(indexFile: IndexFile, intercept: DiskInterceptor): IndexFile {
   return {
     ...indexFile,
     async open() {
