@@ -23,6 +23,7 @@ export default defineConfig({
     projects: [
       defineSuite('unit', ['core', 'vault', 'hub', 'agent', 'app', 'system'], 60_000),
       defineSuite('acceptance', ['acceptance'], 180_000, ['test/support/dev-app-export.ts']),
+      defineSuite('release', ['release'], 180_000),
       defineSuite('interop', ['interop'], 240_000),
       defineSuite('network', ['network'], 120_000),
       defineSuite('faults', ['faults'], 60 * 60_000),
