@@ -12,7 +12,9 @@ jest.mock('expo-video', () => ({ createVideoPlayer: () => mockPlayer }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
-    manipulate: () => ({ renderAsync: () => ({ saveAsync: () => ({ uri: mockFrameFile.uri }) }) }),
+    manipulate: () => ({
+      renderAsync: () => ({ saveAsync: () => ({ uri: mockFrameFile.uri }), release() {} }),
+    }),
   },
 }));
 

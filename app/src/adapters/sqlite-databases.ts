@@ -23,7 +23,13 @@ export function createSqliteDatabases({ pragmas, directory }: SqliteOptions): Da
   return {
     async openDatabase(name) {
       const database = await openDatabaseAsync(getFileName(name), {}, directory);
-      await database.execAsync(COMMON_PRAGMAS + pragmas);
+      try {
+        await database.execAsync(COMMON_PRAGMAS + pragmas);
+      } catch (error) {
+        // A corrupt file fails here, and expo-sqlite refuses to delete an open database.
+        await database.closeAsync();
+        throw error;
+      }
       return wrapDatabase(database);
     },
     deleteDatabase: (name) => deleteDatabaseAsync(getFileName(name), directory),
@@ -34,7 +40,7 @@ function getFileName(name: string): string {
   return `${name}.db`;
 }
 
-function wrapDatabase(database: SQLiteDatabase): SqlDatabase {
+export function wrapDatabase(database: SQLiteDatabase): SqlDatabase {
   // A transaction includes every query that runs on its connection, so calls run one at a time.
   const runExclusive = pLimit(1);
   return {

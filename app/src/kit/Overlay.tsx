@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useColors } from '../theme/use-colors';
+import { ModalWindow } from './ModalWindow';
 import { ToastOutlet } from './toast/ToastOutlet';
 
 interface OverlayProps {
@@ -31,16 +32,7 @@ export function Overlay({
 }: OverlayProps) {
   const colors = useColors();
   return (
-    <Modal
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isDimmed ? 'fade' : 'none'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-      onShow={onShow}
-    >
+    <ModalWindow label={label} isAnimated={isDimmed} onClose={onClose} onShow={onShow}>
       <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
         {children}
       </KeyboardAvoidingView>
@@ -52,7 +44,7 @@ export function Overlay({
         style={[styles.backdrop, isDimmed && { backgroundColor: colors.scrim }]}
       />
       <ToastOutlet />
-    </Modal>
+    </ModalWindow>
   );
 }
 

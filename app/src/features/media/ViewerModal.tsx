@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAccount } from '../../account/use-account';
 import { DialogProvider } from '../../kit/dialogs/DialogProvider';
+import { ModalWindow } from '../../kit/ModalWindow';
 import { ToastProvider } from '../../kit/toast/ToastProvider';
 import { ColorSchemeOverride } from '../../theme/use-colors';
 
@@ -16,15 +16,7 @@ interface ViewerModalProps {
 export function ViewerModal({ onClose, children }: ViewerModalProps) {
   const { logger } = useAccount();
   return (
-    <Modal
-      aria-label="Viewer"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label="Viewer" onClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView>
         <ColorSchemeOverride value="dark">
@@ -33,6 +25,6 @@ export function ViewerModal({ onClose, children }: ViewerModalProps) {
           </ToastProvider>
         </ColorSchemeOverride>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }

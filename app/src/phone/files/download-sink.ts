@@ -1,11 +1,12 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSink } from '@tuckloft/core/ports/local-files';
 import { foldCase, getBaseName, splitPath } from '@tuckloft/core/rules/paths';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import type { LimitFunction } from 'p-limit';
 import { getAvailableName } from '../../features/files/available-name';
 import { getDownloadDirectory } from './download-directory';
-import { appendFileStream, deleteIfPresent, readFileStream, writeFileStream } from './file-streams';
+import { deleteIfPresent, readFileStream, truncateFile, writeFileStream } from './file-streams';
+import { getPrivateDirectory } from './private-directory';
 
 /** Children of a `content:` directory cannot be addressed by path, so each level is listed. */
 function openSubdirectory(parent: Directory, name: string): Directory {
@@ -19,7 +20,7 @@ export function createDownloadSink(
   relativePath: string,
   runExclusive: LimitFunction,
 ): FileSink {
-  const stagingDirectory = new Directory(Paths.document, '.downloads', transferId);
+  const stagingDirectory = getPrivateDirectory('downloads', transferId);
 
   /** The directory holds one file, whose name changes during `commit`. */
   function getPartialFile(): File {
@@ -30,14 +31,6 @@ export function createDownloadSink(
   function getSize(): number {
     const file = getPartialFile();
     return file.exists ? file.size : 0;
-  }
-
-  /** expo-file-system cannot shorten a file, so the bytes to keep are copied. */
-  async function truncate(sizeBytes: number) {
-    const prefix = new File(Paths.cache, `${transferId}.prefix`);
-    deleteIfPresent(prefix);
-    await appendFileStream(prefix, readFileStream(getPartialFile(), 0, sizeBytes));
-    await prefix.move(getPartialFile(), { overwrite: true });
   }
 
   async function commit(): Promise<string> {
@@ -63,7 +56,7 @@ export function createDownloadSink(
     async write(offset, content) {
       // A resumed download overwrites its own tail, so it needs no costly truncation first.
       const endOffset = await writeFileStream(getPartialFile(), offset, content);
-      if (endOffset < getSize()) await truncate(endOffset);
+      if (endOffset < getSize()) await truncateFile(getPartialFile(), endOffset);
     },
     commit: () => runExclusive(commit),
     discard: async () => deleteIfPresent(stagingDirectory),

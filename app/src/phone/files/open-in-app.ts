@@ -5,6 +5,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { appendFileStream, deleteIfPresent } from './file-streams';
+import { getChildUri } from './file-uri';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
@@ -29,7 +30,7 @@ export async function openInApp(localUri: string, mimeType: string): Promise<voi
 export async function cacheContent(source: ContentSource, signal: AbortSignal): Promise<string> {
   const directory = new Directory(Paths.cache, 'opened');
   deleteIfPresent(directory);
-  const file = new File(directory, source.name);
+  const file = new File(getChildUri(directory, [source.name]));
   await appendFileStream(file, source.readRange({ offset: 0 }, signal));
   return file.uri;
 }

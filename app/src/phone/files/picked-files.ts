@@ -1,8 +1,9 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSource } from '@tuckloft/core/ports/local-files';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, type Directory } from 'expo-file-system';
 import { v4 as createUuid } from 'uuid';
 import { deleteIfPresent, readFileStream } from './file-streams';
+import { getPrivateDirectory } from './private-directory';
 
 /**
  * `retained:<file name>:<original modification time>`. It holds no absolute path, because iOS moves
@@ -11,7 +12,7 @@ import { deleteIfPresent, readFileStream } from './file-streams';
 const RETAINED_URI_PATTERN = /^retained:([\w-]+):(-?\d+)$/;
 
 function getRetainedDirectory(): Directory {
-  return new Directory(Paths.document, '.uploads');
+  return getPrivateDirectory('uploads');
 }
 
 function parseRetainedUri(localUri: string): { file: File; modifiedAtMs: number } | null {
@@ -27,7 +28,7 @@ export async function retainFile(
   modifiedAtMs: number,
 ): Promise<string> {
   const directory = getRetainedDirectory();
-  directory.create({ idempotent: true });
+  directory.create({ idempotent: true, intermediates: true });
   const name = createUuid();
   await file[method](new File(directory, name));
   return `retained:${name}:${Math.round(modifiedAtMs)}`;
