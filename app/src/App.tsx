@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary, useErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { SessionGate } from './account/SessionGate';
+import { StorageModeHost } from './features/storage-mode/StorageModeHost';
 import { DialogProvider } from './kit/dialogs/DialogProvider';
 import { EmptyState } from './kit/EmptyState';
 import { LoadingState } from './kit/LoadingState';
@@ -40,14 +41,16 @@ function RunningApp({ getRuntime, children }: AppProps) {
         FallbackComponent={FailureScreen}
         onError={(err) => log.error({ err }, 'render failed')}
       >
-        <ToastProvider logger={log}>
-          <DialogProvider>
-            <MenuProvider>
-              <SessionGate />
-              {children}
-            </MenuProvider>
-          </DialogProvider>
-        </ToastProvider>
+        <StorageModeHost>
+          <ToastProvider logger={log}>
+            <DialogProvider>
+              <MenuProvider>
+                <SessionGate />
+                {children}
+              </MenuProvider>
+            </DialogProvider>
+          </ToastProvider>
+        </StorageModeHost>
       </ErrorBoundary>
     </RuntimeContext>
   );

@@ -5,6 +5,7 @@ import { useClient } from '../account/use-client';
 import type { SignInParamList } from '../features/sign-in/sign-in-params';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
+import { StorageModeScreen } from '../features/storage-mode/StorageModeScreen';
 import { BASE_PATH, INVITE_PATH, URL_SCHEME_PREFIX } from './app-urls';
 import { AppNavigationContainer } from './AppNavigationContainer';
 
@@ -17,7 +18,7 @@ const linking: LinkingOptions<SignInParamList> = {
   config: {
     path: BASE_PATH,
     initialRouteName: 'Welcome',
-    screens: { Welcome: 'welcome', SignIn: SIGN_IN_PATH },
+    screens: { Welcome: 'welcome', SignIn: SIGN_IN_PATH, StorageMode: 'storage' },
   },
   // Signing in uses up an invitation, so its URL must not stay in the address bar, as an alias would.
   getStateFromPath: (path, config) =>
@@ -34,6 +35,7 @@ export function SignInNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {!isReturningUser && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
         <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+        <Stack.Screen name="StorageMode" component={StorageModeScreen} />
       </Stack.Navigator>
     </AppNavigationContainer>
   );

@@ -1,14 +1,15 @@
+import { mkdir } from '@dr.pogodin/react-native-fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { displayNameSchema } from '@tuckloft/core/contract/models/fields';
 import { systemClock } from '@tuckloft/core/ports/clock';
 import { deviceName, modelName } from 'expo-device';
-import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { version } from '../../package.json';
 import { createSqliteDatabases } from '../adapters/sqlite-databases';
 import { openAppLog } from '../log/app-log';
 import type { AppParts } from '../platform/create-app-runtime';
 import { createPhoneFilePlatform } from './files/phone-file-platform';
+import { getPrivateDirectory } from './files/private-directory';
 import { createPhoneHasher } from './network/hasher';
 import { createPhoneNetworkMonitor } from './network/network-monitor';
 import { createPhoneNetwork } from './network/phone-network';
@@ -19,24 +20,28 @@ import { phoneQrScanner } from './qr-scanner';
 import { phoneRemoteAppsPlatform } from './remote-apps/phone-remote-apps-platform';
 import { phoneSecureStore } from './secure-store';
 import { exportTextFile, shareText } from './sharing';
+import { openPhoneStorageMode } from './storage-mode/phone-storage-mode';
 
 export async function createPhoneParts(): Promise<AppParts> {
   const clock = systemClock;
   const log = await openAppLog(AsyncStorage, clock);
-  return {
+  await createPrivateDirectory();
+  const clientParts: Omit<AppParts, 'platform'> = {
     defaultHubUrl: process.env.EXPO_PUBLIC_HUB_URL ?? null,
     device: describeDevice(),
     secureStore: phoneSecureStore,
     databases: createSqliteDatabases({
       pragmas: 'PRAGMA journal_mode = WAL;',
-      // The Files app on iOS shows the documents directory, except for names that start with a dot.
-      directory: new Directory(Paths.document, '.databases').uri,
+      directory: getPrivateDirectory('databases').uri,
     }),
     fetch,
     network: createPhoneNetwork(),
     networkMonitor: await createPhoneNetworkMonitor(),
     createHasher: createPhoneHasher,
     clock,
+  };
+  return {
+    ...clientParts,
     platform: {
       appVersion: version,
       canChangeServer: true,
@@ -46,11 +51,18 @@ export async function createPhoneParts(): Promise<AppParts> {
       qrScanner: phoneQrScanner,
       purchaseStore: createPhonePurchaseStore(),
       notifier: await createPhoneNotifier(),
+      storageMode: await openPhoneStorageMode(clientParts, log),
       files: createPhoneFilePlatform({ clock, logger: log }),
       photos: createPhonePhotoPlatform(),
       remoteApps: phoneRemoteAppsPlatform,
     },
   };
+}
+
+/** Expo cannot exclude a directory from iCloud backups. On Android, `allowBackup` is off. */
+function createPrivateDirectory(): Promise<void> {
+  const path = decodeURIComponent(new URL(getPrivateDirectory().uri).pathname);
+  return mkdir(path, { NSURLIsExcludedFromBackupKey: true });
 }
 
 function describeDevice(): AppParts['device'] {

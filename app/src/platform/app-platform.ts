@@ -6,6 +6,7 @@ import type { QrScanner } from '../features/pairing/qr-scanner';
 import type { PhotoPlatform } from '../features/photos/photo-platform';
 import type { PurchaseStore } from '../features/plus/purchase-store';
 import type { RemoteAppsPlatform } from '../features/remote-apps/remote-apps-platform';
+import type { StorageMode } from '../features/storage-mode/storage-mode';
 import type { AppLog } from '../log/app-log';
 
 /** What an entry point supplies to the screens. They hide whatever an absent part would do. */
@@ -22,6 +23,7 @@ export interface AppPlatform {
   purchaseStore?: PurchaseStore;
   notifier?: Notifier;
   createPushChannel?(account: Account): PushChannel;
+  storageMode?: StorageMode;
   files: FilePlatform;
   photos: PhotoPlatform;
   remoteApps: RemoteAppsPlatform;

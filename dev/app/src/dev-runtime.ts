@@ -11,6 +11,7 @@ import type { DevSwitches } from './dev-switches';
 import type { SampleGallery } from './photos/sample-gallery';
 import { saveSampleSecrets } from './remote-apps/save-sample-secrets';
 import { createLocalPushChannel } from './stand-ins/local-push-channel';
+import { openMemoryStorageMode } from './stand-ins/memory-storage-mode';
 import { createPanelNotifier } from './stand-ins/panel-notifier';
 import { createSimulatedScanner } from './stand-ins/simulated-scanner';
 import { createTestPurchaseStore } from './stand-ins/test-purchase-store';
@@ -21,9 +22,9 @@ export async function createDevRuntime(
   photos: PhotoPlatform & { gallery: SampleGallery },
 ): Promise<AppRuntime> {
   const [devState, browserParts] = await Promise.all([fetchDevState(), createBrowserParts()]);
+  const parts = { ...browserParts, ...createSwitchedNetwork(browserParts, switches) };
   const runtime = await createAppRuntime({
-    ...browserParts,
-    ...createSwitchedNetwork(browserParts, switches),
+    ...parts,
     defaultHubUrl: devState.hubUrl,
     platform: {
       ...browserParts.platform,
@@ -32,6 +33,7 @@ export async function createDevRuntime(
       purchaseStore: createTestPurchaseStore(switches),
       notifier: createPanelNotifier(switches, browserParts.clock),
       createPushChannel: createLocalPushChannel,
+      storageMode: await openMemoryStorageMode(parts),
       photos,
     },
   });

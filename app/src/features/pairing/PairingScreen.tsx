@@ -47,6 +47,9 @@ export function PairingScreen({ route }: ScreenProps<'Pairing'>) {
           No code yet? Run this on the computer that will hold your files:
         </Text>
         <ServeCommand />
+        <Text variant="detail" color="muted">
+          On a spare phone, open Tuckloft and choose “Use this device as storage”.
+        </Text>
       </View>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { RouteTable } from '../../navigation/route-table';
 import { PlusScreen } from '../plus/PlusScreen';
+import { StorageModeScreen } from '../storage-mode/StorageModeScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { SignedInDevicesScreen } from './SignedInDevicesScreen';
 
@@ -7,6 +8,7 @@ export type SettingsParamList = {
   Settings: undefined;
   SignedInDevices: undefined;
   Plus: undefined;
+  StorageMode: undefined;
 };
 
 export const settingsRoutes: RouteTable<SettingsParamList> = {
@@ -17,4 +19,5 @@ export const settingsRoutes: RouteTable<SettingsParamList> = {
     stack: 'SettingsTab',
   },
   Plus: { component: PlusScreen, path: 'settings/plus', stack: 'SettingsTab' },
+  StorageMode: { component: StorageModeScreen, path: 'settings/storage', stack: 'SettingsTab' },
 };

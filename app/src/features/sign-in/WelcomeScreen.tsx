@@ -5,15 +5,28 @@ import { BenefitRow } from '../../components/BenefitRow';
 import { Button } from '../../kit/Button';
 import { Screen } from '../../kit/Screen';
 import { Text } from '../../kit/Text';
+import { usePlatform } from '../../platform/use-platform';
 import { spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/use-layout';
+import { StorageModeButton } from '../storage-mode/StorageModeButton';
 import type { SignInParamList } from './sign-in-params';
 
 export function WelcomeScreen({ navigation }: NativeStackScreenProps<SignInParamList, 'Welcome'>) {
   const isWide = useLayout().hasTwoColumns;
-  const startButton = <Button label="Get started" onPress={() => navigation.navigate('SignIn')} />;
+  const { storageMode } = usePlatform();
+  const buttons = (
+    <>
+      <Button label="Get started" onPress={() => navigation.navigate('SignIn')} />
+      {storageMode && (
+        <StorageModeButton
+          storageMode={storageMode}
+          onPress={() => navigation.navigate('StorageMode')}
+        />
+      )}
+    </>
+  );
   return (
-    <Screen layout="form" leading={null} footer={!isWide && startButton}>
+    <Screen layout="form" leading={null} footer={!isWide && buttons}>
       <View style={styles.content}>
         <View style={styles.heading}>
           <Mark size={86} />
@@ -38,7 +51,7 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<SignInParam
             detail="Everyone gets a private space, and one to share."
           />
         </View>
-        {isWide && startButton}
+        {isWide && buttons}
       </View>
     </Screen>
   );

@@ -1,4 +1,5 @@
 export type SignInParamList = {
   Welcome: undefined;
   SignIn: { inviteCode?: string } | undefined;
+  StorageMode: undefined;
 };

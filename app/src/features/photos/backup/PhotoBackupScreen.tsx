@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../../navigation/use-app-navigation';
 import { usePlatform } from '../../../platform/use-platform';
 import { useNodes } from '../../../queries/nodes';
 import { NoSpaceState } from '../../spaces/NoSpaceState';
+import { useOwnNodeId } from '../../storage-mode/use-own-node-id';
 import { useKeepAwake } from '../use-keep-awake';
 import { useBackupState } from '../use-photos';
 import { useSourceScan } from '../use-source-scan';
@@ -23,7 +24,6 @@ import { usePossibleTargets } from './use-backup-target';
 
 export function PhotoBackupScreen() {
   const { gallery, directories } = usePlatform().photos;
-  const hasNodes = useNodes().nodes.length > 0;
   const hasTargets = usePossibleTargets().length > 0;
   const title = gallery ? 'Photo backup' : 'Backup';
   const isSending = useBackupState((state) => state.progress !== null);
@@ -33,15 +33,7 @@ export function PhotoBackupScreen() {
   if (!hasTargets) {
     return (
       <Screen title={title}>
-        {hasNodes ? (
-          <EmptyState
-            icon="lock"
-            title="You can only view"
-            message="To back up, ask the device’s owner for read and write access, or add a device of your own."
-          />
-        ) : (
-          <NoSpaceState />
-        )}
+        <NoTargetState />
       </Screen>
     );
   }
@@ -54,6 +46,30 @@ export function PhotoBackupScreen() {
       <BackupOptions />
       {directories && <FolderBackups directories={directories} />}
     </Screen>
+  );
+}
+
+function NoTargetState() {
+  const { nodes } = useNodes();
+  const ownNodeId = useOwnNodeId();
+  const { openScreen } = useAppNavigation();
+  if (nodes.length === 0) return <NoSpaceState />;
+  if (nodes.every(({ id }) => id === ownNodeId)) {
+    return (
+      <EmptyState
+        icon="devices"
+        title="A backup needs another device"
+        message="A copy on this same phone would be lost with it. Add a computer to back up to."
+        action={{ label: 'Add device', onPress: () => openScreen('Pairing') }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="lock"
+      title="You can only view"
+      message="To back up, ask the device’s owner for read and write access, or add a device of your own."
+    />
   );
 }
 

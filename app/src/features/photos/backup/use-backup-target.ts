@@ -5,14 +5,17 @@ import { useNodes, useSpace } from '../../../queries/nodes';
 import { listSpaceLocations } from '../../spaces/space-selection';
 import { useSelectedSpace } from '../../spaces/use-selected-space';
 import { useSpaceMenu } from '../../spaces/use-space-menu';
+import { useOwnNodeId } from '../../storage-mode/use-own-node-id';
 import { useBackupSettings } from './use-backup-settings';
 
-function isPossibleTarget({ space }: SpaceLocation): boolean {
-  return space.access === 'readwrite';
+/** A copy on the same phone is no backup, so its own node is never a target. */
+function useTargetFilter(): (location: SpaceLocation) => boolean {
+  const ownNodeId = useOwnNodeId();
+  return ({ node, space }) => space.access === 'readwrite' && node.id !== ownNodeId;
 }
 
 export function usePossibleTargets(): SpaceLocation[] {
-  return listSpaceLocations(useNodes().nodes).filter(isPossibleTarget);
+  return listSpaceLocations(useNodes().nodes).filter(useTargetFilter());
 }
 
 /** The backup's target and its menu. The first target is a private space, on the Timeline's node if possible. */
@@ -45,7 +48,7 @@ export function useBackupTarget() {
 
   const openTargetMenu = useSpaceMenu({
     selection: target,
-    filter: isPossibleTarget,
+    filter: useTargetFilter(),
     onSelect: (_spaceId, location) => void selectTarget(location),
   });
   return { target, openTargetMenu };
