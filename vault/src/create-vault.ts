@@ -11,8 +11,10 @@ import { connectToHandlers } from './handler-connection';
 import { createControlHandlers } from './hub/control-handlers';
 import { createHubSession, type HubSession, type HubSessionState } from './hub/hub-session';
 import { createMediaFeature } from './media/media-feature';
+import { createMirrorFeature } from './mirror/mirror-feature';
 import { createRemoteFeature } from './remotes/remote-feature';
 import type { ScannerState } from './scanner/scanner';
+import { createScrubFeature } from './scrub/scrub-feature';
 import { createSendFeature } from './sends/send-feature';
 import { createStorageLifecycle } from './storage/storage-lifecycle';
 import type { UploadPermits, VaultContext, VaultParts } from './vault-context';
@@ -66,13 +68,23 @@ export async function createVault(parts: VaultParts): Promise<Vault> {
   const media = createMediaFeature(context);
   const sends = createSendFeature(context);
   const remotes = createRemoteFeature(context);
+  const mirror = await createMirrorFeature(context, fileStore);
+  const scrub = createScrubFeature(mirror.services, fileStore);
   const handlers: NodeHandlers = {
     ...fileStore.handlers,
     ...media.handlers,
     ...sends.handlers,
     ...remotes.handlers,
+    ...mirror.handlers,
+    ...scrub.handlers,
   };
-  const lifecycle = createStorageLifecycle(services, [...fileStore.features, media, sends]);
+  const lifecycle = createStorageLifecycle(services, [
+    ...fileStore.features,
+    media,
+    sends,
+    mirror,
+    scrub,
+  ]);
 
   const linkServer = await startLinkServer({
     ...parts,
@@ -88,6 +100,7 @@ export async function createVault(parts: VaultParts): Promise<Vault> {
     remotes.close();
     await reporter.stop();
     await lifecycle.stop();
+    mirror.closeConnections();
   }
 
   try {

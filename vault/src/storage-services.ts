@@ -49,6 +49,7 @@ export function createStorageServices(
       access,
       clock: parts.clock,
       requireStorage: storage.requireOpen,
+      isCopiedSpace: storage.isCopiedSpace,
       findFile: index.findFile,
     }),
   };

@@ -2,7 +2,9 @@ import type { EndpointTable } from './endpoint';
 import { catalogRoutes } from './node/catalog-routes';
 import { historyRoutes } from './node/history-routes';
 import { mediaRoutes } from './node/media-routes';
+import { mirrorRoutes } from './node/mirror-routes';
 import { remoteRoutes } from './node/remote-routes';
+import { scrubRoutes } from './node/scrub-routes';
 import { sendRoutes } from './node/send-routes';
 import { storageRoutes } from './node/storage-routes';
 import { uploadRoutes } from './node/upload-routes';
@@ -13,6 +15,8 @@ export const nodeRoutes = {
   ...uploadRoutes,
   ...historyRoutes,
   ...storageRoutes,
+  ...scrubRoutes,
+  ...mirrorRoutes,
   ...mediaRoutes,
   ...sendRoutes,
   ...remoteRoutes,

@@ -18,6 +18,8 @@ const { readers, writers, ownerOnly, expectForMembers, defineSpaceCases } = defi
   signedOut: 'access_removed',
 });
 
+const nodesOnly = expectForMembers('forbidden');
+
 const UNKNOWN_PUBLIC_KEY = 'A'.repeat(43);
 
 const OPERATION_BUILDERS: Record<
@@ -144,6 +146,46 @@ export const NODE_ACCESS_ROWS: AccessRows<NodeRoutes> = {
       buildInput: ({ foreignSpace }) => buildSpaceInput(foreignSpace),
     },
   ],
+  'POST /storage/scrub': [{ expected: ownerOnly, buildInput: () => ({}) }],
+  'GET /storage/damaged-files': [{ expected: readers, buildInput: () => ({}) }],
+
+  'GET /mirror/content': [
+    {
+      expected: nodesOnly,
+      buildInput: ({ sharedSpace: { spaceId, photo } }) => ({
+        spaceId,
+        contentHash: photo.contentHash,
+        offset: 0,
+      }),
+    },
+  ],
+  'POST /mirror/lost-hashes': [
+    {
+      expected: nodesOnly,
+      buildInput: ({ sharedSpace: { spaceId } }) => ({ spaceId, contentHashes: [] }),
+    },
+  ],
+  'POST /mirror/held-deletions': [
+    {
+      description: 'without a mirror',
+      expected: { ...ownerOnly, owner: 'conflict' },
+      buildInput: () => ({ decision: 'delete' }),
+    },
+  ],
+  'POST /copies/sync': [
+    {
+      expected: nodesOnly,
+      buildInput: () => ({
+        syncId: randomUUID(),
+        previousSyncId: null,
+        spaces: [],
+        areDeletionsConfirmed: false,
+      }),
+    },
+  ],
+  'GET /copies/held-files': [{ expected: nodesOnly, buildInput: () => ({}) }],
+  'GET /copies': [{ expected: ownerOnly, buildInput: () => ({}) }],
+  'DELETE /copies/:id': [{ expected: ownerOnly, buildInput: () => ({ id: randomUUID() }) }],
 
   'GET /files/:id/preview': defineSpaceCases(readers, ({ photo }) => ({
     id: photo.id,

@@ -6,6 +6,7 @@ import { getSpaceAccess } from '@tuckloft/core/rules/access';
 import { ACCESS_LEASE_MS } from '@tuckloft/core/rules/limits';
 import type { StoreApi } from 'zustand/vanilla';
 import type { StoredFile } from '../catalog/stored-file';
+import { createNotReadyError } from '../storage/storage-state';
 import type { AccessState } from './access-store';
 
 /** Who makes a request. It grants nothing: every gate call reads the current access list. */
@@ -33,10 +34,13 @@ export interface GateParts {
   clock: Clock;
   /** Throws `disk_missing` unless the storage is open. */
   requireStorage(): void;
+  isCopiedSpace(spaceId: string): boolean;
   findFile(fileId: string): Promise<StoredFile | null>;
 }
 
-export function createGate({ access, clock, requireStorage, findFile }: GateParts): Gate {
+export function createGate(parts: GateParts): Gate {
+  const { access, clock, requireStorage, isCopiedSpace, findFile } = parts;
+
   function hasLease(): boolean {
     const { leaseStartedAtMs } = access.getState();
     // The expiry timer does not run while a computer sleeps, so the time is compared too.
@@ -65,6 +69,8 @@ export function createGate({ access, clock, requireStorage, findFile }: GatePart
       throw new TuckloftError('read_only');
     }
     requireStorage();
+    // A promotion lists the space before its files have moved out of `Copies`.
+    if (isCopiedSpace(spaceId)) throw createNotReadyError();
   }
 
   return {

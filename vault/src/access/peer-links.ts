@@ -1,14 +1,16 @@
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import type { LinkServer } from '@tuckloft/core/link/link-server';
+import { isMirrorPeer } from '../mirror/mirror-peers';
 import type { StorageServices } from '../storage-services';
 import type { UploadPermits } from '../vault-context';
 
-/** Accepts the devices on the access list, and the nodes that hold a permit. */
+/** Accepts the devices on the access list, the nodes of a second copy, and those with a permit. */
 export async function authorizePeer(
   { gate, access, storage }: StorageServices,
   permits: UploadPermits,
   peerPublicKey: string,
 ): Promise<void> {
+  if (isMirrorPeer(access.getState().accessList, peerPublicKey)) return;
   try {
     gate.identifyPeer(peerPublicKey);
   } catch (error) {

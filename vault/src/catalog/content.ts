@@ -9,7 +9,7 @@ import { planRefresh } from './outside-edit';
 import { matchesDisk, type StoredFile } from './stored-file';
 import { addRecord } from './transaction';
 
-const UNREADABLE_HASH = '';
+export const UNREADABLE_HASH = '';
 
 export function createMissingContentError(): TuckloftError {
   return new TuckloftError('not_found', 'The file is no longer on the storage device');

@@ -1,4 +1,5 @@
 import { fileEntrySchema, type FileEntry } from '@tuckloft/core/contract/models/file-entry';
+import type { MirroredFile } from '@tuckloft/core/contract/node/mirror-routes';
 import {
   FILE_COLUMNS,
   fromFileRow,
@@ -24,7 +25,7 @@ const storageFieldsSchema = z.object({
 type StorageFields = z.infer<typeof storageFieldsSchema>;
 
 export const storedFileSchema = fileEntrySchema.extend(storageFieldsSchema.shape);
-/** An entry with the fields that never leave the node. Answer a peer with `toFileEntry`. */
+/** An entry with the fields that apps and the hub never see. Answer them with `toFileEntry`. */
 export type StoredFile = z.infer<typeof storedFileSchema>;
 export type StoredFileRow = FileRow & StorageFields;
 
@@ -52,6 +53,10 @@ export function parseRowJson(rowJson: string): StoredFile {
 export function toFileEntry(file: StoredFile): FileEntry {
   const { diskName, diskModifiedAtMs, inode, userId, galleryDate, damagedHash, ...entry } = file;
   return entry;
+}
+
+export function toMirroredFile(file: StoredFile): MirroredFile {
+  return { ...toFileEntry(file), userId: file.userId, galleryDate: file.galleryDate };
 }
 
 export function toRowJson(file: StoredFile): string {

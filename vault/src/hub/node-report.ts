@@ -3,6 +3,7 @@ import type { NodeHealth, NodeReport } from '@tuckloft/core/contract/models/node
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createBackgroundTask } from '../background-task';
 import type { ScannerState } from '../scanner/scanner';
+import { countDamagedFiles } from '../scrub/damaged-files';
 import { FREE_SPACE_MARGIN_BYTES } from '../storage/reserve';
 import type { StorageServices } from '../storage-services';
 
@@ -16,7 +17,9 @@ const NEARLY_FULL_FRACTION = 0.05;
 export interface NodeReporter {
   store: StoreApi<NodeReport>;
   /** For the features that own these fields. */
-  setHealth(health: Partial<Pick<NodeHealth, 'lastScrubAt' | 'isScrubbing' | 'mirror'>>): void;
+  setHealth(
+    health: Partial<Pick<NodeHealth, 'lastScrubAt' | 'isScrubbing' | 'scrubPercent' | 'mirror'>>,
+  ): void;
   updateReport(): Promise<void>;
   start(): Promise<void>;
   stop(): Promise<void>;
@@ -53,7 +56,7 @@ export function createNodeReporter(
   services: StorageServices,
   scanner: StoreApi<ScannerState>,
 ): NodeReporter {
-  const { disk, database, storage, usage, access } = services;
+  const { disk, storage, usage, access } = services;
   const store = createStore<NodeReport>(() => INITIAL_REPORT);
   const task = createBackgroundTask({
     ...services,
@@ -79,9 +82,7 @@ export function createNodeReporter(
     if (isMissing) return setHealth({ disk: 'missing', indexing: null });
     if (!isOpen) return;
     const { freeBytes } = await disk.getVolume();
-    const [damage] = await database.queryRows<{ fileCount: number }>(
-      'SELECT count(*) AS fileCount FROM files WHERE damagedHash IS NOT NULL',
-    );
+    const damagedFileCount = await countDamagedFiles(services);
     const { indexing, areFilesMissing } = scanner.getState();
     const usedBytes = usage.getUsedBytes();
     const capacityBytes = usedBytes + freeBytes;
@@ -89,7 +90,7 @@ export function createNodeReporter(
     setHealth(
       {
         disk: areFilesMissing ? 'filesMissing' : getFullness(freeBytes, capacityBytes),
-        damagedFileCount: damage?.fileCount ?? 0,
+        damagedFileCount,
         indexing,
       },
       {

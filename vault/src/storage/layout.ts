@@ -33,6 +33,11 @@ export function getVersionsDirectory({ metadataPath }: SpaceDirectories): string
   return `${metadataPath}/versions`;
 }
 
+/** Holds content that is being fetched from another node. Unlike staging, a restart keeps it. */
+export function getIncomingDirectory({ metadataPath }: SpaceDirectories): string {
+  return `${metadataPath}/incoming`;
+}
+
 export function getTrashPath(directories: SpaceDirectories, fileId: string): string {
   return `${getTrashDirectory(directories)}/${fileId}`;
 }

@@ -20,14 +20,21 @@ import {
 
 const FORMAT_VERSION = 1;
 
+const copySourceSchema = z.object({ nodeId: z.uuid(), name: z.string() });
+
 const markerSpaceSchema = z.object({
   id: z.uuid(),
   kind: spaceKindSchema,
   ownerEmail: z.string().nullable(),
   contentPath: z.string(),
   metadataPath: z.string(),
+  /** Set while the space is the second copy of another node's space. */
+  source: copySourceSchema.optional(),
+  /** Where a promotion in progress moves `contentPath`. */
+  adoptedPath: z.string().optional(),
 });
 export type MarkerSpace = z.infer<typeof markerSpaceSchema>;
+export type CopiedSpace = MarkerSpace & { source: z.infer<typeof copySourceSchema> };
 
 const markerSchema = z.object({
   formatVersion: z.int(),
@@ -89,7 +96,8 @@ export function mergeAccessList(marker: Marker, accessList: AccessList | null): 
     if (spaces.some((space) => space.id === id)) continue;
     // A hub that lost its database may give a known person's space a new id.
     const predecessor = spaces.find(
-      (space) => space.kind === kind && space.ownerEmail === ownerEmail && !isListed(space),
+      (space) =>
+        space.kind === kind && space.ownerEmail === ownerEmail && !space.source && !isListed(space),
     );
     if (predecessor) predecessor.id = id;
     else spaces.push(createMarkerSpace({ id, kind, ownerEmail }, spaces));
@@ -100,9 +108,10 @@ export function mergeAccessList(marker: Marker, accessList: AccessList | null): 
   return { ...marker, ownerEmail: getOwnerEmail(accessList) ?? marker.ownerEmail, spaces, members };
 }
 
-function createMarkerSpace(
+export function createMarkerSpace(
   space: Pick<MarkerSpace, 'id' | 'kind' | 'ownerEmail'>,
   otherSpaces: MarkerSpace[],
+  basePath = '',
 ): MarkerSpace {
   // Windows rules apply everywhere, so that the disk can move between systems.
   const personName = toDiskName(
@@ -110,7 +119,9 @@ function createMarkerSpace(
     space.id,
     'windows',
   );
-  const path = space.kind === 'shared' ? SHARED_DIRECTORY : joinPath(PRIVATE_DIRECTORY, personName);
+  const path =
+    basePath +
+    (space.kind === 'shared' ? SHARED_DIRECTORY : joinPath(PRIVATE_DIRECTORY, personName));
   const isTaken = otherSpaces.some(({ contentPath }) => contentPath === path);
   return {
     ...space,
@@ -123,7 +134,9 @@ export function toManifest(marker: Marker | null): StorageManifest | null {
   if (!marker?.ownerEmail) return null;
   return {
     ownerEmail: marker.ownerEmail,
-    spaces: marker.spaces.map(({ id, kind, ownerEmail }) => ({ id, kind, ownerEmail })),
+    spaces: marker.spaces
+      .filter(({ source }) => !source)
+      .map(({ id, kind, ownerEmail }) => ({ id, kind, ownerEmail })),
     members: marker.members,
   };
 }

@@ -4,6 +4,7 @@ import { deleteUnknownSpaces, migrateIndex } from '../catalog/index-schema';
 import { createDirectories } from '../disk/disk-files';
 import type { StorageServices } from '../storage-services';
 import type { StorageFeature } from '../vault-context';
+import { adoptPromotedCopies } from './adopt-copies';
 import { createSpaceMetadata, createStorageMetadata, setOwnerAside } from './directories';
 import { MARKER_PATH, METADATA_DIRECTORY } from './layout';
 import {
@@ -15,6 +16,7 @@ import {
   type Marker,
 } from './marker';
 import { releaseReserveIfFull } from './reserve';
+import { updateMarker } from './update-marker';
 
 const STORAGE_ID_STORE_KEY = 'storage-id';
 const DISK_CHECK_INTERVAL_MS = 2_000;
@@ -57,20 +59,9 @@ export function createStorageLifecycle(
     return marker;
   }
 
-  /** Saves the marker that the access list calls for, and loads the spaces that are new in it. */
-  async function updateMarker(savedMarker: Marker): Promise<void> {
-    const marker = mergeAccessList(savedMarker, access.getState().accessList);
-    if (JSON.stringify(marker) === JSON.stringify(savedMarker)) return;
-    const savedIds = new Set(savedMarker.spaces.map(({ id }) => id));
-    await writer.runExclusively(async () => {
-      await deleteUnknownSpaces(database, marker.spaces);
-      for (const space of marker.spaces.filter(({ id }) => !savedIds.has(id))) {
-        await createSpaceMetadata(disk, space);
-        await createDirectories(disk, space.contentPath);
-        await journal.loadSpace(space);
-      }
-      await storage.saveMarker(marker);
-    });
+  async function followAccessList(): Promise<void> {
+    await adoptPromotedCopies(services);
+    await updateMarker(services, (marker) => mergeAccessList(marker, access.getState().accessList));
   }
 
   async function loadStorage(savedMarker: Marker): Promise<void> {
@@ -95,7 +86,7 @@ export function createStorageLifecycle(
     }
     await storage.adoptMarker(marker);
     await writer.start();
-    await updateMarker(marker);
+    await followAccessList();
     for (const feature of features) await feature.start();
   }
 
@@ -131,7 +122,7 @@ export function createStorageLifecycle(
         hasSameMarker &&
         !indexConnection.isCorrupt() &&
         !belongsToAnotherOwner(marker, access.getState().accessList);
-      if (isUsable) return updateMarker(marker);
+      if (isUsable) return followAccessList();
       logger.warn({}, 'closing the storage: its marker, index or owner changed');
       storage.store.setState({ isMissing: !hasSameMarker });
       await closeStorage();

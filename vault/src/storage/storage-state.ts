@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccessState } from '../access/access-store';
 import type { Disk } from '../disk/disk';
 import { MARKER_PATH } from './layout';
-import { writeMarker, type Marker, type MarkerSpace } from './marker';
+import { writeMarker, type CopiedSpace, type Marker, type MarkerSpace } from './marker';
 
 interface StorageStatus {
   isOpen: boolean;
@@ -24,9 +24,13 @@ export interface StorageState {
   hasSameMarker(): Promise<boolean>;
   /** Throws `disk_missing` unless `hasSameMarker`. */
   requireMarker(): Promise<void>;
+  getMarker(): Marker;
   getSpace(spaceId: string): MarkerSpace;
   /** The spaces that are both on the disk and in the access list. */
   listServedSpaces(): MarkerSpace[];
+  /** The second copies of other nodes' spaces. They are indexed like any other, but never served. */
+  listCopiedSpaces(): CopiedSpace[];
+  isCopiedSpace(spaceId: string): boolean;
 }
 
 export function createNotReadyError(): TuckloftError {
@@ -61,8 +65,21 @@ export function createStorageState(disk: Disk, access: StoreApi<AccessState>): S
     store.setState({ marker });
   }
 
+  function getMarker(): Marker {
+    const { marker } = store.getState();
+    if (!marker) throw createNotReadyError();
+    return marker;
+  }
+
+  const listSpaces = () => store.getState().marker?.spaces ?? [];
+  const listCopiedSpaces = () =>
+    listSpaces().filter((space): space is CopiedSpace => space.source !== undefined);
+
   return {
     store,
+    getMarker,
+    listCopiedSpaces,
+    isCopiedSpace: (spaceId) => listCopiedSpaces().some(({ id }) => id === spaceId),
     hasSameMarker,
     adoptMarker,
     saveMarker: (marker) =>
@@ -75,13 +92,13 @@ export function createStorageState(disk: Disk, access: StoreApi<AccessState>): S
       if (!(await hasSameMarker())) throw new TuckloftError('disk_missing');
     },
     getSpace(spaceId) {
-      const space = store.getState().marker?.spaces.find(({ id }) => id === spaceId);
+      const space = listSpaces().find(({ id }) => id === spaceId);
       if (!space) throw createNotReadyError();
       return space;
     },
     listServedSpaces() {
       const listedIds = new Set(access.getState().accessList?.spaces.map(({ id }) => id));
-      return store.getState().marker?.spaces.filter(({ id }) => listedIds.has(id)) ?? [];
+      return listSpaces().filter(({ id, source }) => listedIds.has(id) && !source);
     },
   };
 }

@@ -10,7 +10,7 @@ export interface UploadBody {
 }
 
 /** Ends with an error as soon as `signal` aborts, even while `stream` waits on a dead link. */
-async function* stopOnAbort(stream: ByteStream, signal: AbortSignal): ByteStream {
+export async function* stopOnAbort(stream: ByteStream, signal: AbortSignal): ByteStream {
   const iterator = stream[Symbol.asyncIterator]();
   let rejectRead: ((error: unknown) => void) | undefined;
   const unsubscribe = subscribeToAbort(signal, () => rejectRead?.(createCancelledError()));

@@ -24,6 +24,7 @@ export type SpaceUsage = z.infer<typeof spaceUsageSchema>;
 
 export const mirrorStatusSchema = z.object({
   pendingFileCount: z.int().nonnegative(),
+  /** The copy has every file that was stored before this time. */
   lastSyncedAt: timestampSchema.nullable(),
   /** Deletions that are not applied to the mirror until the owner confirms them. */
   heldDeletionCount: z.int().nonnegative(),
@@ -36,6 +37,8 @@ export const nodeHealthSchema = z.object({
   disk: z.enum(['ok', 'nearlyFull', 'full', 'missing', 'filesMissing']),
   lastScrubAt: timestampSchema.nullable(),
   isScrubbing: z.boolean(),
+  /** The share of all bytes that the running scrub has read. */
+  scrubPercent: z.int().min(0).max(100).optional(),
   damagedFileCount: z.int().nonnegative(),
   /** Progress of indexing files that other programs added. Null while idle. */
   indexing: z.object({ doneCount: z.int(), totalCount: z.int() }).nullable(),
