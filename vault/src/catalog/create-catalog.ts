@@ -1,9 +1,20 @@
+import { mediaFieldsSchema } from '@tuckloft/core/contract/models/file-entry';
 import { listFiles } from '@tuckloft/core/file-index/file-queries';
+import { z } from 'zod';
 import { createOperationRunner } from '../operations/operation-runner';
 import type { StorageServices } from '../storage-services';
 import type { Catalog, MediaFieldsUpdate } from './catalog';
 import { checkContent, readLiveContent } from './content';
 import { addRecord, type Transaction } from './transaction';
+
+const { takenAt, width, height, durationMs } = mediaFieldsSchema.shape;
+/** A damaged file can give any value. The hub would refuse it, and with it every later change. */
+const decodedFieldsSchema = z.object({
+  takenAt: takenAt.catch(undefined),
+  width: width.catch(undefined),
+  height: height.catch(undefined),
+  durationMs: durationMs.catch(undefined),
+});
 
 async function planMediaUpdates(
   transaction: Transaction,
@@ -12,7 +23,7 @@ async function planMediaUpdates(
   for (const { fileId, contentHash, fields } of updates) {
     const file = await transaction.index.findFile(fileId);
     if (file?.contentHash !== contentHash) continue;
-    const updatedFile = { ...file, ...fields };
+    const updatedFile = { ...file, ...decodedFieldsSchema.parse(fields) };
     if (JSON.stringify(updatedFile) !== JSON.stringify(file))
       addRecord(transaction, 'update', updatedFile);
   }

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@tuckloft/core/contract/errors';
 import type { HashLookup } from '@tuckloft/core/contract/node/catalog-routes';
 import type { StorageServices } from '../storage-services';
 import { checkContent } from './content';
@@ -15,14 +16,20 @@ async function isPresent(
   file: StoredFile,
   { check, signal }: HashQuery,
 ): Promise<boolean> {
-  if (
-    check === 'stat' &&
-    file.damagedHash === null &&
-    matchesDisk(file, await statEntry(services, file))
-  ) {
-    return true;
+  try {
+    if (
+      check === 'stat' &&
+      file.damagedHash === null &&
+      matchesDisk(file, await statEntry(services, file))
+    ) {
+      return true;
+    }
+    return (await checkContent(services, file, signal)).state === 'intact';
+  } catch (error) {
+    // One unreadable file must not fail the batch, which would stop a phone's whole backup.
+    if (hasErrorCode(error, 'disk_error', 'file_busy')) return false;
+    throw error;
   }
-  return (await checkContent(services, file, signal)).state === 'intact';
 }
 
 async function findPresentFile(

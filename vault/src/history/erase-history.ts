@@ -2,8 +2,8 @@ import type { SqlValue } from '@tuckloft/core/ports/sql-database';
 import { MAX_BATCH_SIZE } from '@tuckloft/core/rules/limits';
 import { parseRowJson, type StoredFile } from '../catalog/stored-file';
 import { addRecord, type Transaction } from '../catalog/transaction';
-import { removeTree } from '../disk/disk-files';
 import { createStagingPath, getTrashPath, getVersionPath } from '../storage/layout';
+import { removeStagedTree } from '../storage/remove-staged-tree';
 import type { StorageServices } from '../storage-services';
 
 export interface SqlCondition {
@@ -19,10 +19,9 @@ interface Erasure {
 }
 
 /** Content is first moved to staging in the transaction that unlists it, so a crash leaves no orphan. */
-export async function eraseInBatches(
-  { disk, writer }: StorageServices,
-  erasure: Erasure,
-): Promise<void> {
+export async function eraseInBatches(services: StorageServices, erasure: Erasure): Promise<void> {
+  const { disk, writer } = services;
+
   async function planBatch(transaction: Transaction): Promise<Transaction> {
     for (const file of await erasure.listFiles()) {
       const fromPath = erasure.getDiskPath(file);
@@ -36,7 +35,7 @@ export async function eraseInBatches(
   for (;;) {
     const { steps, records } = await writer.runTransaction(planBatch);
     if (records.length === 0) return;
-    for (const { toPath } of steps) await removeTree(disk, toPath);
+    for (const { toPath } of steps) await removeStagedTree(services, toPath);
   }
 }
 

@@ -2,9 +2,10 @@ import { joinPath } from '@tuckloft/core/rules/paths';
 import { encodeJsonLine } from '@tuckloft/core/streams/json-lines';
 import { z } from 'zod';
 import { createBackgroundTask } from '../background-task';
-import { readJsonFile, removeTree, withOpenFile } from '../disk/disk-files';
+import { readJsonFile, withOpenFile } from '../disk/disk-files';
 import type { Reservation } from '../quota/quota';
 import { STAGING_DIRECTORY } from '../storage/layout';
+import { removeStagedTree } from '../storage/remove-staged-tree';
 import type { StorageServices } from '../storage-services';
 import type { UploadDestination } from './commit-upload';
 import { createStagedFile, type StagedFile } from './staged-file';
@@ -94,7 +95,10 @@ export function createUploadRegistry(services: StorageServices): UploadRegistry 
   }
 
   async function restoreUpload(path: string): Promise<boolean> {
-    const progress = await readJsonFile(disk, path + PROGRESS_SUFFIX, progressSchema);
+    // An unreadable offset costs only that upload's confirmed chunks.
+    const progress = await readJsonFile(disk, path + PROGRESS_SUFFIX, progressSchema).catch(
+      () => null,
+    );
     if (!progress || uploads.has(progress.key)) return false;
     const { key, userId, sizeBytes, modifiedAt, confirmedOffset, lastActiveAtMs } = progress;
     const reservation = quota.restoreReservation(userId, sizeBytes);
@@ -141,7 +145,7 @@ export function createUploadRegistry(services: StorageServices): UploadRegistry 
         unusedPaths.delete(path);
         unusedPaths.delete(path + PROGRESS_SUFFIX);
       }
-      for (const path of unusedPaths) await removeTree(disk, path);
+      for (const path of unusedPaths) await removeStagedTree(services, path);
       expiry.start();
     },
     async stop() {

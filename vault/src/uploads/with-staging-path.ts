@@ -1,6 +1,6 @@
 import type { Caller } from '../access/gate';
-import { removeTree } from '../disk/disk-files';
 import { createStagingPath } from '../storage/layout';
+import { removeStagedTree } from '../storage/remove-staged-tree';
 import type { StorageServices } from '../storage-services';
 
 /** Holds `sizeBytes` of quota and a staging path while `operation` runs, for a write that cannot resume. */
@@ -19,8 +19,6 @@ export async function withStagingPath<Result>(
     throw error;
   } finally {
     reservation.release();
-    await removeTree(disk, stagingPath).catch((err: unknown) =>
-      logger.warn({ err }, 'staged content left until the next start-up'),
-    );
+    await removeStagedTree({ disk, logger }, stagingPath);
   }
 }
