@@ -2,6 +2,7 @@ import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { createMemoryDisk } from '@tuckloft/dev/stand-ins/memory-disk';
+import { createMemoryDirectory } from '@tuckloft/dev/stand-ins/memory-tree';
 import { removeTree } from '@tuckloft/vault/disk/disk-files';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
@@ -73,6 +74,24 @@ describe('scanning', () => {
     await scanDisk();
 
     expect(await shared.listFiles()).toMatchObject([{ path: '/New' }, { path: '/New/a.jpg', id }]);
+  });
+
+  it('reads a new file that has the former inode, the size and the time of another', async () => {
+    const root = createMemoryDirectory();
+    const sharedDirectory = createMemoryDirectory();
+    root.children.set('Shared', sharedDirectory);
+    const { shared, disk, scanDisk } = await startTestFileStore(cleanup, {
+      disk: createMemoryDisk({ root }),
+    });
+    const { modifiedAt } = await shared.uploadFile('/a.raw', 'first');
+
+    await writeOutsideFile(disk, '/Shared/b.raw', 'other', Date.parse(modifiedAt));
+    const nodes = [...sharedDirectory.children.values()];
+    const inodes = nodes.map(({ inode }) => inode);
+    for (const node of nodes) node.inode = inodes.pop() ?? '';
+    await scanDisk();
+
+    expect((await shared.getFile('/b.raw')).contentHash).toBe(hashContent('other'));
   });
 
   it('follows a change of letter case on a case-insensitive disk', async () => {

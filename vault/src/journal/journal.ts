@@ -96,6 +96,8 @@ export function createJournal(parts: JournalParts): Journal {
   async function isAppendComplete(append: Append): Promise<boolean> {
     if ((await getAppliedBytes(append.spaceId)) >= append.offset + append.length) return true;
     if (!(await disk.stat(append.path))) return false;
+    // A killed process may have left the append in the system's cache, where it is not yet a commit.
+    await withOpenFile(disk, append.path, 'write', (file) => file.flush());
     return (await hashDiskFile(parts, append.path, { range: append })) === append.contentHash;
   }
 

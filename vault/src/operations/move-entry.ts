@@ -1,5 +1,7 @@
+import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { getParentPath, joinPath } from '@tuckloft/core/rules/paths';
 import { createMissingContentError } from '../catalog/content';
+import type { FileIndex } from '../catalog/file-index';
 import { createFileId, withLocation } from '../catalog/new-entries';
 import { chooseLocation, prepareFolder } from '../catalog/placement';
 import type { StoredFile } from '../catalog/stored-file';
@@ -22,13 +24,26 @@ export async function moveEntry(
   if (!isLeavingSharedSpace || services.gate.requireUser(caller).role === 'owner')
     return renameEntry(context, operation);
 
+  const copiedSignature = await getSubtreeSignature(services.index, source);
   // Only the owner may take shared files away for good, so a member's move leaves them in the trash.
   const commitWithTrash: OperationContext['commit'] = (planCopy) =>
     commit(async (transaction) => {
-      await planTrash(context, transaction, operation);
+      const trashedFile = await planTrash(context, transaction, operation);
+      // What was added or edited during the copy would be in the trash only.
+      if ((await getSubtreeSignature(services.index, trashedFile)) !== copiedSignature) {
+        throw new TuckloftError(
+          'conflict',
+          `"${source.name}" changed while it was being moved. Try again`,
+        );
+      }
       return planCopy(transaction);
     });
   return copyEntry({ ...context, commit: commitWithTrash }, { ...operation, parentPath });
+}
+
+async function getSubtreeSignature(index: FileIndex, root: StoredFile): Promise<string> {
+  const entries = [root, ...(await loadDescendants(index, root))];
+  return entries.map(({ id, version }) => `${id}.${version}`).join();
 }
 
 function renameEntry(

@@ -45,7 +45,10 @@ async function hashChange(
   const [movedFile] = change.fileId
     ? []
     : await listFilesWithSameInode(services, folder.spaceId, change.entry);
-  if (movedFile) return { ...change, contentHash: movedFile.contentHash };
+  // A copied or remounted disk has new inodes, so a file that is still in place has not moved.
+  if (movedFile && !(await statEntry(services, movedFile))) {
+    return { ...change, contentHash: movedFile.contentHash };
+  }
   try {
     const diskPath = joinPath(folder.diskPath, change.entry.name);
     return { ...change, contentHash: await hashDiskFile(services, diskPath, { signal }) };
