@@ -1,4 +1,4 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SAMPLE_PASSWORD, SAMPLE_USERNAME } from '@tuckloft/dev/remote-apps/sample-server';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
@@ -10,6 +10,7 @@ import { FilesDriver } from '../support/files-driver';
 import { addRemoteApp, startSshServer } from '../support/remote-servers/remote-app-fixture';
 import { openRemoteAppsScreen } from '../support/remote-servers/remote-apps-driver';
 import { createTarget } from '../support/remote-servers/remote-target';
+import { expectVisible } from '../support/screen-assertions';
 import { startTestSystem } from '../support/system-fixture';
 
 const fileCleanup = createCleanupStack();
@@ -86,6 +87,24 @@ it('manages the files of a storage source in the file browser', async () => {
   await files.chooseAction('plan #2.txt', 'Delete');
   await app.pressDialogButton('Delete');
   await expect.poll(() => readdir(rootDirectory)).toEqual([]);
+});
+
+it('opens a storage source from Files, and returns through its folders with Back', async () => {
+  const { port, rootDirectory } = await startSshServer(cleanup);
+  await mkdir(join(rootDirectory, 'Plans'));
+  await addRemoteApp(system, createTarget({ type: 'sftp', port }), 'Shed');
+  const { app, remoteApps } = await openRemoteAppsScreen(cleanup, stack, system);
+  await app.openTab('Files');
+  await app.getButton(/^Device and space/).click();
+  await app.chooseMenuItem('Shed · SFTP');
+  await remoteApps.signInToEntry();
+  await new FilesDriver(app, system).openFolder('Plans');
+
+  await app.getButton('Back').click();
+  await app.getHeading('Shed').waitFor();
+  await app.getButton('Back').click();
+
+  await expectVisible(app.getHeading('Files'));
 });
 
 it('leads from a refused connection and a wrong password to a working terminal', async () => {

@@ -1,49 +1,35 @@
 import type { SpaceLocation } from '@tuckloft/core/client/node-directory';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../kit/Badge';
-import { Icon } from '../../kit/Icon';
-import { Text } from '../../kit/Text';
-import { Touchable } from '../../kit/Touchable';
-import { radii, sizes, spacing } from '../../theme/metrics';
-import { useRemoteSourceLinks } from '../remote-apps/use-remote-source-links';
+import { spacing } from '../../theme/metrics';
+import { useRemoteSourceItems } from '../remote-apps/use-remote-source-items';
 import { SpaceCapsule } from '../spaces/SpaceCapsule';
-import { HorizontalStrip } from './browser/HorizontalStrip';
 
 interface LocationBarProps {
   location: SpaceLocation;
   onSelectSpace(spaceId: string): void;
 }
 
-/** The space switcher, followed by the remote storage that the node reaches. */
+/** The space switcher. Its menu also lists the remote storage that the node reaches. */
 export function LocationBar({ location, onSelectSpace }: LocationBarProps) {
-  const remoteSources = useRemoteSourceLinks(location.node.id);
+  const remoteSourceItems = useRemoteSourceItems(location.node.id);
   return (
-    <HorizontalStrip>
-      <SpaceCapsule selection={location} onSelect={onSelectSpace} />
+    <View style={styles.bar}>
+      <SpaceCapsule selection={location} extraItems={remoteSourceItems} onSelect={onSelectSpace} />
       {location.space.access === 'read' && (
         <View>
           <Badge icon="show" label="View only" />
         </View>
       )}
-      {remoteSources.map(({ id, name, icon, open }) => (
-        <Touchable key={id} onPress={open} style={styles.source}>
-          <Icon name={icon} size={18} color="muted" />
-          <Text variant="detailStrong" color="muted" numberOfLines={1}>
-            {name}
-          </Text>
-        </Touchable>
-      ))}
-    </HorizontalStrip>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  source: {
+  bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.capsule,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
   },
 });

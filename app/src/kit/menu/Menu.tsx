@@ -62,10 +62,11 @@ export function Menu({ title, items, anchor, onClose }: MenuProps) {
 }
 
 function MenuRow({ item, onClose }: { item: MenuItem; onClose(): void }) {
+  const fullLabel = item.detail ? `${item.label} · ${item.detail}` : item.label;
   return (
     <Touchable
       role="menuitem"
-      aria-label={item.isChecked ? `${item.label}, selected` : item.label}
+      aria-label={item.isChecked ? `${fullLabel}, selected` : fullLabel}
       onPress={() => {
         onClose();
         item.onPress();
@@ -75,9 +76,16 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose(): void }) {
       {item.icon && (
         <Icon name={item.icon} size={20} color={item.isDestructive ? 'danger' : 'muted'} />
       )}
-      <Text color={item.isDestructive ? 'danger' : 'text'} numberOfLines={2} style={styles.label}>
-        {item.label}
-      </Text>
+      <View style={styles.label}>
+        <Text color={item.isDestructive ? 'danger' : 'text'} numberOfLines={item.detail ? 1 : 2}>
+          {item.label}
+        </Text>
+        {item.detail ? (
+          <Text variant="detail" color="muted">
+            {item.detail}
+          </Text>
+        ) : null}
+      </View>
       {item.isChecked && <Icon name="check" size={20} color="accent" />}
     </Touchable>
   );

@@ -5,6 +5,8 @@ import { useRequiredContext } from '../use-required-context';
 
 export interface MenuItem {
   label: string;
+  /** A muted second line. */
+  detail?: string;
   icon?: IconName;
   /** Set on every item of a single choice. */
   isChecked?: boolean;

@@ -1,42 +1,54 @@
 import { hasErrorCode } from '@tuckloft/core/contract/errors';
 import type { RemoteSession } from '@tuckloft/core/remote-apps/remote-app-service';
-import { ROOT_PATH } from '@tuckloft/core/rules/paths';
+import { isWithinPath, ROOT_PATH } from '@tuckloft/core/rules/paths';
 import { useMemo } from 'react';
 import { ErrorState } from '../../../kit/ErrorState';
-import type { ScreenProps } from '../../../navigation/screen-params';
+import type { ScreenParams, ScreenProps } from '../../../navigation/screen-params';
 import { useAppNavigation } from '../../../navigation/use-app-navigation';
 import { usePlatform } from '../../../platform/use-platform';
 import { FileBrowser } from '../../files/browser/FileBrowser';
+import { showFolderScreen } from '../../files/browser/show-folder-screen';
 import { SessionFailure } from '../session/SessionFailure';
 import { SessionGate } from '../session/SessionGate';
 import { createRemoteSource } from './remote-source';
 
-export function RemoteFilesScreen({ route }: ScreenProps<'RemoteFiles'>) {
+export function RemoteFilesScreen({ navigation, route }: ScreenProps<'RemoteFiles'>) {
   const { nodeId, remoteAppId, path = ROOT_PATH } = route.params;
+
+  function showFolder(folderPath: string) {
+    showFolderScreen<ScreenParams['RemoteFiles']>(navigation, {
+      name: route.name,
+      params: { nodeId, remoteAppId, path: folderPath },
+      isDescendant: isWithinPath(folderPath, path),
+      matchesParams: (candidate) =>
+        candidate?.remoteAppId === remoteAppId && (candidate.path ?? ROOT_PATH) === folderPath,
+    });
+  }
+
   return (
     <SessionGate nodeId={nodeId} remoteAppId={remoteAppId}>
-      {(session) => <RemoteFileBrowser session={session} path={path} />}
+      {(session) => <RemoteFileBrowser session={session} path={path} onNavigate={showFolder} />}
     </SessionGate>
   );
 }
 
-function RemoteFileBrowser({ session, path }: { session: RemoteSession; path: string }) {
+interface RemoteFileBrowserProps {
+  session: RemoteSession;
+  path: string;
+  onNavigate(path: string): void;
+}
+
+function RemoteFileBrowser({ session, path, onNavigate }: RemoteFileBrowserProps) {
   const { remoteApp } = session;
   const { localFiles } = usePlatform().files;
-  const { pushScreen, goBack } = useAppNavigation();
+  const { goBack } = useAppNavigation();
   const source = useMemo(() => createRemoteSource(session, localFiles), [session, localFiles]);
 
   return (
     <FileBrowser
       source={source}
       path={path}
-      onNavigate={(newPath) =>
-        pushScreen('RemoteFiles', {
-          nodeId: remoteApp.nodeId,
-          remoteAppId: remoteApp.id,
-          path: newPath,
-        })
-      }
+      onNavigate={onNavigate}
       onExit={goBack}
       renderError={(error, retry) =>
         hasErrorCode(error, 'not_found', 'forbidden') ? (
