@@ -1,4 +1,4 @@
-import { mkdir, symlink, writeFile } from 'node:fs/promises';
+import { mkdir, stat, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTreeWatcher } from '@tuckloft/agent/disk/directory-watcher';
 import { toDiskError } from '@tuckloft/agent/disk/disk-errors';
@@ -14,6 +14,16 @@ const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);
 
 const EXT4_TYPE = 0xef53;
+
+describe.skipIf(process.platform === 'win32')('directory modes', () => {
+  it.each(['/Private', '/Copies', '/.tuckloft'])('closes %s to other users', async (path) => {
+    const directory = await createTemporaryDirectory(cleanup);
+
+    await createNodeDisk(directory).createDirectory(path);
+
+    expect((await stat(join(directory, path))).mode & 0o777).toBe(0o700);
+  });
+});
 
 describe('symbolic links', () => {
   it('does not open a file that is a link', async () => {

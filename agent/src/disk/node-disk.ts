@@ -3,8 +3,9 @@ import { mkdir, readdir, rename, rmdir, statfs, unlink } from 'node:fs/promises'
 import { join, resolve, sep } from 'node:path';
 import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
-import { foldCase, splitPath } from '@tuckloft/core/rules/paths';
+import { foldCase, getParentPath, ROOT_PATH, splitPath } from '@tuckloft/core/rules/paths';
 import type { Disk, DiskEntry, DiskStat } from '@tuckloft/vault/disk/disk';
+import { SHARED_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import { flushDirectory } from '../cli/local/flush-directory';
 import { hasSystemCode, ignoreMissingPath } from '../cli/local/system-errors';
 import { createTreeWatcher, watchSingleDirectory } from './directory-watcher';
@@ -59,9 +60,14 @@ async function listDirectory(systemPath: string): Promise<DiskEntry[]> {
   return entries;
 }
 
-async function createDirectory(systemPath: string): Promise<void> {
+/** Closes every top-level directory except the shared space to the computer's other users. */
+function getDirectoryMode(path: string): number {
+  return getParentPath(path) === ROOT_PATH && path !== SHARED_DIRECTORY ? 0o700 : 0o777;
+}
+
+async function createDirectory(systemPath: string, mode: number): Promise<void> {
   try {
-    await mkdir(systemPath);
+    await mkdir(systemPath, { mode });
   } catch (error) {
     if (statPath(systemPath)?.kind !== 'directory') throw error;
   }
@@ -111,7 +117,8 @@ export function createNodeDisk(storageDirectory: string): Disk {
       withDiskErrors(async () => toDiskVolume(await statfs(rootPath), process.platform)),
     stat: (path) => withDiskErrors(() => statPath(toSystemPath(path))),
     listDirectory: (path) => withDiskErrors(() => listDirectory(toSystemPath(path))),
-    createDirectory: (path) => withDiskErrors(() => createDirectory(toSystemPath(path))),
+    createDirectory: (path) =>
+      withDiskErrors(() => createDirectory(toSystemPath(path), getDirectoryMode(path))),
     openFile: (path, mode) => withDiskErrors(() => openNodeFile(toSystemPath(path), mode)),
     rename: (fromPath, toPath) =>
       withDiskErrors(() => renameWithoutReplacing(toSystemPath(fromPath), toSystemPath(toPath))),
