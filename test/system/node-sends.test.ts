@@ -194,11 +194,17 @@ describe('a permit', () => {
     const connection = connections.getConnection(node.id);
 
     async function admitUpload(
-      overrides: { id?: string; path?: string; permit?: string } = {},
+      overrides: { id?: string; path?: string; permit?: string; dedupeScope?: 'space' } = {},
     ): Promise<void> {
-      const { path = '/Inbox/a.txt', ...input } = overrides;
+      const { path = '/Inbox/a.txt', dedupeScope, ...input } = overrides;
       const uploads = [
-        { uploadId: randomUUID(), path, sizeBytes: 1, modifiedAt: new Date().toISOString() },
+        {
+          uploadId: randomUUID(),
+          path,
+          dedupeScope,
+          sizeBytes: 1,
+          modifiedAt: new Date().toISOString(),
+        },
       ];
       const { results } = await connection.call('POST /spaces/:id/uploads', {
         id,
@@ -222,6 +228,14 @@ describe('a permit', () => {
     await expect(
       connection.call('POST /permits/folders', { permit, path: '/Other' }),
     ).rejects.toMatchObject(forbidden);
+  });
+
+  it('allows no search for equal content outside its folder', async () => {
+    const { admitUpload } = await connectPermitHolder(await startTestSystem(cleanup, hub));
+
+    await expect(admitUpload({ dedupeScope: 'space' })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
   });
 
   it('allows no reading', async () => {

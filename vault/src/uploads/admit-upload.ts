@@ -35,9 +35,10 @@ function checkDestination(
 ): void {
   if (request.path === ROOT_PATH)
     throw new TuckloftError('invalid_path', 'Enter a name for the file');
-  // A permit adds files below its folder; `base` could name a file anywhere in the space.
-  const isEditByPermit = caller.devicePublicKey !== peerPublicKey && request.base !== undefined;
-  if (isEditByPermit || !isWithinPath(getParentPath(request.path), parentPath)) {
+  // A permit covers one folder. `base` could edit, and `dedupeScope` reveal, a file outside it.
+  const usesPermit = caller.devicePublicKey !== peerPublicKey;
+  const reachesWholeSpace = request.base !== undefined || request.dedupeScope === 'space';
+  if ((usesPermit && reachesWholeSpace) || !isWithinPath(getParentPath(request.path), parentPath)) {
     throw new TuckloftError('forbidden');
   }
 }
