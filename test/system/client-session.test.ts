@@ -57,6 +57,15 @@ describe('a refused token', () => {
     expect(getSession(device)).toMatchObject({ status: 'signedOut', expiredEmail: device.email });
   });
 
+  it("erases the account's secrets", async () => {
+    const device = await startTestDevice(cleanup, hub);
+    await device.account.secureStore.setItem('router', 'password');
+
+    await signOutRemotely(device);
+
+    await expect.poll(() => [...device.secureStore.items.keys()]).toEqual([]);
+  });
+
   it('keeps the queue for that account alone', async () => {
     const { device, agent, privateSpaceId } = await startTestSystem(cleanup, hub);
     await agent.stop();

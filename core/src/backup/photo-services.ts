@@ -27,7 +27,7 @@ export async function openPhotoServices(
     unsubscribe();
     await backup.close();
     await previews.close();
-    if (reason === 'signOut') await previews.clear();
+    if (reason !== 'shutdown') await previews.clear();
   });
   return { backup, previews };
 }

@@ -12,7 +12,7 @@ import type { ClientParts } from './client-parts';
 import type { FileReader } from './file-reader';
 import type { NodeDirectory } from './node-directory';
 
-/** Only `signOut` erases the account's database and secrets. */
+/** `tokenRefused` erases the account's secrets, and `signOut` also its database. */
 export type CloseReason = 'signOut' | 'tokenRefused' | 'shutdown';
 
 /** Everything that exists while one user is signed in. Features are built on it. */
@@ -33,7 +33,7 @@ export interface Account extends Pick<
   hub: HubClient;
   /** Holds the replica's `files` table. Features add their tables with `migrateDatabase`. */
   database: SqlDatabase;
-  /** Scoped to this installation and account. Signing out erases every key written through it. */
+  /** Scoped to this installation and account. The session's end erases every key written here. */
   secureStore: SecureStore;
   nodes: NodeDirectory;
   connections: ConnectionManager;

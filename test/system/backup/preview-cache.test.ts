@@ -66,4 +66,10 @@ describe('the preview cache', () => {
     await device.client.signOut();
     expect(phone.previewStore.items.size).toBe(0);
   });
+
+  it('is erased when the hub ends the session', async () => {
+    const { phone, device } = await startWithCachedThumbnails();
+    await device.account.hub.call('POST /auth/sign-out', {});
+    await expect.poll(() => phone.previewStore.items.size).toBe(0);
+  });
 });
