@@ -1,6 +1,7 @@
 import { CONTROL_SOCKET_PATH } from '@tuckloft/core/contract/control/hub-methods';
 import { RELAY_SOCKET_PATH } from '@tuckloft/core/contract/hub/session-routes';
 import type { Clock } from '@tuckloft/core/ports/clock';
+import { redactEmails, serializeError } from '@tuckloft/core/rules/log-redaction';
 import type { Logger } from 'pino';
 import { Registry } from 'prom-client';
 import { createAccessControl } from './access/access-control';
@@ -15,7 +16,6 @@ import { MIGRATIONS } from './database/migration-list';
 import { createFileHandlers } from './files/file-handlers';
 import { startHttpServer } from './http/http-server';
 import type { HubContext } from './hub-context';
-import { serializeError } from './logging/serialize-error';
 import { createSmtpMailer } from './mail/mailer';
 import { createBackgroundTasks } from './maintenance/background-tasks';
 import { startMaintenance } from './maintenance/maintenance-schedule';
@@ -79,7 +79,9 @@ async function createContext(
   addShutdownStep: AddShutdownStep,
 ): Promise<HubContext> {
   const { settings, clock, metrics = new Registry() } = parts;
-  const logger = parts.logger.child({}, { serializers: { err: serializeError } });
+  // An SMTP server quotes the recipient in its refusal.
+  const serializers = { err: (error: unknown) => serializeError(error, redactEmails) };
+  const logger = parts.logger.child({}, { serializers });
   const database = await openDatabase(settings, addShutdownStep);
   const { bus, rateLimiter } = await openSharedState(settings, logger, addShutdownStep);
   const mailer = createSmtpMailer(settings);

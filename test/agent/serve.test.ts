@@ -1,5 +1,6 @@
-import { readdir, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createNodeDisk } from '@tuckloft/agent/disk/node-disk';
 import { openAgentLog } from '@tuckloft/agent/serve/agent-log';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
@@ -114,4 +115,18 @@ it('keeps a bounded number of log files', async () => {
   await log.close();
 
   expect(await readdir(join(directory, 'logs'))).toHaveLength(5);
+});
+
+it('logs the cause of a disk error without the name of the file', async () => {
+  const directory = await createTemporaryDirectory(cleanup);
+  const log = openAgentLog(directory);
+
+  await createNodeDisk(directory)
+    .openFile('/Private/my diagnosis.pdf', 'read')
+    .catch((err: unknown) => log.logger.warn({ err }, 'read failed'));
+  await log.close();
+
+  const text = await readFile(join(directory, 'logs/agent.log'), 'utf8');
+  expect(text).toContain('ENOENT');
+  expect(text).not.toContain('diagnosis');
 });

@@ -21,6 +21,8 @@ test.each([
   ['a query string', { url: `wss://hub.example/relay?ticket=${SECRET}` }],
   ['the cause of an error', { err: new Error('outer', { cause: new Error(`Basic ${SECRET}`) }) }],
   ['a file path', { path: `/Documents/${SECRET}.txt` }],
+  ['a path in an error', { err: new Error(`cannot open /Documents/my ${SECRET}.txt`) }],
+  ['a quoted name in an error', { err: new Error(`"${SECRET}.txt" was edited`) }],
 ])('the log leaves out %s', async (_description, fields) => {
   const text = await formatEntry(fields);
 

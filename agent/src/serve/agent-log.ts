@@ -1,10 +1,17 @@
 import { join } from 'node:path';
 import type { Logger } from '@tuckloft/core/ports/logger';
+import { redactPaths, serializeError } from '@tuckloft/core/rules/log-redaction';
 import { pino } from 'pino';
 import { createStream } from 'rotating-file-stream';
 import { describeError } from '../cli/local/system-errors';
 
 const ROTATED_FILE_COUNT = 4;
+
+/** System and decoder errors name the file, which may be in somebody's private space. */
+const SERIALIZERS = {
+  err: (error: unknown) => serializeError(error, redactPaths),
+  reason: redactPaths,
+};
 
 export interface AgentLog {
   logger: Logger;
@@ -24,7 +31,7 @@ export function openAgentLog(
   // A log that cannot be written must not stop the node.
   stream.on('error', (error) => console.error(`tuckloft: ${describeError(error)}`));
   return {
-    logger: pino({ base: null }, stream),
+    logger: pino({ base: null, serializers: SERIALIZERS }, stream),
     close: () => new Promise((resolve) => stream.end(() => resolve())),
   };
 }

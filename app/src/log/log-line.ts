@@ -1,4 +1,5 @@
-const REDACTED = '[redacted]';
+import { REDACTED, redactPaths } from '@tuckloft/core/rules/log-redaction';
+
 const MAX_LINE_LENGTH = 1_000;
 
 /** Fields that hold credentials, or the names of people and files. */
@@ -43,7 +44,7 @@ function serializeFields(fields: Record<string, unknown>): string {
 
 function describeError(error: Error) {
   const type = 'code' in error ? `${error.name} ${String(error.code)}` : error.name;
-  return { type, message: error.message, cause: error.cause };
+  return { type, message: redactPaths(error.message), cause: error.cause };
 }
 
 function redactText(text: string): string {
