@@ -57,12 +57,12 @@ describe('signed-in devices', () => {
     expect((await client.call('GET /account/devices', {})).devices).toHaveLength(1);
   });
 
-  it('gives a key that two people used to the later one', async () => {
+  it('leaves a key with its holder when another person signs in with it', async () => {
     const { owner, node, addMember } = await createHousehold();
     const member = await addMember('read');
     const { publicKey } = await signInPhone(owner.email);
     await signInPhone(member.email, publicKey);
-    expect(listKeyHolders(node, publicKey)).toEqual([member.email]);
+    expect(listKeyHolders(node, publicKey)).toEqual([owner.email]);
   });
 });
 

@@ -31,11 +31,13 @@ async function listUsers(
     order: ['createdAt'],
     transaction,
   });
-  // When two people have signed in on one installation, its key speaks for the later one.
-  const latestDevices = [...new Map(devices.map((device) => [device.publicKey, device])).values()];
+  // A sign-in does not prove its key, so naming another person's key must not take it from them.
+  const keyHolders = devices.filter(
+    (device) => devices.find(({ publicKey }) => publicKey === device.publicKey) === device,
+  );
   return users.map((user) => ({
     ...user,
-    devices: latestDevices.flatMap(({ userId, publicKey, name }) =>
+    devices: keyHolders.flatMap(({ userId, publicKey, name }) =>
       publicKey && userId === user.userId ? [{ publicKey, name }] : [],
     ),
   }));
