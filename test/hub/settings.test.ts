@@ -21,6 +21,10 @@ it('takes the default port from PUBLIC_URL', () => {
   expect(parseHubSettings({ ...REQUIRED, PUBLIC_URL: 'http://localhost:8123' }).port).toBe(8123);
 });
 
+it('serves STUN on the UDP port with the number of PORT by default', () => {
+  expect(parseHubSettings({ ...REQUIRED, PORT: '8123' }).stunPort).toBe(8123);
+});
+
 it('lifts a relay limit that is set to 0', () => {
   const { relayBytesPerSecond } = parseHubSettings({
     ...REQUIRED,

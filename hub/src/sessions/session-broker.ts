@@ -37,7 +37,7 @@ function rethrowTimeoutAsOffline(cause: unknown): never {
 export function createSessionBroker(
   { clock, nodeGateway }: HubContext,
   relay: Relay,
-  stunUrl: string | null,
+  stunUrl: string,
 ): HubSessionBroker {
   async function listDirectRoutes({ node }: SessionGrant): Promise<Route[]> {
     const { urls } = await nodeGateway.callNode(node.id, 'listDirectUrls', {}, NODE_CALL_OPTIONS);

@@ -20,11 +20,12 @@ interface Sessions {
 /** Starts everything that joins two devices: signalling, STUN and the relay. */
 export async function startSessions(context: HubContext): Promise<Sessions> {
   const { settings, access, database, logger } = context;
-  const stunServer =
-    settings.stunPort === null
-      ? null
-      : await startStunServer({ host: settings.stunHost, port: settings.stunPort, logger });
-  const stunUrl = stunServer && `stun:${new URL(settings.publicUrl).hostname}:${stunServer.port}`;
+  const stunServer = await startStunServer({
+    host: settings.stunHost,
+    port: settings.stunPort,
+    logger,
+  });
+  const stunUrl = `stun:${new URL(settings.publicUrl).hostname}:${stunServer.port}`;
   const accounts = createRelayAccounts(context);
   const relay = createRelay({ ...context, instanceUrl: settings.instanceUrl, accounts });
   const broker = createSessionBroker(context, relay, stunUrl);
@@ -62,7 +63,7 @@ export async function startSessions(context: HubContext): Promise<Sessions> {
     },
     handleRelayUpgrade: relay.handleUpgrade,
     async close() {
-      await Promise.all([relay.close(), stunServer?.close()]);
+      await Promise.all([relay.close(), stunServer.close()]);
     },
   };
 }

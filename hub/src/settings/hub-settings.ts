@@ -105,6 +105,7 @@ const environmentSchema = variablesSchema.superRefine((variables, context) => {
 function toSettings(variables: Variables) {
   const { APPLE_BUNDLE_ID: bundleId, APPLE_ROOT_CERTIFICATES: rootCertificates } = variables;
   const { GOOGLE_PACKAGE_NAME: packageName, GOOGLE_PUBLIC_KEY: publicKey } = variables;
+  const port = variables.PORT ?? Number(new URL(variables.PUBLIC_URL).port || DEFAULT_PORT);
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
@@ -117,9 +118,9 @@ function toSettings(variables: Variables) {
     /** An origin with a wildcard first label, under which each remote web app is framed. */
     appsUrl: variables.APPS_URL ?? null,
     host: variables.HOST,
-    port: variables.PORT ?? Number(new URL(variables.PUBLIC_URL).port || DEFAULT_PORT),
+    port,
     stunHost: variables.STUN_HOST ?? variables.HOST,
-    stunPort: variables.STUN_PORT ?? null,
+    stunPort: variables.STUN_PORT ?? port,
     redisUrl: variables.REDIS_URL ?? null,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     corsOrigins: variables.CORS_ORIGINS,
