@@ -1,6 +1,7 @@
 import { getParentPath, joinPath, ROOT_PATH, splitPath } from '@tuckloft/core/rules/paths';
 import { collectBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { toString } from 'uint8arrays';
+import { allocUnsafe } from 'uint8arrays/alloc';
 import type { z } from 'zod';
 import type { Disk, DiskFile, DiskStat } from './disk';
 
@@ -43,7 +44,7 @@ export async function* readBlocks(
   endOffset: number,
 ): ByteStream {
   for (let offset = startOffset; offset < endOffset;) {
-    const buffer = new Uint8Array(Math.min(DISK_BLOCK_BYTES, endOffset - offset));
+    const buffer = allocUnsafe(Math.min(DISK_BLOCK_BYTES, endOffset - offset));
     const byteCount = await file.read(buffer, offset);
     if (byteCount === 0) return;
     offset += byteCount;
@@ -122,9 +123,11 @@ export async function createDirectories(
 
 export async function removeTree(disk: Disk, path: string): Promise<void> {
   if ((await disk.stat(path))?.kind === 'directory') {
+    const errors: unknown[] = [];
     for (const { name } of await disk.listDirectory(path)) {
-      await removeTree(disk, joinPath(path, name));
+      await removeTree(disk, joinPath(path, name)).catch((error: unknown) => errors.push(error));
     }
+    if (errors.length > 0) throw errors[0];
   }
   await disk.remove(path);
 }
