@@ -8,6 +8,7 @@ import { Text } from '../../kit/Text';
 import { Touchable } from '../../kit/Touchable';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { spacing } from '../../theme/metrics';
+import { HealthLine } from '../health/HealthLine';
 import { formatIndexing, formatStorageUse, getStorageLimit, isNearlyFull } from './node-summary';
 import { NodeStatusLine } from './NodeStatusLine';
 
@@ -43,6 +44,7 @@ export function DeviceRow({ node }: DeviceRowProps) {
           <Text variant="caption" color="muted" numberOfLines={2} isTabular>
             {captionParts.filter(Boolean).join(' · ')}
           </Text>
+          <HealthLine node={node} />
           {node.health.indexing && (
             <Text variant="caption" color="accent" isTabular>
               {formatIndexing(node.health.indexing)}

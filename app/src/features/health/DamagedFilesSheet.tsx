@@ -8,7 +8,7 @@ import { FormRow } from '../../kit/FormRow';
 import { Notice } from '../../kit/Notice';
 import { Sheet } from '../../kit/Sheet';
 import { Text } from '../../kit/Text';
-import { getSpaceLabel } from '../spaces/space-selection';
+import { getNumberedSpaceLabel } from '../spaces/space-selection';
 import { useDamagedFiles } from './health-queries';
 
 interface DamagedFilesSheetProps {
@@ -67,6 +67,6 @@ function DamagedFileList({ node, files, otherCount }: DamagedFileListProps) {
 /** "Private › Photos › 2026" */
 function describeFolder(node: StorageNode, { spaceId, path }: FileEntry): string {
   const space = node.spaces.find(({ id }) => id === spaceId);
-  const spaceLabels = space ? [getSpaceLabel(space)] : [];
+  const spaceLabels = space ? [getNumberedSpaceLabel({ node, space })] : [];
   return [...spaceLabels, ...splitPath(getParentPath(path))].join(' › ');
 }

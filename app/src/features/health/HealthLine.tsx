@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../account/use-now';
 import { Icon } from '../../kit/Icon';
 import { Text } from '../../kit/Text';
+import { useNodes } from '../../queries/nodes';
 import { spacing } from '../../theme/metrics';
 import { countCopies, listHealthProblems, summarizeHealth } from './node-health';
 
@@ -23,13 +24,18 @@ interface HealthLineProps {
 export function HealthLine({ node }: HealthLineProps) {
   const nowMs = useNow();
   const [problem] = listHealthProblems(node, nowMs);
+  const sources = useNodes().nodes.filter(({ mirrorNodeId }) => mirrorNodeId === node.id);
+  const sourceNames = sources.map(({ name }) => name).join(', ');
+  const hasOwnFiles = node.spaceUsage.some(({ fileCount }) => fileCount > 0);
+  const summary =
+    sourceNames && !hasOwnFiles ? `Second copy of ${sourceNames}` : summarizeHealth(node, nowMs);
   const healthyKind = countCopies(node) === 2 ? 'twoCopies' : 'oneCopy';
   const { icon, iconColor, textColor } = APPEARANCES[problem?.tone ?? healthyKind];
   return (
     <View style={styles.line}>
       <Icon name={icon} size={ICON_SIZE} color={iconColor} />
       <Text variant="caption" color={textColor} isTabular style={styles.text}>
-        {problem?.title ?? summarizeHealth(node, nowMs)}
+        {problem?.title ?? summary}
       </Text>
     </View>
   );

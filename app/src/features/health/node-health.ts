@@ -92,7 +92,9 @@ export function listHealthProblems(node: NodeCondition, nowMs: number): HealthPr
       message: 'The disk may be failing.',
     });
   }
-  return [...problems, ...listCopyProblems(node, nowMs)];
+  return [...problems, ...listCopyProblems(node, nowMs)].sort(
+    (left, right) => Number(right.tone === 'danger') - Number(left.tone === 'danger'),
+  );
 }
 
 /** A second copy counts once it has been complete. */

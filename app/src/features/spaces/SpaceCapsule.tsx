@@ -1,5 +1,5 @@
 import { NodeCapsule } from './NodeCapsule';
-import { getLocationLabel, getSpaceLabel } from './space-selection';
+import { getLocationLabel, getNumberedSpaceLabel } from './space-selection';
 import { useSpaceMenu, type SpaceMenuOptions } from './use-space-menu';
 
 /** Shows the selected node and space, and opens the menu that changes them. */
@@ -10,7 +10,7 @@ export function SpaceCapsule(props: SpaceMenuOptions) {
   return (
     <NodeCapsule
       node={selection.node}
-      detail={getSpaceLabel(selection.space)}
+      detail={getNumberedSpaceLabel(selection)}
       label={`Device and space: ${getLocationLabel(selection)}`}
       onPress={openSpaceMenu}
     />

@@ -10,9 +10,15 @@ export function getSpaceIcon(space: Pick<Space, 'kind'>): 'lock' | 'people' {
   return space.kind === 'private' ? 'lock' : 'people';
 }
 
+/** A promoted mirror can have two spaces of one kind, and the second is "Private 2". */
+export function getNumberedSpaceLabel({ node, space }: SpaceLocation): string {
+  const index = listSpaces(node, space.kind).findIndex(({ id }) => id === space.id);
+  return index > 0 ? `${getSpaceLabel(space)} ${index + 1}` : getSpaceLabel(space);
+}
+
 /** "Attic laptop · Private" */
 export function getLocationLabel({ node, space }: SpaceLocation): string {
-  return `${node.name} · ${getSpaceLabel(space)}`;
+  return `${node.name} · ${getNumberedSpaceLabel({ node, space })}`;
 }
 
 /** Lists the spaces of `node`, starting with the one of `firstKind`. */

@@ -1,4 +1,4 @@
-import type { Space, SpaceKind } from '@tuckloft/core/contract/models/space';
+import type { Space } from '@tuckloft/core/contract/models/space';
 import type { StorageNode } from '@tuckloft/core/contract/models/storage-node';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,9 @@ import type { ScreenProps } from '../../../navigation/screen-params';
 import { useNode, useRefreshNodes } from '../../../queries/nodes';
 import { spacing } from '../../../theme/metrics';
 import { ConnectionBadge } from '../../connection/ConnectionBadge';
-import { getSpaceIcon, getSpaceLabel, listSpaces } from '../../spaces/space-selection';
+import { HealthNotices } from '../../health/HealthNotices';
+import { HealthTile } from '../../health/HealthTile';
+import { getNumberedSpaceLabel, getSpaceIcon, listSpaces } from '../../spaces/space-selection';
 import { MissingNodeScreen } from '../MissingNodeScreen';
 import { NodeStatusLine } from '../NodeStatusLine';
 import { StorageTile } from '../storage/StorageTile';
@@ -23,13 +25,14 @@ export function DeviceDetailScreen({ route }: ScreenProps<'DeviceDetail'>) {
   const { nodeId } = route.params;
   const node = useNode(nodeId);
   const refreshNodes = useRefreshNodes();
-  const [spaceKind, setSpaceKind] = useState<SpaceKind>('private');
+  const [spaceId, setSpaceId] = useState<string>();
   if (!node) return <MissingNodeScreen nodeId={nodeId} />;
 
-  const [space] = listSpaces(node, spaceKind);
-  const spaceOptions = listSpaces(node).map((each) => ({
-    value: each.kind,
-    label: getSpaceLabel(each),
+  const spaces = listSpaces(node);
+  const space = spaces.find(({ id }) => id === spaceId) ?? spaces[0];
+  const spaceOptions = spaces.map((each) => ({
+    value: each.id,
+    label: getNumberedSpaceLabel({ node, space: each }),
     icon: getSpaceIcon(each),
   }));
 
@@ -49,20 +52,26 @@ export function DeviceDetailScreen({ route }: ScreenProps<'DeviceDetail'>) {
         <ConnectionBadge nodeId={node.id} />
       </View>
       <View style={styles.controls}>
+        <HealthNotices node={node} />
         {node.health.indexing && <IndexingProgress indexing={node.health.indexing} />}
         {space && (
           <SegmentedControl
             label="Space"
             options={spaceOptions}
-            value={space.kind}
-            onChange={setSpaceKind}
+            value={space.id}
+            onChange={setSpaceId}
           />
         )}
-        <Text variant="caption" color="muted" isCentered style={styles.spaceNote}>
-          {describeSpace(node, space)}
-        </Text>
-        <NodeTiles node={node} space={space} />
-        <StorageTile node={node} space={space} />
+        {!node.isReadOnly && (
+          <>
+            <Text variant="caption" color="muted" isCentered style={styles.spaceNote}>
+              {describeSpace(node, space)}
+            </Text>
+            <NodeTiles node={node} space={space} />
+            <HealthTile node={node} />
+            <StorageTile node={node} space={space} />
+          </>
+        )}
       </View>
     </Screen>
   );

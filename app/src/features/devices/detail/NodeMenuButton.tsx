@@ -32,10 +32,12 @@ export function NodeMenuButton({ node }: NodeMenuButtonProps) {
   }
 
   async function confirmRemoval() {
+    const mirrorWarning = node.mirrorNodeId
+      ? ' If it is lost, first make its second copy the main device.'
+      : '';
     const isConfirmed = await dialogs.confirm({
       title: `Remove ${node.name}?`,
-      message:
-        'You and its members can no longer open it, and backups to it stop. Nothing on its disk is deleted: pair it again to get everything back.',
+      message: `You and its members can no longer open it, and backups to it stop. Nothing on its disk is deleted: pair it again to get everything back.${mirrorWarning}`,
       confirmLabel: 'Remove',
       isDestructive: true,
     });

@@ -37,7 +37,7 @@ export function CopyStatus({ node, mirror }: CopyStatusProps) {
         <Text color="muted" isCentered isTabular>
           {mirror
             ? describeSecondCopy(node, nowMs)
-            : 'If its disk fails, the files are gone. A copy on another computer repairs damage and can take over.'}
+            : 'A copy on another computer repairs damage, and takes over if this disk fails.'}
         </Text>
       </View>
       {error && <Notice tone="warning" message={error} />}
