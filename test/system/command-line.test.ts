@@ -1,7 +1,9 @@
 import { mkdir, readdir, readFile, stat, symlink, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { createNodeDisk } from '@tuckloft/agent/disk/node-disk';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { describe, expect, it } from 'vitest';
+import { flipFirstByte } from '../support/disk-tree';
 import { generateEmail } from '../support/hub-fixture';
 import { buildTestPrograms, createCommandLine, startBuiltSystem } from '../support/program-fixture';
 import { setUpSystemSuite } from '../support/system-suite';
@@ -86,6 +88,15 @@ describe('put and get', () => {
       'a.txt': 'new',
       'b.txt': 'same',
     });
+  });
+
+  it('put --replace repairs a damaged copy instead of skipping it', async () => {
+    await putTree({ 'a.txt': 'same' }, 'repair');
+    await flipFirstByte(createNodeDisk(privateDirectory), '/repair/a.txt');
+
+    await putTree({ 'a.txt': 'same' }, 'repair', '--replace');
+
+    expect(await readTexts(join(privateDirectory, 'repair'))).toEqual({ 'a.txt': 'same' });
   });
 
   it('put merges two Unicode spellings of a name only when the bytes are equal', async () => {

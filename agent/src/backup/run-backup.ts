@@ -51,7 +51,7 @@ export async function runBackup(localPath: string, remotePath: string): Promise<
   });
 }
 
-/** Asks the node about every file, since the user may erase the card as soon as the command succeeds. */
+/** Has the node read every file, since the user may erase the card as soon as the command succeeds. */
 async function sendWithRetries(
   account: Account,
   spaceId: string,
@@ -68,6 +68,7 @@ async function sendWithRetries(
       spaceId,
       signal: new AbortController().signal,
       recheckDepth: 'all',
+      check: 'read',
       retriesAllFailures: true,
       onProgress({ sentFileCount, sentBytes, fraction }) {
         sent = {

@@ -5,6 +5,9 @@ import type { LedgerAsset } from './asset-ledger';
 import type { BackupContext } from './backup-context';
 import type { ItemOutcome } from './item-ledger';
 
+/** Whether the node compares the size and time of its copy, or hashes every byte again. */
+export type LookupCheck = 'stat' | 'read';
+
 export type PartLookup = HashLookup & { isDurable: boolean };
 
 /** Asks the node about each part of a hashed asset. Concurrent calls share requests. */
@@ -12,7 +15,7 @@ export type ContentLookup = (asset: LedgerAsset) => Promise<PartLookup[]>;
 
 export function createContentLookup(
   context: Pick<BackupContext, 'getSpaceConnection'>,
-  { spaceId, check, signal }: { spaceId: string; check: 'stat' | 'read'; signal: AbortSignal },
+  { spaceId, check, signal }: { spaceId: string; check: LookupCheck; signal: AbortSignal },
 ): ContentLookup {
   const lookUpHash = createBatcher(MAX_BATCH_SIZE, async (id, contentHashes: string[]) => {
     const { results, isDurable } = await context

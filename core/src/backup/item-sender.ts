@@ -14,7 +14,7 @@ import { buildDigestStatements, sumSizeBytes, type LedgerAsset } from './asset-l
 import { createAssetReader, READ_TIMEOUT_MS } from './asset-reader';
 import type { BackupContext } from './backup-context';
 import { getDestinationDirectory, type BackupPlan } from './backup-plan';
-import { createContentLookup, getItemOutcome } from './content-lookup';
+import { createContentLookup, getItemOutcome, type LookupCheck } from './content-lookup';
 import type { ItemOutcome } from './item-ledger';
 
 /** A group id derives from the main part's hash, so that parts sent by different installs pair up. */
@@ -23,6 +23,7 @@ const GROUP_ID_NAMESPACE = 'c0d5f3a6-6a0e-4b53-9d55-0f6f1f0f7a42';
 interface ItemSenderOptions {
   spaceId: string;
   plan: BackupPlan;
+  check: LookupCheck;
   signal: AbortSignal;
   queueStatements(statements: SqlStatement[]): void;
 }
@@ -38,7 +39,7 @@ export interface SendOptions {
 export function createItemSender(context: BackupContext, senderOptions: ItemSenderOptions) {
   const { spaceId, plan, queueStatements } = senderOptions;
   const reader = createAssetReader(context, plan.source);
-  const lookUpContent = createContentLookup(context, { ...senderOptions, check: 'stat' });
+  const lookUpContent = createContentLookup(context, senderOptions);
   const runningUploads = new Map<string, Promise<string>>();
 
   async function uploadContent(

@@ -4,7 +4,7 @@ import { openSavedValue } from '../database/saved-value';
 import { MAX_BATCH_SIZE } from '../rules/limits';
 import { findAssetsByKey } from './asset-ledger';
 import type { BackupContext } from './backup-context';
-import { createContentLookup, getItemOutcome } from './content-lookup';
+import { createContentLookup, getItemOutcome, type LookupCheck } from './content-lookup';
 import { buildOutcomeStatement, listRecheckKeys, type ItemScope } from './item-ledger';
 
 const RECHECKS_PER_PASS = 2_000;
@@ -20,7 +20,7 @@ export type RecheckDepth = 'due' | 'oldest' | 'all';
 export async function recheckItems(
   context: BackupContext,
   scope: ItemScope,
-  { depth, signal }: { depth: RecheckDepth; signal: AbortSignal },
+  { depth, check, signal }: { depth: RecheckDepth; check: LookupCheck; signal: AbortSignal },
 ): Promise<void> {
   const { database, clock } = context;
   const { spaceId, sourceId } = scope;
@@ -38,7 +38,7 @@ export async function recheckItems(
     maxCount: isFullCheck ? Number.MAX_SAFE_INTEGER : RECHECKS_PER_PASS,
   });
 
-  const lookUpContent = createContentLookup(context, { spaceId, check: 'stat', signal });
+  const lookUpContent = createContentLookup(context, { spaceId, check, signal });
   for (const batchKeys of splitIntoBatches(assetKeys, MAX_BATCH_SIZE)) {
     const assets = await findAssetsByKey(database, batchKeys);
     const statements = assets.map(async (asset) => {

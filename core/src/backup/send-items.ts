@@ -12,6 +12,7 @@ import {
 } from './asset-ledger';
 import type { BackupContext } from './backup-context';
 import type { BackupPlan } from './backup-plan';
+import type { LookupCheck } from './content-lookup';
 import { buildOutcomeStatement } from './item-ledger';
 import { createItemSender } from './item-sender';
 import { createLedgerWriter } from './ledger-writer';
@@ -22,6 +23,7 @@ const ITEMS_IN_FLIGHT = 128;
 export interface SendItemsOptions {
   spaceId: string;
   plan: BackupPlan;
+  check: LookupCheck;
   progress: ProgressTracker;
   signal: AbortSignal;
   /** While true, no further item is started. */

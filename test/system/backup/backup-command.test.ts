@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+import { createNodeDisk } from '@tuckloft/agent/disk/node-disk';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { mapBytesByName, readStoredPhotos } from '../../support/backup-fixture';
+import { mapBytesByName, PHOTO_DIRECTORY, readStoredPhotos } from '../../support/backup-fixture';
 import { createCleanupStack } from '../../support/cleanup-stack';
+import { flipFirstByte } from '../../support/disk-tree';
 import { startTestHub } from '../../support/hub-fixture';
 import { buildTestPrograms, startBuiltSystem } from '../../support/program-fixture';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
@@ -62,6 +64,15 @@ describe('tuckloft backup', () => {
     await runBackup(directory, 'attic:shared');
     expect((await runBackup(directory, 'attic:shared')).stdout).toBe(
       'Verified 1 file. Sent 0 files (0 B).\n',
+    );
+  });
+
+  it('sends a file again whose copy is damaged under the same size and time', async () => {
+    const { directory } = await createCard({ 'd.CR3': 1_000 });
+    await runBackup(directory, 'attic:private');
+    await flipFirstByte(createNodeDisk(system.privateDirectory), `/${PHOTO_DIRECTORY}/d.CR3`);
+    expect((await runBackup(directory, 'attic:private')).stdout).toBe(
+      'Verified 1 file. Sent 1 file (1 KB).\n',
     );
   });
 

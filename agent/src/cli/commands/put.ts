@@ -45,16 +45,17 @@ function createTask(
       const isUnchanged =
         replacedFile?.sizeBytes === entry.sizeBytes &&
         replacedFile.contentHash === (await hashLocalFile(entry.localPath));
-      if (isUnchanged) return { state: 'skipped' };
       const { file, isDuplicate } = await account.uploader.uploadFile(
         {
           spaceId,
           path,
           source: createFileSource(entry.localPath),
           resumeKey: `${account.installId}:${resolve(entry.localPath)}`,
-          base: replacedFile
-            ? { fileId: replacedFile.id, version: replacedFile.version }
-            : undefined,
+          // Without a base, the node reads its copy of an unchanged file, and repairs it if need be.
+          base:
+            replacedFile && !isUnchanged
+              ? { fileId: replacedFile.id, version: replacedFile.version }
+              : undefined,
         },
         {
           onProgress(confirmedBytes) {
