@@ -3,10 +3,8 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { ContentSource } from '@tuckloft/core/gateway/content-gateway';
-import {
-  createLoopbackGateway,
-  REQUEST_HEAD_TIMEOUT_MS,
-} from '@tuckloft/core/gateway/loopback-gateway';
+import { REQUEST_HEAD_TIMEOUT_MS } from '@tuckloft/core/gateway/http-head';
+import { createLoopbackGateway } from '@tuckloft/core/gateway/loopback-gateway';
 import { streamBytes } from '@tuckloft/core/streams/byte-stream';
 import { listenOnLoopback } from '@tuckloft/dev/stand-ins/loopback-tcp';
 import { afterEach, describe, expect, it } from 'vitest';

@@ -2,8 +2,11 @@ import { concat } from 'uint8arrays/concat';
 import { fromString } from 'uint8arrays/from-string';
 import { toString } from 'uint8arrays/to-string';
 import { TuckloftError } from '../contract/errors';
+import type { Clock } from '../ports/clock';
 import type { ByteStream } from '../streams/byte-stream';
+import type { TcpConnection } from './loopback-tcp';
 
+export const REQUEST_HEAD_TIMEOUT_MS = 10_000;
 const MAX_HEAD_BYTES = 32 * 1024;
 const HEAD_TERMINATOR = '\r\n\r\n';
 const REQUEST_LINE_PATTERN = /^([A-Z-]+) (\S+) HTTP\/1\.[01]$/;
@@ -47,7 +50,7 @@ export async function* prependBytes(
 }
 
 /** Reads one HTTP/1.x request head. Throws when it is malformed, too large or incomplete. */
-export async function readRequestHead(incoming: ByteStream): Promise<RequestHead> {
+async function readRequestHead(incoming: ByteStream): Promise<RequestHead> {
   const iterator = incoming[Symbol.asyncIterator]();
   let receivedBytes: Uint8Array = new Uint8Array();
   while (receivedBytes.byteLength < MAX_HEAD_BYTES) {
@@ -72,4 +75,10 @@ export function encodeResponseHead(status: number, headers: HttpHeaders): Uint8A
   // The reason phrase is optional, but the space before it is not.
   const head = [`HTTP/1.1 ${status} `, ...headerLines].join('\r\n');
   return fromString(head + HEAD_TERMINATOR, 'latin1');
+}
+
+/** Closes `connection` when its head has not arrived after `REQUEST_HEAD_TIMEOUT_MS`. */
+export function receiveRequestHead(connection: TcpConnection, clock: Clock): Promise<RequestHead> {
+  const cancelTimeout = clock.setTimeout(connection.close, REQUEST_HEAD_TIMEOUT_MS);
+  return readRequestHead(connection.incoming).finally(cancelTimeout);
 }

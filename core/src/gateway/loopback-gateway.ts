@@ -2,15 +2,13 @@ import type { Clock } from '../ports/clock';
 import type { Logger } from '../ports/logger';
 import type { ContentGateway } from './content-gateway';
 import { createContentRegistry } from './content-registry';
-import { encodeResponseHead, getHeader, readRequestHead } from './http-head';
+import { encodeResponseHead, getHeader, receiveRequestHead } from './http-head';
 import {
   LOOPBACK_HOST,
   type ListenOnLoopback,
   type LoopbackListener,
   type TcpConnection,
 } from './loopback-tcp';
-
-export const REQUEST_HEAD_TIMEOUT_MS = 10_000;
 
 interface LoopbackGatewayParts {
   listenOnLoopback: ListenOnLoopback;
@@ -24,8 +22,7 @@ export function createLoopbackGateway(parts: LoopbackGatewayParts): ContentGatew
   const registry = createContentRegistry();
 
   async function serveConnection(connection: TcpConnection) {
-    const cancelTimeout = clock.setTimeout(connection.close, REQUEST_HEAD_TIMEOUT_MS);
-    const head = await readRequestHead(connection.incoming).finally(cancelTimeout);
+    const head = await receiveRequestHead(connection, clock);
     const rangeHeader = getHeader(head.headers, 'range') ?? null;
     const { status, headers, body } = await registry.handleRequest(
       { method: head.method, urlPath: head.target, rangeHeader },

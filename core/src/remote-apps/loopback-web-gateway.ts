@@ -4,11 +4,10 @@ import { v4 as createUuid } from 'uuid';
 import { TuckloftError } from '../contract/errors';
 import {
   encodeResponseHead,
-  readRequestHead,
+  receiveRequestHead,
   type HttpHeaders,
   type RequestHead,
 } from '../gateway/http-head';
-import { REQUEST_HEAD_TIMEOUT_MS } from '../gateway/loopback-gateway';
 import { LOOPBACK_HOST, type ListenOnLoopback, type TcpConnection } from '../gateway/loopback-tcp';
 import type { Clock } from '../ports/clock';
 import type { Logger } from '../ports/logger';
@@ -50,8 +49,7 @@ export async function startLoopbackWebGateway(
   const origin = `http://${LOOPBACK_HOST}:${listener.port}`;
 
   async function serveConnection(connection: TcpConnection): Promise<void> {
-    const cancelTimeout = parts.clock.setTimeout(connection.close, REQUEST_HEAD_TIMEOUT_MS);
-    const head = await readRequestHead(connection.incoming).finally(cancelTimeout);
+    const head = await receiveRequestHead(connection, parts.clock);
     const headers = Object.fromEntries(head.headers);
     const cookies = headers.cookie?.split(/;\s*/) ?? [];
 

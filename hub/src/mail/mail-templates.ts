@@ -1,3 +1,4 @@
+import { formatNumber } from '@tuckloft/core/format/format-count';
 import type { MailContent } from './mailer';
 
 // Subjects hold no text that a user chose, and only the sign-in subject holds a number.
@@ -57,9 +58,7 @@ export function composeRecoveryInviteMail(invitation: {
 
 export function composeDamageMail(nodeName: string, damagedFileCount: number): MailContent {
   const files =
-    damagedFileCount === 1
-      ? 'a damaged file'
-      : `${damagedFileCount.toLocaleString('en')} damaged files`;
+    damagedFileCount === 1 ? 'a damaged file' : `${formatNumber(damagedFileCount)} damaged files`;
   return composeMail(
     'Tuckloft found damaged files',
     `"${nodeName}" has ${files} that it has not been able to repair. Its disk may be failing.`,

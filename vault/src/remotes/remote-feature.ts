@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@tuckloft/core/async/split-into-batches';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import {
   shellEventSchema,
@@ -135,7 +136,7 @@ export function createRemoteFeature(context: VaultContext): RemoteFeature {
 }
 
 async function* encodeListing(files: RemoteFile[]): ByteStream {
-  for (let index = 0; index < files.length; index += MAX_PAGE_SIZE) {
-    yield concat(files.slice(index, index + MAX_PAGE_SIZE).map(encodeJsonLine));
+  for (const batch of splitIntoBatches(files, MAX_PAGE_SIZE)) {
+    yield concat(batch.map(encodeJsonLine));
   }
 }

@@ -13,7 +13,7 @@ import {
 import { streamBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { v4 as createUuid } from 'uuid';
 import type { RemoteStat, RemoteStorage } from './remote-connector';
-import { limitChunkDelay, limitDuration, RESPONSE_TIMEOUT_MS } from './remote-timeouts';
+import { limitChunkDelay, withRemoteTimeout, RESPONSE_TIMEOUT_MS } from './remote-timeouts';
 
 const CLEANUP_DELAYS_MS = [0, 250, 1_000, 4_000];
 
@@ -44,7 +44,7 @@ export function createRemoteFiles(
   signal: AbortSignal,
 ): RemoteFiles {
   async function listFiles(path: string): Promise<RemoteFile[]> {
-    const entries = await limitDuration(
+    const entries = await withRemoteTimeout(
       storage.listDirectory(path, signal),
       RESPONSE_TIMEOUT_MS,
       clock,
@@ -56,7 +56,7 @@ export function createRemoteFiles(
   }
 
   function statPath(path: string): Promise<RemoteStat | null> {
-    return limitDuration(storage.statPath(path, signal), RESPONSE_TIMEOUT_MS, clock);
+    return withRemoteTimeout(storage.statPath(path, signal), RESPONSE_TIMEOUT_MS, clock);
   }
 
   async function getFile(path: string): Promise<RemoteFile> {

@@ -2,7 +2,7 @@ import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import type { RemoteTarget } from '@tuckloft/core/contract/node/remote-routes';
 import type { CancelTimer, Clock } from '@tuckloft/core/ports/clock';
 import type { RemoteClient, RemoteConnector } from './remote-connector';
-import { CONNECT_TIMEOUT_MS, limitDuration } from './remote-timeouts';
+import { CONNECT_TIMEOUT_MS, withRemoteTimeout } from './remote-timeouts';
 
 export const IDLE_TIMEOUT_MS = 15 * 60_000;
 /** A web app's session holds its cookies, so closing it signs the user out of that app. */
@@ -71,7 +71,7 @@ export function createRemoteSessions(connector: RemoteConnector, clock: Clock): 
 
   async function verifyClient(client: RemoteClient, signal: AbortSignal) {
     try {
-      await limitDuration(client.verifyConnection(signal), CONNECT_TIMEOUT_MS, clock);
+      await withRemoteTimeout(client.verifyConnection(signal), CONNECT_TIMEOUT_MS, clock);
     } catch (error) {
       if (!hasErrorCode(error, 'not_found')) throw error;
       throw new TuckloftError('remote_failed', 'That folder was not found. Check the path');

@@ -1,3 +1,4 @@
+import { withTimeout } from '@tuckloft/core/async/with-timeout';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { Clock } from '@tuckloft/core/ports/clock';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
@@ -8,18 +9,13 @@ export const CONNECT_TIMEOUT_MS = 8_000;
 export const RESPONSE_TIMEOUT_MS = 60_000;
 
 /** Rejects with `remote_timeout` when `promise` has not settled after `timeoutMs`. */
-export function limitDuration<Result>(
+export function withRemoteTimeout<Result>(
   promise: Promise<Result>,
   timeoutMs: number,
   clock: Clock,
 ): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const cancelTimer = clock.setTimeout(
-      () => reject(new TuckloftError('remote_timeout')),
-      timeoutMs,
-    );
-    promise.finally(cancelTimer).then(resolve, reject);
-  });
+  const createTimeoutError = () => new TuckloftError('remote_timeout');
+  return withTimeout(promise, { clock, timeoutMs, createTimeoutError });
 }
 
 /** Fails with `remote_timeout` when `stream` takes over `RESPONSE_TIMEOUT_MS` for one chunk. */
@@ -28,7 +24,7 @@ export function limitChunkDelay(stream: ByteStream, clock: Clock): ByteStream {
     [Symbol.asyncIterator]() {
       const iterator = stream[Symbol.asyncIterator]();
       return {
-        next: () => limitDuration(iterator.next(), RESPONSE_TIMEOUT_MS, clock),
+        next: () => withRemoteTimeout(iterator.next(), RESPONSE_TIMEOUT_MS, clock),
         return: iterator.return?.bind(iterator),
       };
     },

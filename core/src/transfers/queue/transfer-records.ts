@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { splitIntoBatches } from '../../async/split-into-batches';
 import type { CancelTimer, Clock } from '../../ports/clock';
 import type { Logger } from '../../ports/logger';
 import type { SqlDatabase } from '../../ports/sql-database';
@@ -59,11 +60,10 @@ export function createTransferRecords(parts: {
     if (ids.length === 0 && tasks.length === 0) return;
     unsavedIds.clear();
     try {
-      const statements = [buildDeleteStatement(ids.filter((id) => !records.has(id)))];
-      for (let index = 0; index < ids.length; index += SAVE_PAGE_SIZE) {
-        statements.push(buildSaveStatement(findRecords(ids.slice(index, index + SAVE_PAGE_SIZE))));
-      }
-      await database.runBatch(statements);
+      await database.runBatch([
+        buildDeleteStatement(ids.filter((id) => !records.has(id))),
+        ...splitIntoBatches(findRecords(ids), SAVE_PAGE_SIZE).map(buildSaveStatement),
+      ]);
     } catch (error) {
       for (const id of ids) unsavedIds.add(id);
       for (const task of tasks) afterSaveTasks.push(task);
