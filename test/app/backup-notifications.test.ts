@@ -7,12 +7,12 @@ import {
 } from '@tuckloft/app/src/features/notifications/backup-notifications';
 import type { Notifier } from '@tuckloft/app/src/features/notifications/notifier';
 import { systemClock } from '@tuckloft/core/ports/clock';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { createTestLogger } from '../support/test-logger';
 
 const START_MS = Date.UTC(2027, 0, 10);
-const DAY_MS = 24 * 60 * 60_000;
 
 async function startWatching() {
   const { logger } = createTestLogger('app');

@@ -2,10 +2,8 @@ import { formatRelativeTime } from '@tuckloft/app/src/format/format-date';
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import { formatCount } from '@tuckloft/core/format/format-count';
 import { formatDuration, formatPlaybackTime } from '@tuckloft/core/format/format-duration';
+import { HOUR_MS, MINUTE_MS } from '@tuckloft/core/rules/durations';
 import { expect, test } from 'vitest';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 test.each([
   [0, '0 B'],

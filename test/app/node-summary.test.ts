@@ -1,5 +1,6 @@
 import { formatPresence, formatStorageUse } from '@tuckloft/app/src/features/devices/node-summary';
 import { listStorageShares } from '@tuckloft/app/src/features/devices/storage/storage-breakdown';
+import { DAY_MS, HOUR_MS } from '@tuckloft/core/rules/durations';
 import { expect, test } from 'vitest';
 
 const nowMs = new Date(2027, 0, 20, 12).getTime();
@@ -18,11 +19,11 @@ test('a node that left more than two minutes ago is offline since that time', ()
 });
 
 test('a node that left days ago is offline since that date', () => {
-  expect(formatOfflinePresence(3 * 24 * 3_600_000)).toBe('Offline since 17 Jan 2027');
+  expect(formatOfflinePresence(3 * DAY_MS)).toBe('Offline since 17 Jan 2027');
 });
 
 test('a cached node is only last seen online while the hub is unreachable', () => {
-  const node = { status: 'online' as const, lastSeenAt: new Date(nowMs - 3_600_000).toISOString() };
+  const node = { status: 'online' as const, lastSeenAt: new Date(nowMs - HOUR_MS).toISOString() };
 
   expect(formatPresence(node, { nowMs, isStale: true })).toBe('Last seen online');
 });

@@ -1,6 +1,6 @@
 import type { NodeHealth } from '@tuckloft/core/contract/models/node-status';
+import { DAY_MS, MINUTE_MS } from '@tuckloft/core/rules/durations';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
-import { DAY_MS, MINUTE_MS } from '@tuckloft/hub/maintenance/durations';
 import { expect, it } from 'vitest';
 import { buildNodeReport } from '../support/scripted-node';
 import { setUpHubSuite } from './hub-suite';

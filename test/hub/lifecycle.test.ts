@@ -1,5 +1,5 @@
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
-import { DAY_MS } from '@tuckloft/hub/maintenance/durations';
 import { describe, expect, it } from 'vitest';
 import { createHubDatabaseUrl, startTestHub } from '../support/hub-fixture';
 import { listNodes, setUpHubSuite } from './hub-suite';

@@ -1,5 +1,5 @@
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { ACCESS_LEASE_MS } from '@tuckloft/core/rules/limits';
-import { DAY_MS } from '@tuckloft/hub/maintenance/durations';
 import { describe, expect, it } from 'vitest';
 import { generateEmail } from '../support/hub-fixture';
 import { buildNodeReport } from '../support/scripted-node';

@@ -1,6 +1,6 @@
 import type { Receipt } from '@tuckloft/core/contract/hub/plan-routes';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { createTestStore, type TestPurchase } from '@tuckloft/dev/stand-ins/test-store';
-import { DAY_MS } from '@tuckloft/hub/maintenance/durations';
 import { describe, expect, it } from 'vitest';
 import { createTestClock } from '../support/test-clock';
 import { setUpHubSuite } from './hub-suite';

@@ -1,5 +1,5 @@
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { CODE_LIFETIME_MS } from '@tuckloft/core/rules/limits';
-import { DAY_MS } from '@tuckloft/hub/maintenance/durations';
 import { RATE_LIMITS } from '@tuckloft/hub/rate-limits/rate-limiter';
 import { describe, expect, it } from 'vitest';
 import { generateEmail } from '../support/hub-fixture';

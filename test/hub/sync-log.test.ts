@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@tuckloft/hub/maintenance/durations';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { describe, expect, it } from 'vitest';
 import { createEntryTree } from '../support/entry-tree';
 import type { TestAccount } from '../support/hub-fixture';

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { createEntryTree } from './entry-tree';
 
 const NEWEST_TIME_MS = Date.UTC(2026, 11, 28, 12);
-const SPAN_MS = 12 * 365 * 24 * 60 * 60_000;
+const SPAN_MS = 12 * 365 * DAY_MS;
 
 /** The entries of twelve years of photos. Every tenth item is a video stamped in UTC. */
 export function createLargeLibrary(spaceId: string, itemCount: number): FileEntry[] {

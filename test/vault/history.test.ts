@@ -1,3 +1,4 @@
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { MAX_NAME_BYTES, RETENTION_MS } from '@tuckloft/core/rules/limits';
 import { TRASH_PAGE_SIZE } from '@tuckloft/vault/history/list-trash';
 import { SPACES_DIRECTORY } from '@tuckloft/vault/storage/layout';
@@ -8,8 +9,6 @@ import { SHARED_SPACE_ID, startTestFileStore, WRITER } from '../support/file-sto
 
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);
-
-const DAY_MS = 24 * 60 * 60_000;
 
 async function startStoreWithFile() {
   const store = await startTestFileStore(cleanup);

@@ -6,8 +6,9 @@ import {
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import type { Account } from '@tuckloft/core/client/account';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 
-const MAX_AGE_MS = 14 * 24 * 60 * 60_000;
+const MAX_AGE_MS = 14 * DAY_MS;
 /** Android cannot read back an AsyncStorage value of about 2 MB or more. */
 export const MAX_CACHE_LENGTH = 500_000;
 

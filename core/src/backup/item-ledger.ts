@@ -1,8 +1,8 @@
 import type { AssetLimitation, AssetType } from '../ports/backup-source';
 import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
+import { HOUR_MS } from '../rules/durations';
 import { RETRY_DELAYS_MS } from '../rules/limits';
 
-const HOUR_MS = 60 * 60_000;
 export const RECHECK_INTERVAL_MS = 24 * HOUR_MS;
 
 /**

@@ -1,5 +1,6 @@
 import { hasErrorCode } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
+import { DAY_MS } from '../rules/durations';
 import { runAbortableTasks } from './abortable-tasks';
 import { hashAsset, isRevisionCurrent } from './asset-digests';
 import {
@@ -12,7 +13,6 @@ import { createAssetReader } from './asset-reader';
 import type { BackupContext } from './backup-context';
 import type { BackupPlan } from './backup-plan';
 
-const DAY_MS = 24 * 60 * 60_000;
 const HASHES_IN_FLIGHT = 4;
 
 type IdentifiedSource = Pick<BackupPlan, 'sourceId' | 'source'>;

@@ -1,3 +1,5 @@
+import { DAY_MS } from './durations';
+
 /** Unit of confirmation and resume for transfers. */
 export const CHUNK_BYTES = 8 * 1024 * 1024;
 /** Delay before each retry of a failed chunk. */
@@ -9,7 +11,7 @@ export const ACCESS_LEASE_MS = 30_000;
 /** Lifetime of sign-in codes and pairing codes. */
 export const CODE_LIFETIME_MS = 10 * 60_000;
 /** Time for which trashed files and replaced versions are kept. */
-export const RETENTION_MS = 30 * 24 * 60 * 60_000;
+export const RETENTION_MS = 30 * DAY_MS;
 
 export const MAX_NAME_BYTES = 255;
 export const MAX_PATH_BYTES = 1024;

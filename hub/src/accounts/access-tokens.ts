@@ -1,8 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
+import { DAY_MS, MINUTE_MS } from '@tuckloft/core/rules/durations';
 import type { SignedInIdentity } from '../http/route-handlers';
 import type { HubContext } from '../hub-context';
-import { DAY_MS, MINUTE_MS } from '../maintenance/durations';
 import type { DeviceRecord } from './account-models';
 
 /** A token expires when it has not been used for this long. */

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { literal, Op } from 'sequelize';
 import { loadUser } from '../accounts/users';
 import type { HubContext } from '../hub-context';
@@ -7,7 +8,6 @@ import {
   composeOfflineMail,
 } from '../mail/mail-templates';
 import type { MailContent } from '../mail/mailer';
-import { DAY_MS } from '../maintenance/durations';
 import type { NodeRecord } from '../nodes/node-models';
 
 const OFFLINE_ALERT_DELAY_MS = DAY_MS;

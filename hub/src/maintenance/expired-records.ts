@@ -1,10 +1,10 @@
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { RETENTION_MS } from '@tuckloft/core/rules/limits';
 import { Op } from 'sequelize';
 import { TOKEN_IDLE_LIFETIME_MS } from '../accounts/access-tokens';
 import { signOutDevice } from '../accounts/sign-out';
 import type { HubContext } from '../hub-context';
 import { pruneEvents } from '../sync/sync-log';
-import { DAY_MS } from './durations';
 
 /** For this long an expired code is refused as expired, and after it as unknown. */
 const EXPIRED_CODE_RETENTION_MS = 7 * DAY_MS;

@@ -1,8 +1,8 @@
 import { sleep } from '@tuckloft/core/ports/clock';
+import { MINUTE_MS } from '@tuckloft/core/rules/durations';
 import { sweepNodeHealth } from '../health/health-alerts';
 import type { HubContext } from '../hub-context';
 import { endNoticePeriods } from '../members/erase-notices';
-import { MINUTE_MS } from './durations';
 import {
   deleteAbandonedNodes,
   deleteExpiredCodes,

@@ -1,9 +1,9 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { Op } from 'sequelize';
 import { loadUser } from '../accounts/users';
 import type { HubContext } from '../hub-context';
 import { composeEraseNoticeMail } from '../mail/mail-templates';
-import { DAY_MS } from '../maintenance/durations';
 import { changeGrant } from './grants';
 import type { GrantRecord } from './member-models';
 

@@ -1,13 +1,13 @@
 import type { StorageManifest } from '@tuckloft/core/contract/control/hub-methods';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { Access, Invite } from '@tuckloft/core/contract/models/membership';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { Op, type Transaction } from 'sequelize';
 import type { AccessChange } from '../access/access-changes';
 import { generateShortCode } from '../access/secret-codes';
 import type { UserRecord } from '../accounts/account-models';
 import type { HubContext } from '../hub-context';
 import { composeRecoveryInviteMail } from '../mail/mail-templates';
-import { DAY_MS } from '../maintenance/durations';
 import { lockNode } from '../nodes/lock-node';
 import { createAttachment } from '../nodes/node-attachment';
 import type { NodeRecord } from '../nodes/node-models';

@@ -1,8 +1,8 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { Receipt } from '@tuckloft/core/contract/hub/plan-routes';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { loadUser } from '../accounts/users';
 import type { HubContext } from '../hub-context';
-import { DAY_MS } from '../maintenance/durations';
 import { verifyAppleReceipt } from './apple-receipts';
 import { verifyGoogleReceipt } from './google-receipts';
 import type { VerifiedPurchase } from './verified-purchase';

@@ -4,6 +4,7 @@ import type { Route } from '@tuckloft/core/contract/hub/session-routes';
 import { HEARTBEAT_TICK_MS } from '@tuckloft/core/link/heartbeat';
 import { generateIdentity } from '@tuckloft/core/link/identity';
 import type { SessionBroker } from '@tuckloft/core/routing/session-broker';
+import { HOUR_MS } from '@tuckloft/core/rules/durations';
 import { createMemorySecureStore } from '@tuckloft/dev/stand-ins/memory-secure-store';
 import { createSwitchableNetwork } from '@tuckloft/dev/stand-ins/switchable-network';
 import { afterEach, describe, expect, it, vi } from 'vitest';
@@ -212,7 +213,7 @@ it('keeps a working link through a long suspension of the process', async () => 
   const input = new PassThrough();
   const { body } = await openDuplexStream(connection, { body: input });
 
-  clock.advanceTime(8 * 60 * 60_000);
+  clock.advanceTime(8 * HOUR_MS);
   await runHeartbeatTicks(clock, 1);
   input.end('awake');
 

@@ -1,6 +1,7 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { historyRoutes } from '@tuckloft/core/contract/node/history-routes';
 import { getTimestamp } from '@tuckloft/core/ports/clock';
+import { HOUR_MS } from '@tuckloft/core/rules/durations';
 import { createBackgroundTask } from '../background-task';
 import { toFileEntry } from '../catalog/stored-file';
 import { createReserve } from '../storage/reserve';
@@ -12,7 +13,7 @@ import { listTrash } from './list-trash';
 import { getRetentionCutoff } from './retention';
 import { listVersions, restoreVersion } from './versions';
 
-const CLEANUP_INTERVAL_MS = 60 * 60_000;
+const CLEANUP_INTERVAL_MS = HOUR_MS;
 
 export function createHistoryFeature(
   services: StorageServices,

@@ -1,4 +1,5 @@
 import { sleep } from '@tuckloft/core/ports/clock';
+import { HOUR_MS } from '@tuckloft/core/rules/durations';
 import type { VaultContext } from '../vault-context';
 import { describePendingMedia, renderPendingPreviews } from './media-backlog';
 import { prunePreviewFiles } from './preview-files';
@@ -7,7 +8,7 @@ import type { PreviewRenderer } from './preview-renderer';
 /** Lets files that arrive together be described in one commit. */
 const BATCH_DELAY_MS = 250;
 const RETRY_DELAY_MS = 10_000;
-const PRUNE_INTERVAL_MS = 6 * 60 * 60_000;
+const PRUNE_INTERVAL_MS = 6 * HOUR_MS;
 
 /** Describes new media and renders its previews until `signal` aborts. */
 export async function runMediaBacklog(

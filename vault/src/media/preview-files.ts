@@ -1,5 +1,6 @@
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import { MAX_PREVIEW_BYTES, type PreviewSize } from '@tuckloft/core/contract/node/media-routes';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { getParentPath, joinPath } from '@tuckloft/core/rules/paths';
 import { collectBytes } from '@tuckloft/core/streams/byte-stream';
 import { v4 as createUuid } from 'uuid';
@@ -11,7 +12,7 @@ import type { VaultContext } from '../vault-context';
 export type PreviewKind = PreviewSize | 'frame';
 
 /** Screen previews are large and quick to render again, so they expire. Thumbnails stay. */
-export const SCREEN_PREVIEW_LIFETIME_MS = 30 * 24 * 60 * 60_000;
+export const SCREEN_PREVIEW_LIFETIME_MS = 30 * DAY_MS;
 const SHARD_NAME_LENGTH = 2;
 
 function getPreviewDirectory(context: VaultContext, spaceId: string): string {

@@ -1,12 +1,13 @@
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import type { RemoteTarget } from '@tuckloft/core/contract/node/remote-routes';
 import type { CancelTimer, Clock } from '@tuckloft/core/ports/clock';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import type { RemoteClient, RemoteConnector } from './remote-connector';
 import { CONNECT_TIMEOUT_MS, withRemoteTimeout } from './remote-timeouts';
 
 export const IDLE_TIMEOUT_MS = 15 * 60_000;
 /** A web app's session holds its cookies, so closing it signs the user out of that app. */
-const WEB_IDLE_TIMEOUT_MS = 24 * 60 * 60_000;
+const WEB_IDLE_TIMEOUT_MS = DAY_MS;
 
 export interface SessionKey {
   remoteAppId: string;

@@ -1,5 +1,6 @@
 import type { NodeHealth } from '@tuckloft/core/contract/models/node-status';
 import type { FileChange } from '@tuckloft/core/contract/models/sync-event';
+import { HOUR_MS } from '@tuckloft/core/rules/durations';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createBackgroundTask } from '../background-task';
@@ -12,7 +13,7 @@ import { indexChangedFiles, walkFolders, type ScanOptions, type ScanTarget } fro
 
 const MIN_SCAN_DELAY_MS = 300;
 const MAX_SCAN_DELAY_MS = 3_000;
-const FULL_SCAN_INTERVAL_MS = 60 * 60_000;
+const FULL_SCAN_INTERVAL_MS = HOUR_MS;
 const MIN_UNWATCHED_INTERVAL_MS = 30_000;
 const RETRY_DELAY_MS = 5_000;
 const HELD_RECHECK_INTERVAL_MS = 60_000;

@@ -1,12 +1,13 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { migrateDatabase, type Migration } from '@tuckloft/core/database/migrate-database';
 import type { NodeHandlers } from '@tuckloft/core/link/node-connection';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { isWithinPath } from '@tuckloft/core/rules/paths';
 import { v4 as createUuid } from 'uuid';
 import type { UploadGrant, UploadPermits, VaultContext } from '../vault-context';
 
 /** Long enough for a large folder between two computers that are rarely awake together. */
-export const PERMIT_LIFETIME_MS = 7 * 24 * 60 * 60_000;
+export const PERMIT_LIFETIME_MS = 7 * DAY_MS;
 
 const MIGRATIONS: Migration[] = [
   [

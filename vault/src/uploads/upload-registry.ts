@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@tuckloft/core/rules/durations';
 import { joinPath } from '@tuckloft/core/rules/paths';
 import { encodeJsonLine } from '@tuckloft/core/streams/json-lines';
 import { z } from 'zod';
@@ -11,9 +12,9 @@ import type { UploadDestination } from './commit-upload';
 import { createStagedFile, type StagedFile } from './staged-file';
 
 /** How long an idle upload keeps its confirmed chunks. */
-export const RESUMABLE_UPLOAD_LIFETIME_MS = 3 * 24 * 60 * 60_000;
+export const RESUMABLE_UPLOAD_LIFETIME_MS = 3 * DAY_MS;
 /** How long an idle upload without a confirmed chunk keeps its quota. */
-const EMPTY_UPLOAD_LIFETIME_MS = 60 * 60_000;
+const EMPTY_UPLOAD_LIFETIME_MS = HOUR_MS;
 const EXPIRY_INTERVAL_MS = 10 * 60_000;
 const PROGRESS_SUFFIX = '.json';
 

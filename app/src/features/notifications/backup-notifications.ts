@@ -2,12 +2,13 @@ import type { BackupState } from '@tuckloft/core/backup/backup-state';
 import { formatCount } from '@tuckloft/core/format/format-count';
 import type { Clock } from '@tuckloft/core/ports/clock';
 import type { Logger } from '@tuckloft/core/ports/logger';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { PreferencesStore } from '../../account/preferences';
 import type { AppNotification, Notifier } from './notifier';
 
-export const OVERDUE_DELAY_MS = 3 * 24 * 60 * 60_000;
+export const OVERDUE_DELAY_MS = 3 * DAY_MS;
 
 const OVERDUE_NOTIFICATION: AppNotification = {
   id: 'backup-overdue',
