@@ -6,6 +6,8 @@ export interface LibraryAsset extends Partial<Omit<AssetMetadata, 'mediaType'>> 
   mediaType: 'image' | 'video' | 'audio';
   uri: string;
   albumId?: string;
+  smartAlbumTitle?: string;
+  subtypes?: string[];
   isInCloud?: boolean;
   /** Null for a Live Photo whose clip the library cannot produce. */
   livePhotoVideoUri?: string | null;
@@ -14,6 +16,7 @@ export interface LibraryAsset extends Partial<Omit<AssetMetadata, 'mediaType'>> 
 /** The state behind the stand-in of expo-media-library, which follows the library's native source. */
 export const library = {
   assets: [] as LibraryAsset[],
+  smartAlbumTitles: [] as string[],
   permission: {} as Partial<PermissionResponse>,
 };
 
@@ -42,7 +45,9 @@ export class Asset {
   getIsInCloud = async () => getIosAsset(this.id).isInCloud ?? false;
   getLivePhotoVideoUri = async () => getIosAsset(this.id).livePhotoVideoUri;
   getMediaSubtypes = async () =>
-    getIosAsset(this.id).livePhotoVideoUri === undefined ? [] : ['livePhoto'];
+    getIosAsset(this.id).livePhotoVideoUri === undefined
+      ? (getAsset(this.id).subtypes ?? [])
+      : ['livePhoto'];
 
   /** Downloads the original, as the real method does. */
   async getUri() {
@@ -87,7 +92,16 @@ export const Album = {
 };
 export const AssetField = { MEDIA_TYPE: 'mediaType', CREATION_TIME: 'creationTime' };
 export const MediaType = { IMAGE: 'image', VIDEO: 'video' };
-export const MediaSubtype = { LIVE_PHOTO: 'livePhoto' };
+export const MediaSubtype = { LIVE_PHOTO: 'livePhoto', HIGH_FRAME_RATE: 'highFrameRate' };
 export const getPermissionsAsync = async () => library.permission;
 export const requestPermissionsAsync = jest.fn();
 export const presentPermissionsPicker = jest.fn();
+
+// The legacy API, for smart albums.
+export const getAlbumsAsync = async () =>
+  library.smartAlbumTitles.map((title) => ({ type: 'smartAlbum', title }));
+export const getAssetsAsync = async ({ album }: { album: { title: string } }) => ({
+  assets: library.assets
+    .filter(({ smartAlbumTitle }) => smartAlbumTitle === album.title)
+    .map(({ id }) => ({ uri: id })),
+});

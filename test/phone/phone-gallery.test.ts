@@ -16,6 +16,9 @@ import {
 } from './media-library-stand-in';
 
 jest.mock('expo-media-library', () => jest.requireActual<object>('./media-library-stand-in'));
+jest.mock('expo-media-library/legacy', () =>
+  jest.requireActual<object>('./media-library-stand-in'),
+);
 jest.mock('@tuckloft/app/src/phone/photos/video-frame', () => ({}));
 
 const gallery = createPhoneGallery();
@@ -65,6 +68,8 @@ async function readParts({ parts }: OpenAsset): Promise<Record<string, string>> 
 
 beforeEach(() => {
   library.assets = [];
+  library.smartAlbumTitles = ['Bursts', 'RAW'];
+  library.permission = { granted: true, accessPrivileges: 'all' };
   [...Paths.document.list(), ...Paths.cache.list()].forEach(deleteIfPresent);
   jest
     .mocked(copyAsync)
@@ -186,6 +191,36 @@ if (Platform.OS === 'ios') {
         .mocked(copyAsync)
         .mockImplementation(({ to }) => createFile('trimmed.mov', 'cut').copy(new File(to)));
       expect((await openFirstAsset()).limitation).toBe('editWithoutOriginal');
+    });
+
+    it.each(['Bursts', 'RAW'])('marks a photo in the smart album %s', async (smartAlbumTitle) => {
+      addAsset('IMG_1.JPG', { smartAlbumTitle });
+      expect((await openFirstAsset()).limitation).toBe('hiddenParts');
+    });
+
+    it('marks a slow-motion video', async () => {
+      addAsset('IMG_1.MOV', { mediaType: 'video', subtypes: ['highFrameRate'] });
+      expect((await openFirstAsset()).limitation).toBe('hiddenParts');
+    });
+
+    it('marks every photo when a smart album is not found', async () => {
+      library.smartAlbumTitles = ['RAW'];
+      addAsset('IMG_1.JPG');
+      expect((await openFirstAsset()).limitation).toBe('hiddenPartsUnknown');
+    });
+
+    it('marks every photo under limited access', async () => {
+      library.permission.accessPrivileges = 'limited';
+      addAsset('IMG_1.JPG');
+      expect((await openFirstAsset()).limitation).toBe('hiddenPartsUnknown');
+    });
+
+    it('makes a new revision once limited access becomes full', async () => {
+      library.permission.accessPrivileges = 'limited';
+      const { id } = addAsset('IMG_1.JPG');
+      const limitedRevision = await gallery.getRevision(id);
+      library.permission.accessPrivileges = 'all';
+      expect(await gallery.getRevision(id)).not.toBe(limitedRevision);
     });
 
     it('clears the copies of assets that were never closed', async () => {

@@ -6,7 +6,8 @@ export type SourcePermission = 'undetermined' | 'denied' | 'limited' | 'granted'
 export type AssetType = 'photo' | 'video' | 'file';
 
 /** Why the bytes that the platform gives may be less than the whole original. */
-export type AssetLimitation = 'reducedCopy' | 'editWithoutOriginal' | 'locationRemoved';
+export type AssetLimitation =
+  'reducedCopy' | 'editWithoutOriginal' | 'locationRemoved' | 'hiddenParts' | 'hiddenPartsUnknown';
 
 /** `recentlyDeleted`: recoverable for 30 days, and also deleted from iCloud Photos. */
 export type DeletionEffect = 'permanent' | 'recentlyDeleted';

@@ -5,6 +5,7 @@ import { copyAsync } from 'expo-file-system/legacy';
 import { Asset, MediaSubtype } from 'expo-media-library';
 import { deleteIfPresent } from '../files/file-streams';
 import { createFilePart } from './file-part';
+import type { CheckHiddenParts } from './ios-hidden-parts';
 import { assertFreeSpace, createTemporaryDirectory } from './temporary-files';
 import { readVideoFrame } from './video-frame';
 
@@ -12,11 +13,17 @@ import { readVideoFrame } from './video-frame';
 const RENDER_STEM = 'FullSizeRender';
 
 /** Copies the asset out of the library, which downloads it from iCloud when necessary. */
-export async function openIosAsset(sourceAsset: SourceAsset): Promise<OpenAsset> {
+export async function openIosAsset(
+  sourceAsset: SourceAsset,
+  checkHiddenParts: CheckHiddenParts,
+): Promise<OpenAsset> {
   const directory = createTemporaryDirectory();
   try {
+    const copy = await copyAsset(sourceAsset, directory);
+    const findHiddenParts = sourceAsset.type === 'video' ? checkSlowMotion : checkHiddenParts;
     return {
-      ...(await copyAsset(sourceAsset, directory)),
+      ...copy,
+      limitation: copy.limitation ?? (await findHiddenParts(sourceAsset.id)),
       close: async () => deleteIfPresent(directory),
     };
   } catch (error) {
@@ -62,6 +69,12 @@ async function copyAsset(
 function getLimitation(isEdited: boolean, isInCloud: boolean): AssetLimitation | null {
   if (isEdited) return 'editWithoutOriginal';
   return isInCloud ? 'reducedCopy' : null;
+}
+
+/** The copy of a slow-motion video has every frame, but not the range that plays slowly. */
+async function checkSlowMotion(assetId: string): Promise<AssetLimitation | null> {
+  const subtypes = await new Asset(assetId).getMediaSubtypes();
+  return subtypes.includes(MediaSubtype.HIGH_FRAME_RATE) ? 'hiddenParts' : null;
 }
 
 async function copyLivePhotoClip(asset: Asset, directory: Directory): Promise<File | null> {

@@ -17,6 +17,7 @@ import { Platform } from 'react-native';
 import { openAndroidAsset } from './android-assets';
 import { openGallerySink } from './gallery-sink';
 import { openIosAsset } from './ios-assets';
+import { createHiddenPartsCheck } from './ios-hidden-parts';
 import { formatRevision, isLocationRedacted } from './location-access';
 import { clearTemporaryFiles } from './temporary-files';
 
@@ -39,12 +40,17 @@ async function requestPermission(): Promise<void> {
   else await requestPermissionsAsync(false, MEDIA_PERMISSIONS);
 }
 
+/** Restricted access gives assets a limitation, so lifting it must make new revisions. */
+async function isAccessRestricted(): Promise<boolean> {
+  return Platform.OS === 'ios' ? (await getPermission()) === 'limited' : isLocationRedacted();
+}
+
 async function* listAssets(albumId?: string): AsyncIterable<SourceAsset[]> {
   // On iOS a query of a deleted album throws.
   const album =
     albumId === undefined ? undefined : (await Album.getAll()).find(({ id }) => id === albumId);
   if (albumId !== undefined && !album) return;
-  const isRedacted = await isLocationRedacted();
+  const isRestricted = await isAccessRestricted();
   for (let offset = 0; ; offset += PAGE_SIZE) {
     const query = new Query()
       .within(AssetField.MEDIA_TYPE, [MediaType.IMAGE, MediaType.VIDEO])
@@ -52,19 +58,19 @@ async function* listAssets(albumId?: string): AsyncIterable<SourceAsset[]> {
       .limit(PAGE_SIZE)
       .offset(offset);
     const rows = await (album ? query.album(album) : query).exeForMetadata();
-    yield rows.map((row) => toSourceAsset(row, isRedacted));
+    yield rows.map((row) => toSourceAsset(row, isRestricted));
     if (rows.length < PAGE_SIZE) return;
   }
 }
 
-function toSourceAsset(row: AssetMetadata, isRedacted: boolean): SourceAsset {
+function toSourceAsset(row: AssetMetadata, isRestricted: boolean): SourceAsset {
   const isVideo = row.mediaType === MediaType.VIDEO;
   return {
     id: row.id,
     name: row.filename ?? (isVideo ? 'Video.mov' : 'Photo.jpg'),
     type: isVideo ? 'video' : 'photo',
     createdAtMs: row.creationTime ?? row.modificationTime,
-    revision: formatRevision([row.modificationTime], isRedacted),
+    revision: formatRevision([row.modificationTime], isRestricted),
   };
 }
 
@@ -79,17 +85,21 @@ async function getRevision(assetId: string): Promise<string | null> {
       return null;
     throw error;
   }
-  return formatRevision([await asset.getModificationTime()], await isLocationRedacted());
+  return formatRevision([await asset.getModificationTime()], await isAccessRestricted());
 }
 
 export function createPhoneGallery(): Gallery {
   const isIos = Platform.OS === 'ios';
+  const hiddenParts = createHiddenPartsCheck();
   return {
     getPermission,
     requestPermission,
-    listAssets,
+    listAssets(albumId) {
+      hiddenParts.clearCache();
+      return listAssets(albumId);
+    },
     getRevision,
-    openAsset: isIos ? openIosAsset : openAndroidAsset,
+    openAsset: isIos ? (asset) => openIosAsset(asset, hiddenParts.checkAsset) : openAndroidAsset,
     openSink: openGallerySink,
     clearTemporaryFiles,
     deleter: {

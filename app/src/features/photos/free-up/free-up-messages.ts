@@ -13,12 +13,14 @@ export const KEEP_REASONS: Record<KeepReason | AssetLimitation, string> = {
   reducedCopy: 'The original is in iCloud, and this phone has only a small copy',
   editWithoutOriginal: 'Edited, and the phone does not give out the original',
   locationRemoved: 'The phone removed the location from the backup',
+  hiddenParts: 'A burst, RAW or slow-motion item, which the phone may not give out whole',
+  hiddenPartsUnknown: 'May be a burst or RAW item. Tuckloft needs access to all photos to tell',
 };
 
 export const DELETION_EFFECTS: Record<DeletionEffect, string> = {
   permanent: 'They are deleted from this phone for good.',
   recentlyDeleted:
-    'They move to Recently Deleted, and the space is freed when you empty it or after 30 days. With iCloud Photos on, they also leave iCloud and your other Apple devices. Unpicked burst frames and the RAW half of a RAW+JPEG pair are not in the backup.',
+    'They move to Recently Deleted, and the space is freed when you empty it or after 30 days. With iCloud Photos on, they also leave iCloud and your other Apple devices.',
 };
 
 export interface KeptGroup {
