@@ -2,15 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// The `react-native` field of @libp2p/utils names this module's Node version, which imports
-// node:os. Its `browser` field names the portable version.
-config.resolver.resolveRequest = (context, moduleName, platform) =>
-  context.resolveRequest(
-    context,
-    moduleName === './get-thin-waist-addresses.js'
-      ? './get-thin-waist-addresses.browser.js'
-      : moduleName,
-    platform,
-  );
+// The `react-native` field of @libp2p/utils selects a module that imports node:os, and its
+// `browser` field selects the portable one.
+config.resolver.resolverMainFields = ['browser', 'react-native', 'main'];
 
 module.exports = config;
