@@ -2,7 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { chooseDownloadDirectory } from '@tuckloft/app/src/phone/files/download-directory';
 import { createDownloadSink } from '@tuckloft/app/src/phone/files/download-sink';
 import { deleteIfPresent } from '@tuckloft/app/src/phone/files/file-streams';
-import { cacheContent, openInApp } from '@tuckloft/app/src/phone/files/open-in-app';
+import {
+  cacheContent,
+  clearCachedContent,
+  openInApp,
+} from '@tuckloft/app/src/phone/files/open-in-app';
 import { pickItems } from '@tuckloft/app/src/phone/files/pick-items';
 import { openSource, releaseSource } from '@tuckloft/app/src/phone/files/picked-files';
 import { collectBytes, streamBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
@@ -175,6 +179,16 @@ describe('opening in another app', () => {
   it("hands the file to the system's chooser", async () => {
     await openInApp(await cacheFile('a.pdf'), 'application/pdf');
     expect(Platform.OS === 'ios' ? shareAsync : startActivityAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('escapes the characters that Android refuses in a URI', async () => {
+    expect(await cacheFile('a [1].pdf')).toMatch(/\/a%20%5B1%5D\.pdf$/);
+  });
+
+  it('leaves no copy once the cache is cleared', async () => {
+    const uri = await cacheFile('a.pdf');
+    clearCachedContent();
+    expect(new File(uri).exists).toBe(false);
   });
 
   it('keeps only the last file in the cache', async () => {

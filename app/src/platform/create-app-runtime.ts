@@ -49,11 +49,12 @@ export async function createAppRuntime({
 
 async function startAccountServices(
   account: Account,
-  { log, notifier, photos }: AppPlatform,
+  { files, log, notifier, photos }: AppPlatform,
 ): Promise<PreferencesStore> {
   const { clock, logger } = account;
   const preferences = await openPreferences(account);
   account.addCloseTask(async (reason) => {
+    if (reason !== 'shutdown') files.clearCachedContent?.();
     if (reason !== 'signOut') return;
     log.clearEntries();
     // After a refused token the reminder stays, because backups have stopped unasked.

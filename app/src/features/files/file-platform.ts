@@ -28,6 +28,8 @@ export interface FilePlatform {
   downloadDirectory?: { isChosen(): Promise<boolean>; choose(): Promise<boolean> };
   /** Hands the content to another app, or to a tab of the browser. */
   openContent(source: ContentSource, signal: AbortSignal): Promise<void>;
+  /** Deletes the copy that `openContent` made. */
+  clearCachedContent?(): void;
   /** Hands a finished download, named by the URI from `FileSink.commit`, to another app. */
   openDownload?(localUri: string, mimeType: string): Promise<void>;
   downloadManager?: DownloadManager;

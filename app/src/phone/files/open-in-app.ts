@@ -26,11 +26,16 @@ export async function openInApp(localUri: string, mimeType: string): Promise<voi
   }
 }
 
+const getCacheDirectory = () => new Directory(Paths.cache, 'opened');
+
+export function clearCachedContent(): void {
+  deleteIfPresent(getCacheDirectory());
+}
+
 /** Copies the content to the cache, which keeps only the file opened last. Returns its URI. */
 export async function cacheContent(source: ContentSource, signal: AbortSignal): Promise<string> {
-  const directory = new Directory(Paths.cache, 'opened');
-  deleteIfPresent(directory);
-  const file = new File(getChildUri(directory, [source.name]));
+  clearCachedContent();
+  const file = new File(getChildUri(getCacheDirectory(), [source.name]));
   await appendFileStream(file, source.readRange({ offset: 0 }, signal));
   return file.uri;
 }

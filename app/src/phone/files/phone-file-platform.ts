@@ -6,7 +6,7 @@ import type { FilePlatform } from '../../features/files/file-platform';
 import { chooseDownloadDirectory, getDownloadDirectory } from './download-directory';
 import { createDownloadSink } from './download-sink';
 import { listenOnLoopback } from './loopback-tcp';
-import { cacheContent, openInApp } from './open-in-app';
+import { cacheContent, clearCachedContent, openInApp } from './open-in-app';
 import { pickItems } from './pick-items';
 import { openSource, releaseSource } from './picked-files';
 
@@ -27,6 +27,7 @@ export function createPhoneFilePlatform(parts: { clock: Clock; logger: Logger })
     pickItems,
     openContent: async (source, signal) =>
       openInApp(await cacheContent(source, signal), source.mimeType),
+    clearCachedContent,
     openDownload: openInApp,
   };
 }
