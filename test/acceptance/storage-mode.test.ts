@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { openApp } from '../support/app-driver';
 import { setUpBrowserSuite } from '../support/browser-suite';
 import { FilesDriver } from '../support/files-driver';
@@ -18,6 +18,9 @@ await sparePhone.getButton('Use this device as storage').click();
 await sparePhone.getButton('Turn on storage').click();
 await app.signIn({ email: computer.device.email });
 await app.pairDevice(await sparePhone.getText(/^[A-Z\d]{8}$/).innerText());
+
+/** On a slow machine the screen dims by itself between two steps. */
+const wakeSparePhone = () => sparePhone.page.mouse.click(1, 1);
 
 test('a paired phone is an Android device without remote apps', async () => {
   await app.openDevice('Spare phone');
@@ -47,9 +50,28 @@ test('a file uploaded to the phone can be sent on to a computer', async () => {
 });
 
 test('a tap wakes the dimmed screen', async () => {
+  await wakeSparePhone();
   await sparePhone.getButton('Dim the screen').click();
 
   await sparePhone.getButton(/Tap to wake/).click();
 
   await expectHidden(sparePhone.getText('Tap to wake'));
+});
+
+describe('with its owner signed in', () => {
+  beforeAll(async () => {
+    await wakeSparePhone();
+    await sparePhone.getButton('Back').click();
+    await sparePhone.signIn({ email: computer.device.email });
+  });
+
+  test('the phone is not offered as its own backup target', async () => {
+    await sparePhone.openTab('Photos');
+    await sparePhone.getButton(/^Backup:/).click();
+
+    await sparePhone.getButton(/^Back up to/).click();
+
+    await expectVisible(sparePhone.page.getByRole('menuitem', { name: /Private/ }));
+    await expectHidden(sparePhone.page.getByRole('menuitem', { name: /^Spare phone/ }));
+  });
 });

@@ -11,6 +11,7 @@ export function StorageModeGroup({ storageMode }: { storageMode: StorageMode }) 
   return (
     <FormGroup>
       <FormRow
+        icon="storage"
         label="Use this device as storage"
         value={isOn ? 'On' : 'Off'}
         onPress={() => openScreen('StorageMode')}

@@ -8,6 +8,7 @@ import { ErrorState } from '../../kit/ErrorState';
 import { FormGroup } from '../../kit/FormGroup';
 import { FormRow } from '../../kit/FormRow';
 import { LoadingState } from '../../kit/LoadingState';
+import { Notice } from '../../kit/Notice';
 import { Screen } from '../../kit/Screen';
 import { useToast } from '../../kit/toast/use-toast';
 import { useRequiredContext } from '../../kit/use-required-context';
@@ -67,8 +68,9 @@ function StorageModeView({ storageMode }: { storageMode: StorageMode }) {
           onRetry={() => storageMode.turnOn(hubUrl).catch(showError)}
         />
       )}
+      <Notice message="This device serves only while Tuckloft is open on its screen. Uninstalling Tuckloft deletes the files that it holds." />
       {isSignedIn && nodeId !== null && <OwnerGroup vault={vault} nodeId={nodeId} />}
-      <FormGroup note="This device serves only while Tuckloft is open on its screen. Uninstalling Tuckloft deletes the files that it holds.">
+      <FormGroup>
         <FormRow label="Server" value={hubUrl} />
         {!isSignedIn && (
           <FormRow
