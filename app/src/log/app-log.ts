@@ -1,3 +1,4 @@
+import { createDelayedCall } from '@tuckloft/core/async/delayed-call';
 import { getTimestamp, type Clock } from '@tuckloft/core/ports/clock';
 import type { Logger } from '@tuckloft/core/ports/logger';
 import { formatLogLine } from './log-line';
@@ -20,19 +21,16 @@ interface LogStorage {
 export async function openAppLog(storage: LogStorage, clock: Clock): Promise<AppLog> {
   const savedText = await storage.getItem(STORAGE_KEY);
   let lines = savedText ? savedText.split('\n') : [];
-  let isSaveScheduled = false;
 
   const readText = () => lines.join('\n');
+  const delayedSave = createDelayedCall(clock, SAVE_DELAY_MS, () => {
+    // A failure to save the log cannot be logged. The lines stay in memory for the next save.
+    storage.setItem(STORAGE_KEY, readText()).catch(() => undefined);
+  });
 
   function setLines(nextLines: string[]): void {
     lines = nextLines.slice(-MAX_LINE_COUNT);
-    if (isSaveScheduled) return;
-    isSaveScheduled = true;
-    clock.setTimeout(() => {
-      isSaveScheduled = false;
-      // A failure to save the log cannot be logged. The lines stay in memory for the next save.
-      storage.setItem(STORAGE_KEY, readText()).catch(() => undefined);
-    }, SAVE_DELAY_MS);
+    delayedSave.schedule();
   }
 
   function createLogMethod(level: string): Logger['info'] {

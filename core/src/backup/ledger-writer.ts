@@ -1,4 +1,4 @@
-import type { CancelTimer } from '../ports/clock';
+import { createDelayedCall } from '../async/delayed-call';
 import type { SqlStatement } from '../ports/sql-database';
 import type { BackupContext } from './backup-context';
 
@@ -20,12 +20,11 @@ export function createLedgerWriter({
 }: Pick<BackupContext, 'database' | 'clock'>): LedgerWriter {
   const queuedStatements: SqlStatement[] = [];
   const errors: unknown[] = [];
+  const delayedCommit = createDelayedCall(clock, COMMIT_INTERVAL_MS, startCommit);
   let lastCommit = Promise.resolve();
-  let cancelTimer: CancelTimer | null = null;
 
   function startCommit(): void {
-    cancelTimer?.();
-    cancelTimer = null;
+    delayedCommit.cancel();
     const statements = queuedStatements.splice(0);
     if (statements.length === 0) return;
     lastCommit = lastCommit
@@ -36,7 +35,7 @@ export function createLedgerWriter({
   return {
     queueStatements(statements) {
       queuedStatements.push(...statements);
-      cancelTimer ??= clock.setTimeout(startCommit, COMMIT_INTERVAL_MS);
+      delayedCommit.schedule();
     },
     async flush() {
       startCommit();

@@ -1,10 +1,11 @@
+import { createDelayedCall } from '../async/delayed-call';
 import type { NodeDirectory } from '../client/node-directory';
-import type { CancelTimer, Clock } from '../ports/clock';
+import type { Clock } from '../ports/clock';
 import type { Logger } from '../ports/logger';
 import type { ChangeFeed } from './change-feed';
 import type { Synchronizer } from './sync-service';
 
-const ANNOUNCE_DELAY_MS = 250;
+const PUBLISH_DELAY_MS = 250;
 
 /** Makes this device's own writes show in its listings, with or without the hub. */
 export function createOwnWriteTracker(parts: {
@@ -16,10 +17,9 @@ export function createOwnWriteTracker(parts: {
 }) {
   const { synchronizer, nodes, changeFeed, clock, logger } = parts;
   const writtenSpaceIds = new Set<string>();
-  let cancelTimer: CancelTimer | null = null;
+  const delayedPublish = createDelayedCall(clock, PUBLISH_DELAY_MS, publishWrites);
 
-  function announceWrites(): void {
-    cancelTimer = null;
+  function publishWrites(): void {
     changeFeed.publishChange({ spaceIds: [...writtenSpaceIds], events: [] });
     writtenSpaceIds.clear();
   }
@@ -30,7 +30,7 @@ export function createOwnWriteTracker(parts: {
       const node = nodes.findSpace(spaceId)?.node;
       if (!node || nodes.isReachableThroughHub(node.id)) return;
       for (const { id } of node.spaces) writtenSpaceIds.add(id);
-      cancelTimer ??= clock.setTimeout(announceWrites, ANNOUNCE_DELAY_MS);
+      delayedPublish.schedule();
     },
     async refreshListings(): Promise<void> {
       // In both cases listings come from the hub or the node, which already have the change.
@@ -42,6 +42,6 @@ export function createOwnWriteTracker(parts: {
         logger.debug({ err }, 'event pull after a file action failed; the sync loop repeats it');
       }
     },
-    close: () => cancelTimer?.(),
+    close: delayedPublish.cancel,
   };
 }

@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createDelayedCall } from '../async/delayed-call';
 import type { Account } from '../client/account';
 import { TuckloftError } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
 import { createNodeContentSource } from '../gateway/node-content-source';
-import type { CancelTimer } from '../ports/clock';
 import { hashStream, streamBytes } from '../streams/byte-stream';
 import type { Transfer } from '../transfers/transfer';
 import { openSavedDraft, type Draft, type PendingSave } from './draft';
@@ -62,8 +62,8 @@ export async function openEditorSession(
   }));
   const runExclusive = pLimit(1);
   const logFailure = (err: unknown) => logger.warn({ err }, 'draft update failed');
+  const delayedWrite = createDelayedCall(clock, DRAFT_WRITE_DELAY_MS, () => void writeDraft());
   let editorText = toEditorText(originalFileText);
-  let cancelDraftTimer: CancelTimer | null = null;
   let isSending = draft.pendingSave !== null;
   let isClosed = false;
 
@@ -86,8 +86,8 @@ export async function openEditorSession(
     const unsavedStatus = isPending ? 'pending' : 'edited';
     await savedDraft.write(isSaved ? null : draft);
     store.setState({ file, isOutdated: file.version > draft.baseVersion });
-    // A running timer means that the text was edited again meanwhile.
-    if (!cancelDraftTimer) store.setState({ status: isSaved ? 'saved' : unsavedStatus });
+    // A pending write means that the text was edited again meanwhile.
+    if (!delayedWrite.isPending()) store.setState({ status: isSaved ? 'saved' : unsavedStatus });
   }
 
   async function refreshFile() {
@@ -139,19 +139,14 @@ export async function openEditorSession(
     }
   }
 
-  function stopDraftTimer() {
-    cancelDraftTimer?.();
-    cancelDraftTimer = null;
-  }
-
   function writeDraft(): Promise<void> {
-    stopDraftTimer();
+    delayedWrite.cancel();
     return runInBackground(reconcileDraft);
   }
 
   function stopSession() {
     isClosed = true;
-    stopDraftTimer();
+    delayedWrite.cancel();
     unsubscribe();
     removeCloseTask();
   }
@@ -178,7 +173,7 @@ export async function openEditorSession(
     setText(text) {
       editorText = text;
       store.setState({ status: 'edited' });
-      cancelDraftTimer ??= clock.setTimeout(() => void writeDraft(), DRAFT_WRITE_DELAY_MS);
+      delayedWrite.schedule();
     },
     saveText,
     async discardDraft() {

@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { createDelayedCall } from '../../async/delayed-call';
 import { splitIntoBatches } from '../../async/split-into-batches';
-import type { CancelTimer, Clock } from '../../ports/clock';
+import type { Clock } from '../../ports/clock';
 import type { Logger } from '../../ports/logger';
 import type { SqlDatabase } from '../../ports/sql-database';
 import { createSpeedMeter, type SpeedMeter } from '../speed-meter';
@@ -30,7 +31,11 @@ export function createTransferRecords(parts: {
   const transferMeters = new Map<TransferRecord, SpeedMeter>();
   const runExclusive = pLimit(1);
   const store = createStore<TransferQueueState>(buildState);
-  let cancelFlushTimer: CancelTimer | null = null;
+  const delayedFlush = createDelayedCall(clock, FLUSH_INTERVAL_MS, () => {
+    flushUpdates().catch((err: unknown) =>
+      logger.error({ err }, 'failed to save the transfer queue'),
+    );
+  });
   let isClosed = false;
 
   const findRecords = (transferIds: string[]) => transferIds.flatMap((id) => records.get(id) ?? []);
@@ -75,19 +80,13 @@ export function createTransferRecords(parts: {
   const saveUpdates = () => runExclusive(writeUnsavedRecords);
 
   function flushUpdates(): Promise<void> {
-    cancelFlushTimer?.();
-    cancelFlushTimer = null;
+    delayedFlush.cancel();
     publishState();
     return saveUpdates();
   }
 
   function scheduleFlush(): void {
-    if (isClosed) return;
-    cancelFlushTimer ??= clock.setTimeout(() => {
-      flushUpdates().catch((err: unknown) =>
-        logger.error({ err }, 'failed to save the transfer queue'),
-      );
-    }, FLUSH_INTERVAL_MS);
+    if (!isClosed) delayedFlush.schedule();
   }
 
   function markUnsaved(transferId: string): void {
