@@ -1,4 +1,4 @@
-import { formatChallenge, type HubMethods } from '@tuckloft/core/contract/control/hub-methods';
+import type { HubMethods } from '@tuckloft/core/contract/control/hub-methods';
 import type { NodeMethods } from '@tuckloft/core/contract/control/node-methods';
 import { toErrorBody, TuckloftError } from '@tuckloft/core/contract/errors';
 import type { AccessList } from '@tuckloft/core/contract/models/access-list';
@@ -7,18 +7,15 @@ import type {
   MethodHandlers,
 } from '@tuckloft/core/control-channel/control-channel';
 import { subscribeToAbort } from '@tuckloft/core/link/cancellation';
-import { signText, type Identity } from '@tuckloft/core/link/identity';
 import { formatPairingLink } from '@tuckloft/core/rules/pairing-link';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccessStore } from '../access/access-store';
 import { createBackgroundTask } from '../background-task';
-import { toManifest } from '../storage/marker';
-import type { StorageServices } from '../storage-services';
-import type { VaultContext, VaultParts } from '../vault-context';
+import type { VaultContext } from '../vault-context';
+import { authenticateNode, type AuthenticationParts } from './authenticate-node';
 import { openControlSocket } from './control-socket';
 import { createHubTasks } from './hub-tasks';
-import type { NodeReporter } from './node-report';
 import { createPublisher } from './publisher';
 
 const MIN_RECONNECT_DELAY_MS = 250;
@@ -44,38 +41,10 @@ export interface HubSession {
   stop(): Promise<void>;
 }
 
-export interface HubSessionParts {
-  vault: VaultParts;
-  identity: Identity;
-  services: StorageServices;
+export interface HubSessionParts extends AuthenticationParts {
   accessStore: AccessStore;
-  reporter: NodeReporter;
   getHandlers(): MethodHandlers<NodeMethods>;
   reconcileStorage(): Promise<void>;
-}
-
-async function authenticateNode(
-  channel: ControlChannel<HubMethods>,
-  { vault, identity, services, reporter }: HubSessionParts,
-) {
-  const hubOrigin = new URL(vault.hubUrl).origin;
-  const { nonce } = await channel.call('getChallenge', {});
-  return channel.call('authenticateNode', {
-    publicKey: identity.publicKey,
-    hubOrigin,
-    signature: await signText(identity, formatChallenge(hubOrigin, nonce)),
-    name: vault.name,
-    platform: vault.platform,
-    agentVersion: vault.agentVersion,
-    capabilities: {
-      remoteApps: vault.remoteConnector !== undefined,
-      durableWrites: vault.disk.isDurable,
-      videoFrames: vault.mediaProcessor?.canExtractVideoFrames ?? false,
-      samba: vault.hasSamba ?? false,
-    },
-    manifest: toManifest(services.storage.store.getState().marker),
-    report: reporter.store.getState(),
-  });
 }
 
 /** Keeps the node connected to the hub, and reconnects by itself. */
@@ -143,7 +112,7 @@ export function createHubSession(parts: HubSessionParts): HubSession {
     }
   }
 
-  async function connect(lifetime: AbortController): Promise<void> {
+  async function connectToHub(lifetime: AbortController): Promise<void> {
     const openedChannel = await openControlSocket(vault, parts.getHandlers(), lifetime);
     const previousList = accessStore.store.getState().accessList;
     const sentAtMs = clock.now();
@@ -164,7 +133,7 @@ export function createHubSession(parts: HubSessionParts): HubSession {
     const unsubscribe = subscribeToAbort(signal, () => lifetime.abort());
     let failure: unknown = new TuckloftError('connection_lost');
     try {
-      await connect(lifetime);
+      await connectToHub(lifetime);
       await new Promise<void>((resolve) => subscribeToAbort(lifetime.signal, resolve));
     } catch (error) {
       failure = error;

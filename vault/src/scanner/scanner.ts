@@ -1,20 +1,22 @@
 import type { NodeHealth } from '@tuckloft/core/contract/models/node-status';
 import type { FileChange } from '@tuckloft/core/contract/models/sync-event';
-import { HOUR_MS } from '@tuckloft/core/rules/durations';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createBackgroundTask } from '../background-task';
 import type { StorageServices } from '../storage-services';
 import type { StorageFeature } from '../vault-context';
-import { getFolderKey, type FolderReference } from './folder-diff';
+import type { FolderReference } from './folder-diff';
 import { createFolderWatches } from './folder-watches';
 import { createMissingFilePolicy, type MissingEntries } from './missing-files';
-import { indexChangedFiles, walkFolders, type ScanOptions, type ScanTarget } from './scan-pass';
+import {
+  getFullScanIntervalMs,
+  getPartialScanDelayMs,
+  MAX_SCAN_DELAY_MS,
+  MIN_UNWATCHED_INTERVAL_MS,
+} from './scan-intervals';
+import { indexChangedFiles, walkFolders, type ScanOptions } from './scan-pass';
+import { createTargetQueue } from './target-queue';
 
-const MIN_SCAN_DELAY_MS = 300;
-const MAX_SCAN_DELAY_MS = 3_000;
-const FULL_SCAN_INTERVAL_MS = HOUR_MS;
-const MIN_UNWATCHED_INTERVAL_MS = 30_000;
 const RETRY_DELAY_MS = 5_000;
 const HELD_RECHECK_INTERVAL_MS = 60_000;
 /** Smaller amounts of work finish too quickly to be worth showing. */
@@ -24,7 +26,7 @@ export interface ScannerState {
   indexing: NodeHealth['indexing'];
   /** True while deletions wait for the owner. A second copy must not follow the disk meanwhile. */
   areFilesMissing: boolean;
-  /** Passes over everything that have finished since the node started. */
+  /** Full scans that have finished since the node started. */
   fullScanCount: number;
 }
 
@@ -32,7 +34,7 @@ export interface Scanner extends StorageFeature<'POST /storage/missing-files'> {
   store: StoreApi<ScannerState>;
 }
 
-/** Keeps the index in step with what other programs add, change, move and delete. */
+/** Keeps the index consistent with the changes that other programs make on disk. */
 export function createScanner(services: StorageServices): Scanner {
   const { storage, access, outbox, gate, clock } = services;
   const store = createStore<ScannerState>(() => ({
@@ -40,7 +42,7 @@ export function createScanner(services: StorageServices): Scanner {
     areFilesMissing: false,
     fullScanCount: 0,
   }));
-  const pendingTargets = new Map<string, ScanTarget>();
+  const pendingTargets = createTargetQueue();
   const watches = createFolderWatches(services.disk, queueFolder);
   const missingFilePolicy = createMissingFilePolicy(services);
   const runSerially = pLimit(1);
@@ -61,33 +63,17 @@ export function createScanner(services: StorageServices): Scanner {
     name: 'full scan',
     retryDelayMs: RETRY_DELAY_MS,
     async run() {
-      await scanEverything(false);
-      // Without watches, a pause of 200 times the walk keeps the scan under 1% of a core.
-      const unwatchedIntervalMs = Math.max(MIN_UNWATCHED_INTERVAL_MS, walkDurationMs * 200);
-      fullScan.schedule(
-        Math.min(
-          FULL_SCAN_INTERVAL_MS,
-          watches.hasUnwatchedFolders() ? unwatchedIntervalMs : Infinity,
-        ),
-      );
+      await runFullScan(false);
+      fullScan.schedule(getFullScanIntervalMs(walkDurationMs, watches.hasUnwatchedFolders()));
     },
   });
 
-  function addTarget({ spaceId, id }: FolderReference, isRecursive: boolean): void {
-    const key = getFolderKey({ spaceId, id });
-    if (isRecursive || !pendingTargets.has(key))
-      pendingTargets.set(key, { spaceId, id, isRecursive });
-  }
-
   function queueFolder(folder: FolderReference, isRecursive = false): void {
-    addTarget(folder, isRecursive);
-    // The node's own writes raise events too, so a large busy folder is listed less often.
-    partialScan.schedule(
-      Math.min(MAX_SCAN_DELAY_MS, Math.max(MIN_SCAN_DELAY_MS, walkDurationMs * 20)),
-    );
+    pendingTargets.addTarget(folder, isRecursive);
+    partialScan.schedule(getPartialScanDelayMs(walkDurationMs));
   }
 
-  function followFolderChanges(changes: FileChange[]): void {
+  function handleFolderChanges(changes: FileChange[]): void {
     for (const { op, payload } of changes) {
       if (!payload.file.isFolder) continue;
       if (op === 'delete') watches.unwatchFolder(payload.file);
@@ -95,7 +81,7 @@ export function createScanner(services: StorageServices): Scanner {
     }
   }
 
-  function followSpaces(): void {
+  function handleSpaceChanges(): void {
     const spaceIds = storage
       .listServedSpaces()
       .map(({ id }) => id)
@@ -128,10 +114,9 @@ export function createScanner(services: StorageServices): Scanner {
   }
 
   async function scanPendingTargets(isLossConfirmed: boolean): Promise<void> {
-    for (const folder of heldFolders) addTarget(folder, false);
+    for (const folder of heldFolders) pendingTargets.addTarget(folder, false);
     const servedIds = new Set(storage.listServedSpaces().map(({ id }) => id));
-    const targets = [...pendingTargets.values()].filter(({ spaceId }) => servedIds.has(spaceId));
-    pendingTargets.clear();
+    const targets = pendingTargets.takeTargets().filter(({ spaceId }) => servedIds.has(spaceId));
     const options: ScanOptions = {
       signal: controller.signal,
       watchFolder: watches.watchFolder,
@@ -149,17 +134,17 @@ export function createScanner(services: StorageServices): Scanner {
       if (watches.hasUnwatchedFolders() && !hadUnwatchedFolders)
         fullScan.schedule(MIN_UNWATCHED_INTERVAL_MS);
     } catch (error) {
-      for (const target of targets) addTarget(target, target.isRecursive);
+      for (const target of targets) pendingTargets.addTarget(target, target.isRecursive);
       throw error;
     } finally {
       if (store.getState().indexing) store.setState({ indexing: null });
     }
   }
 
-  function scanEverything(isLossConfirmed: boolean): Promise<void> {
+  function runFullScan(isLossConfirmed: boolean): Promise<void> {
     return runSerially(async () => {
       for (const space of storage.listServedSpaces())
-        addTarget({ spaceId: space.id, id: null }, true);
+        pendingTargets.addTarget({ spaceId: space.id, id: null }, true);
       await scanPendingTargets(isLossConfirmed);
       store.setState(({ fullScanCount }) => ({ fullScanCount: fullScanCount + 1 }));
       services.logger.info({ walkDurationMs }, 'full scan finished');
@@ -171,11 +156,11 @@ export function createScanner(services: StorageServices): Scanner {
     async start() {
       controller = new AbortController();
       subscriptions = [
-        outbox.subscribe(followFolderChanges),
-        storage.store.subscribe(followSpaces),
-        access.subscribe(followSpaces),
+        outbox.subscribe(handleFolderChanges),
+        storage.store.subscribe(handleSpaceChanges),
+        access.subscribe(handleSpaceChanges),
       ];
-      followSpaces();
+      handleSpaceChanges();
       fullScan.start();
       partialScan.start(MAX_SCAN_DELAY_MS);
     },
@@ -184,13 +169,13 @@ export function createScanner(services: StorageServices): Scanner {
       for (const unsubscribe of subscriptions) unsubscribe();
       await Promise.all([fullScan.stop(), partialScan.stop()]);
       await runSerially(watches.unwatchAll);
-      pendingTargets.clear();
+      pendingTargets.clearTargets();
     },
     handlers: {
       async 'POST /storage/missing-files'({ input, peerPublicKey }) {
         gate.requireOwner(gate.identifyPeer(peerPublicKey));
         storage.requireOpen();
-        await scanEverything(input.decision === 'forget');
+        await runFullScan(input.decision === 'forget');
         return { output: { areFilesMissing: store.getState().areFilesMissing } };
       },
     },

@@ -1,16 +1,14 @@
+import { splitIntoBatches } from '../../async/split-into-batches';
 import type { FileReader } from '../../client/file-reader';
-import { TuckloftError } from '../../contract/errors';
 import { sleep } from '../../ports/clock';
 import type { SqlDatabase } from '../../ports/sql-database';
 import { isTransferActive, type Transfer } from '../transfer';
 import type { TransferQueue } from '../transfer-queue';
+import { createActionRunner } from './action-runner';
 import { createRecordFactory } from './record-factory';
 import { getJobHandler, type TransferRecord } from './transfer-job';
 import { createTransferRecords, SAVE_PAGE_SIZE } from './transfer-records';
 import { createTransferScheduler, NO_FAILURE, type SchedulerParts } from './transfer-scheduler';
-
-/** An action that takes longer is reported as queued, and stays listed in Transfers. */
-const ACTION_TIMEOUT_MS = 8_000;
 
 export interface TransferQueueParts extends Omit<SchedulerParts, 'records' | 'onRunEnded'> {
   database: SqlDatabase;
@@ -38,7 +36,7 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
   const records = createTransferRecords(parts);
   const factory = createRecordFactory(parts);
   const scheduler = createTransferScheduler({ ...parts, records, onRunEnded: handleRunEnd });
-  const actionWaiters = new Map<TransferRecord, AbortController>();
+  const actionRunner = createActionRunner({ ...parts, records, scheduleRecords });
   let isClosed = false;
 
   const loading = parts.resumesSavedTransfers ? resumeSavedTransfers() : Promise.resolve();
@@ -70,9 +68,7 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
   }
 
   function handleRunEnd(record: TransferRecord): void {
-    for (const [action, waiter] of actionWaiters) {
-      if (!isActive(action) || action.transfer.waitReason) waiter.abort();
-    }
+    actionRunner.releaseSettledWaiters();
     if (record.transfer.state !== 'done') return;
     if (record.job.type !== 'download') parts.onSpaceWritten(record.transfer.spaceId);
     // After a crash an upload that is not saved as done runs again, and needs its source.
@@ -82,10 +78,10 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
   async function enqueueItems<Item>(items: Item[], buildRecord: (item: Item) => TransferRecord) {
     await loading;
     const transferIds: string[] = [];
-    for (let index = 0; index < items.length; index += SAVE_PAGE_SIZE) {
+    for (const page of splitIntoBatches(items, SAVE_PAGE_SIZE)) {
       // Lets the screen update between pages.
-      if (index > 0) await sleep(clock, 0);
-      const batch = items.slice(index, index + SAVE_PAGE_SIZE).map(buildRecord);
+      if (transferIds.length > 0) await sleep(clock, 0);
+      const batch = page.map(buildRecord);
       await records.addRecords(batch);
       scheduleRecords(batch);
       transferIds.push(...batch.map(({ transfer }) => transfer.id));
@@ -121,14 +117,6 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
     return records.findRecords(transferIds);
   }
 
-  async function waitForAction(record: TransferRecord): Promise<void> {
-    if (record.transfer.waitReason) return;
-    const waiter = new AbortController();
-    actionWaiters.set(record, waiter);
-    await sleep(clock, ACTION_TIMEOUT_MS, waiter.signal);
-    actionWaiters.delete(record);
-  }
-
   return {
     store: records.store,
 
@@ -140,21 +128,7 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
 
     async runFileAction(action) {
       await loading;
-      const record = factory.buildAction(action);
-      await records.addRecords([record]);
-      scheduleRecords([record]);
-      await waitForAction(record);
-
-      const { transfer, job } = record;
-      if (transfer.state !== 'done' && transfer.state !== 'failed') {
-        await records.flushUpdates();
-        return { state: 'queued', transferId: transfer.id };
-      }
-      records.removeRecord(record);
-      if (transfer.errorCode)
-        throw new TuckloftError(transfer.errorCode, transfer.error ?? undefined);
-      await parts.refreshListings();
-      return { state: 'done', file: job.type === 'action' ? (job.resultFile ?? null) : null };
+      return actionRunner.runAction(factory.buildAction(action));
     },
 
     pauseTransfers: async (ids) => stopRecords((await findRecords(ids)).filter(isActive), 'paused'),
@@ -193,7 +167,7 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
       isClosed = true;
       await Promise.allSettled([loading]);
       await scheduler.close();
-      actionWaiters.forEach((waiter) => waiter.abort());
+      actionRunner.releaseAllWaiters();
       await records.close();
       if (!discardsTransfers) return;
       const unfinishedRecords = records.listRecords().filter((record) => !isFinished(record));

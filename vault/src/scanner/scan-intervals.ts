@@ -1,0 +1,20 @@
+import { HOUR_MS } from '@tuckloft/core/rules/durations';
+
+const MIN_SCAN_DELAY_MS = 300;
+export const MAX_SCAN_DELAY_MS = 3_000;
+const FULL_SCAN_INTERVAL_MS = HOUR_MS;
+export const MIN_UNWATCHED_INTERVAL_MS = 30_000;
+
+/** The node's own writes raise events too, so a large busy folder is listed less often. */
+export function getPartialScanDelayMs(walkDurationMs: number): number {
+  return Math.min(MAX_SCAN_DELAY_MS, Math.max(MIN_SCAN_DELAY_MS, walkDurationMs * 20));
+}
+
+export function getFullScanIntervalMs(
+  walkDurationMs: number,
+  hasUnwatchedFolders: boolean,
+): number {
+  if (!hasUnwatchedFolders) return FULL_SCAN_INTERVAL_MS;
+  // A pause of 200 times `walkDurationMs` keeps the scan under 1% of a core.
+  return Math.min(FULL_SCAN_INTERVAL_MS, Math.max(MIN_UNWATCHED_INTERVAL_MS, walkDurationMs * 200));
+}
