@@ -82,3 +82,10 @@ export function renameFile(device: TestDevice, { id, spaceId, name }: FileEntry,
     operation: { type: 'move', fileId: id, name: newName },
   });
 }
+
+export async function listReplicaPaths({ account }: TestDevice): Promise<string[]> {
+  const rows = await account.database.queryRows<{ path: string }>(
+    'SELECT path FROM files ORDER BY path',
+  );
+  return rows.map(({ path }) => path);
+}

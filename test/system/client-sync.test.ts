@@ -2,19 +2,18 @@ import type { ClientParts } from '@tuckloft/core/client/client-parts';
 import { SLOW_RESPONSE_MS } from '@tuckloft/core/client/observed-hub-client';
 import { rejectOnAbort } from '@tuckloft/core/link/cancellation';
 import { describe, expect, it } from 'vitest';
-import { startTestDevice, type TestDevice } from '../support/client-fixture';
-import { listEntries, listPaths, renameFile, uploadText } from '../support/device-actions';
+import { startTestDevice } from '../support/client-fixture';
+import {
+  listEntries,
+  listPaths,
+  listReplicaPaths,
+  renameFile,
+  uploadText,
+} from '../support/device-actions';
 import { startTestSystem } from '../support/system-fixture';
 import { setUpSystemSuite } from '../support/system-suite';
 
 const { hub, cleanup } = await setUpSystemSuite();
-
-async function listReplicaPaths({ account }: TestDevice): Promise<string[]> {
-  const rows = await account.database.queryRows<{ path: string }>(
-    'SELECT path FROM files ORDER BY path',
-  );
-  return rows.map(({ path }) => path);
-}
 
 describe('the replica', () => {
   it('shows a change from another device without a refresh', async () => {

@@ -3,6 +3,7 @@ import type { ClientParts } from '@tuckloft/core/client/client-parts';
 import { MAX_PAGE_SIZE } from '@tuckloft/core/rules/limits';
 import { expect, it } from 'vitest';
 import { startTestDevice } from '../support/client-fixture';
+import { listReplicaPaths } from '../support/device-actions';
 import { createEntryTree } from '../support/entry-tree';
 import { buildChange, pairScriptedNode } from '../support/scripted-node';
 import { setUpSystemSuite } from '../support/system-suite';
@@ -22,12 +23,6 @@ async function startWithFiles(filePaths: string[]) {
   const changes = tree.listEntries().map((file) => buildChange('create', file));
   while (changes.length > 0) await node.publishChanges(changes.splice(0, MAX_PAGE_SIZE));
 
-  async function listReplicaPaths(): Promise<string[]> {
-    const rows = await device.account.database.queryRows<{ path: string }>(
-      'SELECT path FROM files ORDER BY path',
-    );
-    return rows.map(({ path }) => path);
-  }
   return { device, node, tree, interceptor, listReplicaPaths };
 }
 
@@ -46,7 +41,7 @@ it('is right when a folder is renamed between two pages of its snapshot', async 
 
   await device.account.sync.syncNow();
 
-  expect(await listReplicaPaths()).toEqual(
+  expect(await listReplicaPaths(device)).toEqual(
     ['/New', ...TWO_PAGES_OF_PATHS.map((path) => path.replace('Old', 'New'))].sort(),
   );
 });
@@ -69,7 +64,7 @@ it('applies the creations, deletions and moves of one page in their order', asyn
 
   await device.account.sync.syncNow();
 
-  expect(await listReplicaPaths()).toEqual(['/New', '/New/"007".txt', '/New/a.txt']);
+  expect(await listReplicaPaths(device)).toEqual(['/New', '/New/"007".txt', '/New/a.txt']);
 });
 
 it('lists from the hub while a snapshot is incomplete, and resumes it after a restart', async () => {
@@ -93,7 +88,7 @@ it('lists from the hub while a snapshot is incomplete, and resumes it after a re
     expect.stringContaining('/files'),
     expect.stringContaining('/snapshot?cursor='),
   ]);
-  expect(await listReplicaPaths()).toHaveLength(TWO_PAGES_OF_PATHS.length + 1);
+  expect(await listReplicaPaths(device)).toHaveLength(TWO_PAGES_OF_PATHS.length + 1);
 });
 
 it('is fetched again when the node republishes its whole listing', async () => {
@@ -111,7 +106,7 @@ it('is fetched again when the node republishes its whole listing', async () => {
 
   await device.account.sync.syncNow();
 
-  expect(await listReplicaPaths()).toEqual(['/kept.txt']);
+  expect(await listReplicaPaths(device)).toEqual(['/kept.txt']);
 });
 
 it("is fetched again when its position is outside the hub's log", async () => {
@@ -125,5 +120,5 @@ it("is fetched again when its position is outside the hub's log", async () => {
 
   await device.account.sync.syncNow();
 
-  expect(await listReplicaPaths()).toEqual(['/new.txt']);
+  expect(await listReplicaPaths(device)).toEqual(['/new.txt']);
 });

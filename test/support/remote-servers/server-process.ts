@@ -3,10 +3,8 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { connect } from 'node:net';
 import { delimiter, join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { CleanupStack } from '../cleanup-stack';
-
-const POLL_INTERVAL_MS = 50;
+import { waitUntil } from '../wait-until';
 
 interface ServerCommand {
   program: string;
@@ -53,8 +51,6 @@ export async function startServerProcess(
     await once(child, 'exit');
   });
 
-  while (!(await isListening(command.port))) {
-    if (hasExited()) throw new Error(`${command.program} exited: ${output}`);
-    await sleep(POLL_INTERVAL_MS);
-  }
+  await waitUntil(async () => hasExited() || isListening(command.port));
+  if (hasExited()) throw new Error(`${command.program} exited: ${output}`);
 }
