@@ -11,7 +11,7 @@ import { createTestLogger } from '../support/test-logger';
 const servedMethods = { doubleValue: { input: z.object({ value: z.int() }), output: z.int() } };
 const calledMethods = { ...servedMethods, tripleValue: servedMethods.doubleValue };
 type DoubleValue = MethodHandlers<typeof servedMethods>['doubleValue'];
-const neverAnswer: DoubleValue = () => new Promise(() => undefined);
+const leaveCallPending: DoubleValue = () => new Promise(() => undefined);
 
 function createChannelPair(doubleValue: DoubleValue = async ({ value }) => value * 2) {
   const { logger, lines } = createTestLogger('control');
@@ -75,14 +75,14 @@ it('reports a method that the peer lacks as unsupported', async () => {
 });
 
 it('times out a call that is not answered', async () => {
-  const { caller, clock } = createChannelPair(neverAnswer);
+  const { caller, clock } = createChannelPair(leaveCallPending);
   const call = caller.call('doubleValue', { value: 1 }, { timeoutMs: 600_000 });
   clock.advanceTime(600_000);
   await expect(call).rejects.toMatchObject({ code: 'timeout' });
 });
 
 it('rejects a pending call and leaves no timer when it closes', async () => {
-  const { caller, clock } = createChannelPair(neverAnswer);
+  const { caller, clock } = createChannelPair(leaveCallPending);
   const call = caller.call('doubleValue', { value: 1 });
   caller.close();
   await expect(call).rejects.toMatchObject({ code: 'connection_lost' });

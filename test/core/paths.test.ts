@@ -15,7 +15,7 @@ import {
 } from '@tuckloft/core/rules/paths';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { awkwardNames, awkwardPaths } from '../support/path-arbitraries';
+import { edgeCaseNames, edgeCasePaths } from '../support/path-arbitraries';
 
 /** Keeps the values that `normalize` accepts. Anything but a clear refusal fails the test. */
 function selectValid(
@@ -34,8 +34,8 @@ function selectValid(
     .filter((value) => value !== null);
 }
 
-const validPaths = selectValid(awkwardPaths, normalizePath);
-const validNames = selectValid(awkwardNames, normalizeName);
+const validPaths = selectValid(edgeCasePaths, normalizePath);
+const validNames = selectValid(edgeCaseNames, normalizeName);
 
 describe('a normalized path', () => {
   it('does not change when it is normalized again', () => {

@@ -24,9 +24,9 @@ async function createRevokedMember() {
   const member = await household.addMember('readwrite');
   await publishFiles(household.node, member.privateSpaceId, ['/diary.txt']);
   await household.owner.client.call('DELETE /grants/:id', { id: member.grantId });
-  const inviteAgain = async () =>
+  const reinviteMember = async () =>
     member.client.call('POST /invites/accept', await household.createInvite('readwrite'));
-  return { ...household, member, inviteAgain };
+  return { ...household, member, reinviteMember };
 }
 
 describe('invitations', () => {
@@ -181,10 +181,12 @@ describe('revoking', () => {
     await node.channel.call('renewLease', { version: 0 });
     node.socket.terminate();
 
-    const answeredAt = owner.client.call('DELETE /grants/:id', { id: grantId }).then(hub.clock.now);
+    const respondedAt = owner.client
+      .call('DELETE /grants/:id', { id: grantId })
+      .then(hub.clock.now);
     await expect.poll(hub.clock.listPendingDelays).toContain(1_000);
     hub.clock.advanceTime(ACCESS_LEASE_MS);
-    expect(await answeredAt).toBeGreaterThanOrEqual(leaseStartedAt + ACCESS_LEASE_MS);
+    expect(await respondedAt).toBeGreaterThanOrEqual(leaseStartedAt + ACCESS_LEASE_MS);
   });
 
   it('reaches a node that missed it with the next lease', async () => {
@@ -217,14 +219,14 @@ describe('revoking', () => {
   });
 
   it('keeps private files for a new invitation', async () => {
-    const { member, inviteAgain } = await createRevokedMember();
-    await inviteAgain();
+    const { member, reinviteMember } = await createRevokedMember();
+    await reinviteMember();
     expect(await listAllPaths(member, member.privateSpaceId)).toEqual(['/diary.txt']);
   });
 });
 
 describe("erasing a member's files", () => {
-  async function giveNotice() {
+  async function startNoticePeriod() {
     const household = await createRevokedMember();
     await household.owner.client.call('POST /grants/:id/erase-notice', {
       id: household.member.grantId,
@@ -241,14 +243,14 @@ describe("erasing a member's files", () => {
   });
 
   it('starts with an email to the member', async () => {
-    const { member, owner } = await giveNotice();
+    const { member, owner } = await startNoticePeriod();
     expect(findMails(member.email, /may be erased/)[0]?.text).toContain(
       `ask ${owner.email} for a new invitation`,
     );
   });
 
   it('is allowed 30 days after the email and not before', async () => {
-    const { node, member, listGrants } = await giveNotice();
+    const { node, member, listGrants } = await startNoticePeriod();
     hub.clock.advanceTime(29 * DAY_MS);
     expect(
       (await node.channel.call('renewLease', { version: 0 })).accessList?.erasableSpaceIds,
@@ -259,10 +261,10 @@ describe("erasing a member's files", () => {
   });
 
   it('is withdrawn by a new invitation', async () => {
-    const { node, inviteAgain } = await giveNotice();
+    const { node, reinviteMember } = await startNoticePeriod();
     hub.clock.advanceTime(30 * DAY_MS);
     await expect.poll(() => node.accessList?.erasableSpaceIds).toHaveLength(1);
-    await inviteAgain();
+    await reinviteMember();
     expect(node.accessList?.erasableSpaceIds).toEqual([]);
   });
 });

@@ -97,10 +97,10 @@ describe('claiming a node', () => {
 
   it('gives the node to one of two people who claim it at once', async () => {
     const { code, claimNode } = await startPairing();
-    const rival = await hub.signIn();
+    const otherAccount = await hub.signIn();
     const results = await Promise.allSettled([
       claimNode(),
-      rival.client.call('POST /nodes/claim', { code }),
+      otherAccount.client.call('POST /nodes/claim', { code }),
     ]);
     expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
       { reason: { message: 'Node already owned' } },

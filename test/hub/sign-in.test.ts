@@ -16,7 +16,7 @@ async function requestCode(email = generateEmail()) {
   return { email, code, wrongCode: code === '000000' ? '111111' : '000000' };
 }
 
-async function guessWrongly(email: string, code: string, guessCount: number) {
+async function submitWrongCodes(email: string, code: string, guessCount: number) {
   const guesses = Array.from({ length: guessCount }, () =>
     client.call('POST /auth/verify', { email, code }),
   );
@@ -48,7 +48,7 @@ describe('sign-in codes', () => {
 
   it('accepts the right code on the fifth try', async () => {
     const { email, code, wrongCode } = await requestCode();
-    await guessWrongly(email, wrongCode, 4);
+    await submitWrongCodes(email, wrongCode, 4);
     await expect(client.call('POST /auth/verify', { email, code })).resolves.toMatchObject({
       user: { email },
     });
@@ -56,7 +56,7 @@ describe('sign-in codes', () => {
 
   it('refuses the right code after five wrong tries made in parallel', async () => {
     const { email, code, wrongCode } = await requestCode();
-    await guessWrongly(email, wrongCode, 5);
+    await submitWrongCodes(email, wrongCode, 5);
     await expect(client.call('POST /auth/verify', { email, code })).rejects.toThrow(
       'Too many wrong tries',
     );

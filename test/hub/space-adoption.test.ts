@@ -59,9 +59,9 @@ describe('a disk that is moved to a new computer', () => {
 
   it("never takes another account's spaces, whatever its manifest says", async () => {
     const { owner, node } = await createHousehold();
-    const stranger = await hub.signIn();
-    await pairDisk(stranger, readManifest(stranger, node));
-    expect(await listSpaceIds(stranger)).not.toContain(node.sharedSpaceId);
+    const otherAccount = await hub.signIn();
+    await pairDisk(otherAccount, readManifest(otherAccount, node));
+    expect(await listSpaceIds(otherAccount)).not.toContain(node.sharedSpaceId);
     expect(await listSpaceIds(owner)).toEqual([node.privateSpaceId, node.sharedSpaceId]);
   });
 });

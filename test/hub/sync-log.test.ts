@@ -9,7 +9,7 @@ import { listAllPaths, listNodes, publishFiles, setUpHubSuite } from './hub-suit
 const { hub, createHousehold, pairNode, connectToDatabase } = await setUpHubSuite();
 
 /** Follows the log from its current end, as an app does. */
-async function followLog({ client }: TestAccount) {
+async function createLogPoller({ client }: TestAccount) {
   let page = await client.call('GET /sync', {});
   return async function pullPage(wait = 0) {
     page = await client.call('GET /sync', {
@@ -36,7 +36,7 @@ function generatePaths(prefix: string, count: number): string[] {
 describe('pulling events', () => {
   it('gives every event once and in order, across pages', async () => {
     const { owner, node } = await createHousehold();
-    const pullPage = await followLog(owner);
+    const pullPage = await createLogPoller(owner);
     await publishFiles(node, node.sharedSpaceId, generatePaths('a', 600));
     await publishFiles(node, node.privateSpaceId, generatePaths('b', 600));
     const pages = [await pullPage(), await pullPage()];
@@ -50,7 +50,7 @@ describe('pulling events', () => {
   it('loses no event of a writer that stalls before its commit while another writes', async () => {
     const { owner, node: stalledNode } = await createHousehold();
     const otherNode = await pairNode(owner);
-    const pullPage = await followLog(owner);
+    const pullPage = await createLogPoller(owner);
     const database = await connectToDatabase();
     const countBlockedWriters = async () =>
       (
@@ -83,7 +83,10 @@ describe('pulling events', () => {
   it("hides a member's private events from the owner", async () => {
     const { owner, node, addMember } = await createHousehold();
     const member = await addMember('readwrite');
-    const [pullOwnerPage, pullMemberPage] = [await followLog(owner), await followLog(member)];
+    const [pullOwnerPage, pullMemberPage] = [
+      await createLogPoller(owner),
+      await createLogPoller(member),
+    ];
     await publishFiles(node, member.privateSpaceId, ['/diary.txt']);
     expect([(await pullOwnerPage()).names, (await pullMemberPage()).names]).toEqual([
       [],
@@ -127,7 +130,7 @@ describe('pulling events', () => {
 describe('long polling', () => {
   it('answers when a change is published', async () => {
     const { owner, node } = await createHousehold();
-    const page = (await followLog(owner))(25);
+    const page = (await createLogPoller(owner))(25);
     await waitUntilPollIsHeld();
     await publishFiles(node, node.sharedSpaceId, ['/new.txt']);
     expect((await page).names).toEqual(['new.txt']);
@@ -135,7 +138,7 @@ describe('long polling', () => {
 
   it('answers when a node goes offline', async () => {
     const { owner, node } = await createHousehold();
-    const page = (await followLog(owner))(25);
+    const page = (await createLogPoller(owner))(25);
     await waitUntilPollIsHeld();
     node.socket.terminate();
     expect(await page).toMatchObject({ nodesChanged: true });
@@ -143,13 +146,13 @@ describe('long polling', () => {
 
   it('reports a change to a node that happened between two polls', async () => {
     const { owner, node } = await createHousehold();
-    const pullPage = await followLog(owner);
+    const pullPage = await createLogPoller(owner);
     await owner.client.call('PATCH /nodes/:id', { id: node.nodeId, name: 'Study' });
     expect(await pullPage(25)).toMatchObject({ nodesChanged: true });
   });
 
   it('holds a request for at most 25 seconds', async () => {
-    const page = (await followLog(await hub.signIn()))(3600);
+    const page = (await createLogPoller(await hub.signIn()))(3600);
     await waitUntilPollIsHeld();
     hub.clock.advanceTime(25_000);
     expect(await page).toMatchObject({ events: [], nodesChanged: false });
@@ -157,7 +160,7 @@ describe('long polling', () => {
 
   it('refuses a held request when its device is signed out', async () => {
     const account = await hub.signIn();
-    const page = (await followLog(account))(25);
+    const page = (await createLogPoller(account))(25);
     await waitUntilPollIsHeld();
     await Promise.all([
       expect(page).rejects.toMatchObject({ status: 401 }),
@@ -166,7 +169,7 @@ describe('long polling', () => {
   });
 
   it('answers a held request when the hub shuts down', async () => {
-    const page = (await followLog(await hub.signIn()))(25);
+    const page = (await createLogPoller(await hub.signIn()))(25);
     await waitUntilPollIsHeld();
     await hub.restart();
     expect(await page).toMatchObject({ events: [] });
@@ -176,7 +179,7 @@ describe('long polling', () => {
 describe("a node's outbox", () => {
   it('applies only the new part of a batch that is sent again', async () => {
     const { owner, node } = await createHousehold();
-    const pullPage = await followLog(owner);
+    const pullPage = await createLogPoller(owner);
     const changes = createEntryTree(node.sharedSpaceId, ['/a', '/b'])
       .listEntries()
       .map((file) => buildChange('create', file));
@@ -200,7 +203,7 @@ describe("a node's outbox", () => {
     const { owner, node } = await createHousehold();
     const tree = await publishFiles(node, node.privateSpaceId, ['/kept', '/lost']);
     const readListingId = async () => (await listNodes(owner))[0]?.spaces[0]?.listingId;
-    const [earlierListingId, pullPage] = [await readListingId(), await followLog(owner)];
+    const [earlierListingId, pullPage] = [await readListingId(), await createLogPoller(owner)];
 
     const snapshotId = randomUUID();
     await node.channel.call('publishSnapshotPage', {

@@ -19,7 +19,7 @@ import {
   verifyTarget,
 } from '../support/remote-servers/remote-target';
 
-const AWKWARD_NAMES = [
+const EDGE_CASE_NAMES = [
   'a #1?.txt',
   'x%20y',
   'x y',
@@ -94,10 +94,10 @@ export function describeStorageConformance(
     });
 
     it('uploads, lists and downloads awkward names unchanged', async () => {
-      for (const name of AWKWARD_NAMES) await addTextFile(files, `${directory}/${name}`, name);
+      for (const name of EDGE_CASE_NAMES) await addTextFile(files, `${directory}/${name}`, name);
 
-      expect(await listNames(files, directory)).toEqual(AWKWARD_NAMES.toSorted());
-      for (const name of AWKWARD_NAMES)
+      expect(await listNames(files, directory)).toEqual(EDGE_CASE_NAMES.toSorted());
+      for (const name of EDGE_CASE_NAMES)
         expect(await readText(files, `${directory}/${name}`)).toBe(name);
     });
 

@@ -17,7 +17,7 @@ import { createMemorySecureStore } from '@tuckloft/dev/stand-ins/memory-secure-s
 import { createSwitchableNetwork } from '@tuckloft/dev/stand-ins/switchable-network';
 import { createMemoryPreviewStore } from '../support/memory-preview-store';
 import { createMemoryStorage } from '../support/memory-storage';
-import { fetchCannedResponse } from './canned-hub';
+import { fetchStubResponse } from './hub-stub';
 
 jest.mock('expo-video', () => ({}));
 // No link opens here, and Babel takes long to transform its libraries.
@@ -55,7 +55,7 @@ export async function renderApp({ isSignedIn }: { isSignedIn: boolean }): Promis
       openDatabase: async () => openSqliteDatabase(':memory:'),
       deleteDatabase: jest.fn(),
     },
-    fetch: fetchCannedResponse,
+    fetch: fetchStubResponse,
     network: {} as NetworkParts,
     networkMonitor: createSwitchableNetwork(),
     createHasher: createNodeHasher,

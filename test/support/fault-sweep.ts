@@ -54,7 +54,7 @@ export interface SweepOptions {
 
 function createFaultInjector(mode: FaultMode, faultIndex: number, options: SweepOptions) {
   const injector = { isArmed: false, hasCrashed: false, calls: [] as DiskCall[] };
-  const intercept: DiskInterceptor = async <Result>(
+  const interceptCall: DiskInterceptor = async <Result>(
     call: DiskCall,
     proceed: () => Promise<Result>,
   ) => {
@@ -69,11 +69,14 @@ function createFaultInjector(mode: FaultMode, faultIndex: number, options: Sweep
       ? (undefined as Result)
       : proceed();
   };
-  return { injector, intercept };
+  return { injector, interceptCall };
 }
 
 /** SQLite's commit is taken as one atomic, durable write. */
-export function interceptIndexFile(indexFile: IndexFile, intercept: DiskInterceptor): IndexFile {
+export function interceptIndexFile(
+  indexFile: IndexFile,
+  interceptCall: DiskInterceptor,
+): IndexFile {
   return {
     ...indexFile,
     async open() {
@@ -81,7 +84,7 @@ export function interceptIndexFile(indexFile: IndexFile, intercept: DiskIntercep
       return {
         ...database,
         runBatch: (statements) =>
-          intercept({ name: 'write', path: INDEX_PATH }, () => database.runBatch(statements)),
+          interceptCall({ name: 'write', path: INDEX_PATH }, () => database.runBatch(statements)),
       };
     },
   };
@@ -94,12 +97,12 @@ async function runTrial(
   faultIndex: number,
   options: SweepOptions,
 ) {
-  const { injector, intercept } = createFaultInjector(mode, faultIndex, options);
+  const { injector, interceptCall } = createFaultInjector(mode, faultIndex, options);
   const crashDisk = createCrashDisk();
   const indexFile = createMemoryIndexFile(cleanup);
   const store = await startTestFileStore(cleanup, {
-    disk: interceptDisk(crashDisk.disk, intercept),
-    indexFile: interceptIndexFile(indexFile, intercept),
+    disk: interceptDisk(crashDisk.disk, interceptCall),
+    indexFile: interceptIndexFile(indexFile, interceptCall),
   });
   // Without background work, each trial makes the same calls in the same order.
   await Promise.all(store.getInstance().features.map((feature) => feature.stop()));

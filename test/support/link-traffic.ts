@@ -50,6 +50,6 @@ export async function countBytes(stream: ByteStream): Promise<number> {
   return byteCount;
 }
 
-export const endlessHandlers: DuplexHandlers = {
+export const infiniteStreamHandlers: DuplexHandlers = {
   [DUPLEX_ROUTE]: async () => ({ output: null, body: createCountingSource().body }),
 };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-const awkwardFragments = fc.constantFrom(
+const edgeCaseFragments = fc.constantFrom(
   ...[
     '.',
     '..',
@@ -22,13 +22,13 @@ const awkwardFragments = fc.constantFrom(
 );
 
 /** Names that mix any Unicode with fragments that file systems treat specially. Some are invalid. */
-export const awkwardNames = fc
-  .array(fc.oneof(awkwardFragments, fc.string({ unit: 'binary', maxLength: 4 })), {
+export const edgeCaseNames = fc
+  .array(fc.oneof(edgeCaseFragments, fc.string({ unit: 'binary', maxLength: 4 })), {
     minLength: 1,
     maxLength: 3,
   })
   .map((fragments) => fragments.join(''));
 
-export const awkwardPaths = fc
-  .array(awkwardNames, { minLength: 1, maxLength: 4 })
+export const edgeCasePaths = fc
+  .array(edgeCaseNames, { minLength: 1, maxLength: 4 })
   .map((names) => `/${names.join('/')}`);

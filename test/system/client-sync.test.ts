@@ -74,17 +74,17 @@ describe('the replica', () => {
         },
       },
     });
-    const dyingDevice = await addDevice({ overrideParts });
+    const crashingDevice = await addDevice({ overrideParts });
     losesWrites = true;
     await uploadText(device, privateSpaceId, '/a.txt');
     await uploadText(device, privateSpaceId, '/b.txt');
     await expect.poll(() => lostWriteCount).toBeGreaterThan(0);
-    await dyingDevice.stop();
+    await crashingDevice.stop();
 
     losesWrites = false;
-    await dyingDevice.start();
+    await crashingDevice.start();
 
-    await expect.poll(() => listReplicaPaths(dyingDevice)).toEqual(['/a.txt', '/b.txt']);
+    await expect.poll(() => listReplicaPaths(crashingDevice)).toEqual(['/a.txt', '/b.txt']);
   });
 
   it('answers listings while the hub is merely slow', async () => {

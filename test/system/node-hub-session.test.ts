@@ -88,9 +88,9 @@ describe('pairing', () => {
     const { sharedSpaceId } = await pairTestAgent(agent, newOwner.account.hub);
 
     expect(await openSpace(newOwner, node.id, sharedSpaceId).listPaths()).toEqual([]);
-    const setAsideDirectory = join(agent.storageDirectory, 'Set aside');
-    const [ownerName = ''] = await readdir(setAsideDirectory);
-    expect(await readFile(join(setAsideDirectory, ownerName, 'Shared/earlier.txt'), 'utf8')).toBe(
+    const archiveDirectory = join(agent.storageDirectory, 'Set aside');
+    const [ownerName = ''] = await readdir(archiveDirectory);
+    expect(await readFile(join(archiveDirectory, ownerName, 'Shared/earlier.txt'), 'utf8')).toBe(
       'earlier',
     );
   });
@@ -213,7 +213,7 @@ describe('members', () => {
 });
 
 describe('without the hub', () => {
-  async function startCutOffSystem() {
+  async function startPartitionedSystem() {
     const system = await startSystem();
     const memberSpace = openSpace(
       await system.addMember('readwrite'),
@@ -228,14 +228,14 @@ describe('without the hub', () => {
   }
 
   it('stops serving members when their lease ends', async () => {
-    const { memberSpace } = await startCutOffSystem();
+    const { memberSpace } = await startPartitionedSystem();
     cleanup.add(hub.start);
 
     await expect(memberSpace.listPaths()).rejects.toMatchObject({ code: 'node_offline' });
   });
 
   it("takes the owner's uploads, and publishes them when the hub returns", async () => {
-    const { shared, listPublishedPaths } = await startCutOffSystem();
+    const { shared, listPublishedPaths } = await startPartitionedSystem();
 
     await shared.uploadFile('/offline.txt', 'made offline');
     await hub.start();

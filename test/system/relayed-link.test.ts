@@ -154,7 +154,7 @@ describe('behind a reverse proxy, the relay', () => {
       for (const clock of [device.clock, proxyClock]) clock.advanceTime(HEARTBEAT_TICK_MS);
       await sleep(device.clock, 0);
       // Every party runs in this process, so a ping needs a fixed number of event loop turns.
-      for (let turn = 0; turn < 30; turn++) await setImmediate();
+      for (let tickIndex = 0; tickIndex < 30; tickIndex++) await setImmediate();
     }
 
     expect(proxy.upgradedSockets.map(({ destroyed }) => destroyed)).toEqual([false, false]);

@@ -8,7 +8,7 @@ import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
 import { readDiskTree, writeOutsideFile } from '../support/disk-tree';
 import { startFileStoreOnRealDisk, startTestFileStore } from '../support/file-store-fixture';
-import { awkwardPaths } from '../support/path-arbitraries';
+import { edgeCasePaths } from '../support/path-arbitraries';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const cleanup = createCleanupStack();
@@ -101,7 +101,7 @@ describe.each(['posix', 'windows'] as const)('on a disk with %s rules', (nameRul
     const storedTexts: string[] = [];
 
     await fc.assert(
-      fc.asyncProperty(awkwardPaths, async (path) => {
+      fc.asyncProperty(edgeCasePaths, async (path) => {
         const text = `content ${storedTexts.length}`;
         try {
           await shared.uploadFile(path, text);

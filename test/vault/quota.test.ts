@@ -70,11 +70,11 @@ describe("the node's quota", () => {
 });
 
 describe("a member's cap", () => {
-  const startStoreWithCap = () =>
+  const startStoreWithMemberQuota = () =>
     startTestFileStore(cleanup, { accessList: { users: [OWNER, { ...WRITER, quotaBytes: 10 }] } });
 
   it('covers their private space and what they add to the shared one', async () => {
-    const { openSpace } = await startStoreWithCap();
+    const { openSpace } = await startStoreWithMemberQuota();
     await openSpace(WRITER, SHARED_SPACE_ID).uploadFile('/a.txt', '123456');
 
     await expect(openSpace(WRITER, WRITER.spaceId).uploadFile('/b.txt', '12345')).rejects.toThrow(
@@ -83,7 +83,7 @@ describe("a member's cap", () => {
   });
 
   it("does not count other people's shared files", async () => {
-    const { shared, openSpace } = await startStoreWithCap();
+    const { shared, openSpace } = await startStoreWithMemberQuota();
     await shared.uploadFile('/a.txt', 'more than ten bytes');
 
     expect(await openSpace(WRITER, SHARED_SPACE_ID).uploadFile('/b.txt', '12345')).toMatchObject({

@@ -28,9 +28,9 @@ export function createAuthentication({ username, password }: MountCredentials): 
 
   function isValidDigest(request: Request, parameterText: string): boolean {
     const parameters = new Map(
-      [...parameterText.matchAll(DIGEST_PARAMETER_PATTERN)].map(([, name, quoted, bare]) => [
+      [...parameterText.matchAll(DIGEST_PARAMETER_PATTERN)].map(([, name, quoted, unquoted]) => [
         name,
-        quoted ?? bare,
+        quoted ?? unquoted,
       ]),
     );
     const expectedResponse = hashDigestFields(

@@ -9,11 +9,11 @@ export function shareResource<Resource>(
 
   return () => {
     if (current) return current;
-    function forgetResource() {
+    function evictResource() {
       if (current === opening) current = null;
     }
-    const opening = openResource(forgetResource);
-    opening.catch(forgetResource);
+    const opening = openResource(evictResource);
+    opening.catch(evictResource);
     current = opening;
     return opening;
   };

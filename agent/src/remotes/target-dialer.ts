@@ -24,9 +24,9 @@ export function createTargetDialer(target: RemoteTarget, lookup: LookupFunction)
 
   async function waitUntilConnected(socket: Socket, event: 'connect' | 'secureConnect') {
     const handleTimeout = () => socket.destroy(new TuckloftError('remote_timeout'));
-    const forgetSocket = () => openSockets.delete(socket);
+    const untrackSocket = () => openSockets.delete(socket);
     openSockets.add(socket);
-    socket.on('close', forgetSocket).on('error', forgetSocket);
+    socket.on('close', untrackSocket).on('error', untrackSocket);
     socket.setTimeout(CONNECT_TIMEOUT_MS, handleTimeout);
     if (isClosed) socket.destroy(new TuckloftError('connection_lost'));
     try {

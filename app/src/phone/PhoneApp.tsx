@@ -9,13 +9,13 @@ interface PhoneAppProps {
 }
 
 export function PhoneApp({ getRuntime }: PhoneAppProps) {
-  const getRuntimeBehindSplash = useCallback(
+  const loadRuntimeAndHideSplash = useCallback(
     () => getRuntime().finally(hideSplashScreen),
     [getRuntime],
   );
   return (
     <AppFrame>
-      <App getRuntime={getRuntimeBehindSplash} />
+      <App getRuntime={loadRuntimeAndHideSplash} />
     </AppFrame>
   );
 }

@@ -7,7 +7,8 @@ import type { FrameCommand, FrameEvent } from './app-origin/frame-protocol';
 import { serveForwardedRequest } from './serve-forwarded-request';
 
 const START_TIMEOUT_MS = 10_000;
-const NO_ANSWER_MESSAGE = 'The server’s address for web apps does not answer. Try it on your phone';
+const START_TIMEOUT_MESSAGE =
+  'The server’s address for web apps does not answer. Try it on your phone';
 const BLOCKED_MESSAGE = 'This browser blocks the page. Leave private browsing, or use your phone';
 
 export function BrowserWebAppFrame(props: WebAppFrameProps) {
@@ -33,7 +34,7 @@ export function BrowserWebAppFrame(props: WebAppFrameProps) {
     const lifetime = new AbortController();
     const channel = { tunnel, gatewayOrigin: appOrigin, sendCommand, signal: lifetime.signal };
     const reportFailure = (message: string) => onError(new TuckloftError('unsupported', message));
-    const startTimer = setTimeout(() => reportFailure(NO_ANSWER_MESSAGE), START_TIMEOUT_MS);
+    const startTimer = setTimeout(() => reportFailure(START_TIMEOUT_MESSAGE), START_TIMEOUT_MS);
 
     function handleMessage({ data: event, source, origin, ports }: MessageEvent<FrameEvent>) {
       if (source !== getBootstrap() || origin !== appOrigin) return;

@@ -27,7 +27,7 @@ export function createMessageReader(stream: Stream, options: MessageReaderOption
   let bufferedBytes = 0;
   let head: { value: unknown } | undefined;
   let result: { error?: Error } | undefined;
-  let wakeReader = () => {};
+  let resumeReader = () => {};
 
   function handleFrame(frame: Frame): void {
     if (result) return;
@@ -42,7 +42,7 @@ export function createMessageReader(stream: Stream, options: MessageReaderOption
     } else {
       throw createProtocolError(`unexpected ${frame.type} frame`);
     }
-    wakeReader();
+    resumeReader();
   }
 
   let isResuming = false;
@@ -53,7 +53,7 @@ export function createMessageReader(stream: Stream, options: MessageReaderOption
 
   function waitForInput(): Promise<void> {
     return new Promise((resolve) => {
-      wakeReader = resolve;
+      resumeReader = resolve;
       if (stream.readStatus !== 'paused') return;
       // `resume` delivers the backlog. A pause during it would hold back the window update, and
       // the sender would then idle until the backlog is read.
@@ -101,7 +101,7 @@ export function createMessageReader(stream: Stream, options: MessageReaderOption
       result = { error };
       buffers.length = 0;
       bufferedBytes = 0;
-      wakeReader();
+      resumeReader();
     },
   };
 }

@@ -14,7 +14,7 @@ export interface KnownNodes {
 }
 
 export function createKnownNodes(secureStore: SecureStore): KnownNodes {
-  const runExclusively = pLimit(1);
+  const runExclusive = pLimit(1);
   const getStoreKey = (nodeId: string) => `node.${nodeId}`;
 
   async function getNode(nodeId: string): Promise<KnownNode | null> {
@@ -25,7 +25,7 @@ export function createKnownNodes(secureStore: SecureStore): KnownNodes {
   return {
     getNode,
     saveNode: (nodeId, publicKey, directUrls) =>
-      runExclusively(async () => {
+      runExclusive(async () => {
         const saved = await getNode(nodeId);
         if (saved && saved.publicKey !== publicKey) throw new TuckloftError('key_mismatch');
         const node: KnownNode = { publicKey, directUrls: directUrls ?? saved?.directUrls ?? [] };

@@ -106,8 +106,8 @@ export function createNodeRouter(
   }
 
   function scheduleProbe(link: OutboundLink): void {
-    const steadyDelayMs = link.hasRequests() ? BUSY_PROBE_DELAY_MS : IDLE_PROBE_DELAY_MS;
-    const delayMs = PROBE_DELAYS_MS[probeCount] ?? steadyDelayMs;
+    const probeIntervalMs = link.hasRequests() ? BUSY_PROBE_DELAY_MS : IDLE_PROBE_DELAY_MS;
+    const delayMs = PROBE_DELAYS_MS[probeCount] ?? probeIntervalMs;
     probeCount += 1;
     cancelProbeTimer = parts.clock.setTimeout(() => void runRace(), delayMs);
   }

@@ -10,16 +10,16 @@ const NEIGHBOUR_WINDOW_SECONDS = 3 * 24 * 60 * 60;
 const IS_TILE = "category IN ('image', 'video') AND NOT isFolder AND NOT isCompanion";
 /** Indexed too, so that counting days reads no table row. */
 const TILE_COLUMNS = 'category, isFolder, isCompanion';
-const STAMP = 'coalesce(takenAt, modifiedAt)';
+const TIMESTAMP = 'coalesce(takenAt, modifiedAt)';
 const HAS_LOCAL_TIME = `${IS_TILE} AND substr(takenAt, -1) <> 'Z'`;
-const HAS_UTC_TIME = `${IS_TILE} AND substr(${STAMP}, -1) = 'Z'`;
+const HAS_UTC_TIME = `${IS_TILE} AND substr(${TIMESTAMP}, -1) = 'Z'`;
 const HAS_OFFSET = "substr(takenAt, -6, 1) IN ('+', '-')";
 
 const MIGRATIONS: Migration[] = [
   [
     `CREATE INDEX timeline_by_local_time ON files (spaceId, takenAt, ${TILE_COLUMNS})
       WHERE ${HAS_LOCAL_TIME}`,
-    `CREATE INDEX timeline_by_utc_time ON files (spaceId, ${STAMP}, ${TILE_COLUMNS})
+    `CREATE INDEX timeline_by_utc_time ON files (spaceId, ${TIMESTAMP}, ${TILE_COLUMNS})
       WHERE ${HAS_UTC_TIME}`,
     `CREATE INDEX timeline_offsets ON files (spaceId, unixepoch(takenAt), takenAt) WHERE ${HAS_OFFSET}`,
     'CREATE INDEX timeline_companions ON files (spaceId, groupId) WHERE isCompanion',
@@ -43,9 +43,9 @@ function buildNeighbourSql(direction: 'earlier' | 'later'): string {
 const TILES_SQL = `
   WITH input (spaceId, oldestDay, newestDay, viewerOffsetSeconds) AS (VALUES (?, ?, ?, ?)),
   instants AS (
-    SELECT rowid AS fileRowId, unixepoch(${STAMP}) AS instant FROM files INDEXED BY timeline_by_utc_time
+    SELECT rowid AS fileRowId, unixepoch(${TIMESTAMP}) AS instant FROM files INDEXED BY timeline_by_utc_time
     WHERE spaceId = (SELECT spaceId FROM input) AND ${HAS_UTC_TIME}
-      AND ${STAMP} BETWEEN date((SELECT oldestDay FROM input), '-1 day')
+      AND ${TIMESTAMP} BETWEEN date((SELECT oldestDay FROM input), '-1 day')
         AND date((SELECT newestDay FROM input), '+2 days')
   ), neighbours AS MATERIALIZED (
     SELECT *, ${buildNeighbourSql('earlier')} AS earlier, ${buildNeighbourSql('later')} AS later FROM instants

@@ -15,8 +15,8 @@ export async function serveOnLoopback(server: Server, port = 0): Promise<SampleS
   const sockets = new Set<Socket>();
   const dropConnections = () => sockets.forEach((socket) => socket.destroy());
   server.on('connection', (socket) => {
-    const forgetSocket = () => sockets.delete(socket);
-    sockets.add(socket.setNoDelay().on('close', forgetSocket).on('error', forgetSocket));
+    const untrackSocket = () => sockets.delete(socket);
+    sockets.add(socket.setNoDelay().on('close', untrackSocket).on('error', untrackSocket));
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return {

@@ -14,7 +14,7 @@ export function serveSampleSftp(sftp: SFTPWrapper, rootDirectory: string): void 
   let handleCount = 0;
 
   /** Replies with a status unless `handleRequest` returns `replied`. */
-  function answerRequest(requestId: number, handleRequest: () => unknown) {
+  function respondToRequest(requestId: number, handleRequest: () => unknown) {
     try {
       if (handleRequest() !== 'replied') sftp.status(requestId, STATUS_CODE.OK);
     } catch (error) {
@@ -73,33 +73,33 @@ export function serveSampleSftp(sftp: SFTPWrapper, rootDirectory: string): void 
 
   sftp
     .on('OPEN', (id, path, flags) =>
-      answerRequest(id, () => sendHandle(id, openFiles, openFile(path, flags))),
+      respondToRequest(id, () => sendHandle(id, openFiles, openFile(path, flags))),
     )
     .on('OPENDIR', (id, path) =>
-      answerRequest(id, () => sendHandle(id, unlistedPaths, listPaths(path))),
+      respondToRequest(id, () => sendHandle(id, unlistedPaths, listPaths(path))),
     )
-    .on('READDIR', (id, handle) => answerRequest(id, () => sendNames(id, handle)))
+    .on('READDIR', (id, handle) => respondToRequest(id, () => sendNames(id, handle)))
     .on('READ', (id, handle, offset, length) =>
-      answerRequest(id, () => sendData(id, handle, offset, length)),
+      respondToRequest(id, () => sendData(id, handle, offset, length)),
     )
     .on('WRITE', (id, handle, offset, data) =>
-      answerRequest(id, () => fs.writeSync(getDescriptor(handle), data, 0, data.length, offset)),
+      respondToRequest(id, () => fs.writeSync(getDescriptor(handle), data, 0, data.length, offset)),
     )
-    .on('CLOSE', (id, handle) => answerRequest(id, () => closeHandle(handle)))
+    .on('CLOSE', (id, handle) => respondToRequest(id, () => closeHandle(handle)))
     .on('FSTAT', (id, handle) =>
-      answerRequest(id, () => sendStats(id, fs.fstatSync(getDescriptor(handle)))),
+      respondToRequest(id, () => sendStats(id, fs.fstatSync(getDescriptor(handle)))),
     )
     .on('STAT', (id, path) =>
-      answerRequest(id, () => sendStats(id, fs.statSync(resolvePath(path)))),
+      respondToRequest(id, () => sendStats(id, fs.statSync(resolvePath(path)))),
     )
     .on('LSTAT', (id, path) =>
-      answerRequest(id, () => sendStats(id, fs.lstatSync(resolvePath(path)))),
+      respondToRequest(id, () => sendStats(id, fs.lstatSync(resolvePath(path)))),
     )
-    .on('MKDIR', (id, path) => answerRequest(id, () => fs.mkdirSync(resolvePath(path))))
-    .on('RMDIR', (id, path) => answerRequest(id, () => fs.rmdirSync(resolvePath(path))))
-    .on('REMOVE', (id, path) => answerRequest(id, () => fs.unlinkSync(resolvePath(path))))
+    .on('MKDIR', (id, path) => respondToRequest(id, () => fs.mkdirSync(resolvePath(path))))
+    .on('RMDIR', (id, path) => respondToRequest(id, () => fs.rmdirSync(resolvePath(path))))
+    .on('REMOVE', (id, path) => respondToRequest(id, () => fs.unlinkSync(resolvePath(path))))
     .on('RENAME', (id, path, newPath) =>
-      answerRequest(id, () => fs.renameSync(resolvePath(path), resolvePath(newPath))),
+      respondToRequest(id, () => fs.renameSync(resolvePath(path), resolvePath(newPath))),
     )
     .on('close', () => openFiles.forEach((descriptor) => fs.closeSync(descriptor)));
 }

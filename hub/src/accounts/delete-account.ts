@@ -1,5 +1,5 @@
 import { changeAccess } from '../access/access-changes';
-import { forgetListings } from '../files/file-writes';
+import { deleteListings } from '../files/file-writes';
 import type { HubContext } from '../hub-context';
 import { unpairNode } from '../nodes/unpair-node';
 import { includeUserNodes, loadUser } from './users';
@@ -27,7 +27,7 @@ export async function deleteAccount(context: HubContext, userId: string): Promis
       transaction,
     });
     const privateSpaceIds = privateSpaces.map(({ id }) => id);
-    await forgetListings(database, privateSpaceIds, transaction);
+    await deleteListings(database, privateSpaceIds, transaction);
     await user.destroy({ transaction });
   });
 }

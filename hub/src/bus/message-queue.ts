@@ -14,8 +14,8 @@ export async function openMessageQueue(
   clock: Clock,
 ): Promise<MessageQueue> {
   const messages: unknown[] = [];
-  let wakeReader: (() => void) | undefined;
-  const endWait = () => wakeReader?.();
+  let resumeReader: (() => void) | undefined;
+  const endWait = () => resumeReader?.();
   const close = await bus.subscribe(channel, (message) => {
     messages.push(message);
     endWait();
@@ -26,7 +26,7 @@ export async function openMessageQueue(
       if (messages.length === 0 && !signal?.aborted) {
         const cancelTimer = clock.setTimeout(endWait, timeoutMs);
         signal?.addEventListener('abort', endWait);
-        await new Promise<void>((resolve) => (wakeReader = resolve));
+        await new Promise<void>((resolve) => (resumeReader = resolve));
         cancelTimer();
         signal?.removeEventListener('abort', endWait);
       }

@@ -111,7 +111,7 @@ export function createNodeGateway(parts: NodeGatewayParts): NodeGateway {
   const { bus, backgroundTasks } = parts;
   const localSockets = new Map<string, NodeSocket>();
 
-  async function answerForwardedCall(socket: NodeSocket, call: NodeCall, replyChannel: string) {
+  async function handleForwardedCall(socket: NodeSocket, call: NodeCall, replyChannel: string) {
     const reply: CallReply = await callSocket(socket, call).then(
       (output) => ({ output }),
       (error) => ({ error: toErrorBody(error) }),
@@ -136,7 +136,7 @@ export function createNodeGateway(parts: NodeGatewayParts): NodeGateway {
         const message = payload as NodeMessage;
         if (message.type === 'call') {
           backgroundTasks.startTask('answering a forwarded call', () =>
-            answerForwardedCall(socket, message.call, message.replyChannel),
+            handleForwardedCall(socket, message.call, message.replyChannel),
           );
         } else if (message.socketId !== socketId) {
           socket.terminate();

@@ -35,7 +35,7 @@ export function createNodeSession(
 ): MethodHandlers<HubMethods> {
   const { clientAddress, sessionHandlers } = parts;
   const nonce = randomBytes(32).toString('base64url');
-  let hasAnsweredChallenge = false;
+  let hasRespondedToChallenge = false;
   let authenticatedNodeId: string | null = null;
 
   function requireNodeId(): string {
@@ -46,9 +46,9 @@ export function createNodeSession(
   return {
     getChallenge: async () => ({ nonce }),
     async authenticateNode(registration) {
-      if (hasAnsweredChallenge)
+      if (hasRespondedToChallenge)
         throw new TuckloftError('conflict', 'Connect again to authenticate');
-      hasAnsweredChallenge = true;
+      hasRespondedToChallenge = true;
       verifyChallenge(registration, {
         nonce,
         clientAddress,

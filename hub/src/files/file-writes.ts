@@ -65,7 +65,7 @@ export async function applyFileChanges(
 }
 
 /** Removes the entries and events of spaces from the hub. */
-export async function forgetListings(
+export async function deleteListings(
   database: HubDatabase,
   spaceIds: string[],
   transaction: Transaction,

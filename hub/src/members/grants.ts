@@ -18,11 +18,11 @@ export async function activateGrant(
 ): Promise<void> {
   const { database, clock } = context;
   const { nodeId } = attachment;
-  const [revivedCount] = await database.grants.update(
+  const [restoredCount] = await database.grants.update(
     { ...member, revokedAt: null, erasableAt: null, isErasable: false },
     { where: { nodeId, email: member.email }, transaction },
   );
-  if (revivedCount === 0) {
+  if (restoredCount === 0) {
     await database.grants.create(
       { ...attachment, ...member, createdAt: new Date(clock.now()) },
       { transaction },

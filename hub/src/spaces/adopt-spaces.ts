@@ -37,7 +37,7 @@ async function recreateSpaces(
 }
 
 /** Keeps the spaces and grants of the node's previous disk apart, until that disk is paired again. */
-async function setAsideDetachedRows(
+async function isolateDetachedRows(
   { database }: HubContext,
   { transaction }: AccessChange,
   { node, owner }: Adoption,
@@ -86,7 +86,7 @@ export async function adoptSpaces(
   });
   const ownSpace = ownDiskSpace ?? (unknownSpaces.length === 0 ? detachedSpace : null);
   if (detachedSpace && ownSpace?.lastNodeId !== node.id)
-    await setAsideDetachedRows(context, change, adoption);
+    await isolateDetachedRows(context, change, adoption);
   if (ownSpace) {
     await transferSpaces(context, change, {
       accountId: owner.id,

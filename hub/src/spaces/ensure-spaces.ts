@@ -15,13 +15,13 @@ export async function ensureSharedSpace(
 export async function ensurePrivateSpace(
   { database, clock }: HubContext,
   attachment: NodeAttachment,
-  person: { userId: string; email: string },
+  user: { userId: string; email: string },
   transaction: Transaction,
 ): Promise<void> {
-  const space = { ...attachment, kind: 'private' as const, ownerEmail: person.email };
+  const space = { ...attachment, kind: 'private' as const, ownerEmail: user.email };
   if (await database.spaces.findOne({ where: space, transaction })) return;
   await database.spaces.create(
-    { ...space, ownerUserId: person.userId, attachedAt: new Date(clock.now()) },
+    { ...space, ownerUserId: user.userId, attachedAt: new Date(clock.now()) },
     { transaction },
   );
 }

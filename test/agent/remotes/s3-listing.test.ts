@@ -9,8 +9,11 @@ import {
 } from '../../support/remote-servers/remote-target';
 import { listNames } from '../../support/remote-servers/remote-text-files';
 
-const AWKWARD_KEYS = ['007', '1e3', 'true', 'a b', 'a+b', '100%', 'x%20y', ' padded ', 'a&b'];
-const KEYS = Array.from({ length: 1001 }, (_item, index) => AWKWARD_KEYS[index] ?? `key ${index}`);
+const EDGE_CASE_KEYS = ['007', '1e3', 'true', 'a b', 'a+b', '100%', 'x%20y', ' padded ', 'a&b'];
+const KEYS = Array.from(
+  { length: 1001 },
+  (_item, index) => EDGE_CASE_KEYS[index] ?? `key ${index}`,
+);
 
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);

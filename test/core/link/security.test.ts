@@ -15,7 +15,7 @@ import {
 import {
   countBytes,
   echoHandlers,
-  endlessHandlers,
+  infiniteStreamHandlers,
   openDuplexStream,
   sendEcho,
 } from '../../support/link-traffic';
@@ -61,7 +61,7 @@ describe('a link', () => {
   });
 
   it('ends with a clear error when a byte is altered', async () => {
-    const { connection, proxy } = await startTappedLinkPair(cleanup, endlessHandlers);
+    const { connection, proxy } = await startTappedLinkPair(cleanup, infiniteStreamHandlers);
     const { body } = await openDuplexStream(connection);
 
     proxy.transformChunk = (chunk, direction) =>
@@ -72,12 +72,12 @@ describe('a link', () => {
 
   it("never reveals the caller's key to a node that proves another key", async () => {
     const seenKeys: string[] = [];
-    const impostor = await startTestLinkServer(cleanup, echoHandlers, {
+    const wrongKeyServer = await startTestLinkServer(cleanup, echoHandlers, {
       authorizePeer: (publicKey) => void seenKeys.push(publicKey),
     });
     const { publicKey: expectedKey } = await generateIdentity();
-    const { connection } = await connectToLinkServer(cleanup, impostor, {
-      broker: createFixedBroker(expectedKey, listWebSocketRoutes(impostor)),
+    const { connection } = await connectToLinkServer(cleanup, wrongKeyServer, {
+      broker: createFixedBroker(expectedKey, listWebSocketRoutes(wrongKeyServer)),
     });
 
     await expect(sendEcho(connection, 'secret')).rejects.toMatchObject({ code: 'key_mismatch' });
@@ -99,7 +99,7 @@ describe("closing a peer's links", () => {
     'ends its download over %s with the reason',
     async (kind) => {
       const identity = await generateIdentity();
-      const { connection, server } = await startLinkPair(cleanup, endlessHandlers, {
+      const { connection, server } = await startLinkPair(cleanup, infiniteStreamHandlers, {
         kind,
         client: { identity },
       });

@@ -94,9 +94,9 @@ describe('dialing', () => {
   });
 
   it("passes over another device at one of the node's addresses", async () => {
-    const stranger = await startTestLinkServer(cleanup, {});
+    const otherServer = await startTestLinkServer(cleanup, {});
     const server = await startTestLinkServer(cleanup, echoHandlers);
-    const routes = [...listWebSocketRoutes(stranger), WEBRTC_ROUTE];
+    const routes = [...listWebSocketRoutes(otherServer), WEBRTC_ROUTE];
     const broker = createFixedBroker(
       server.publicKey,
       routes,
@@ -160,13 +160,13 @@ describe("a node's key", () => {
   it('cannot be replaced by the hub after the first link', async () => {
     const { server, secureStore } = await startKnownNode();
     await server.close();
-    const impostor = await startTestLinkServer(cleanup, echoHandlers);
-    const broker = createDirectBroker(impostor);
+    const wrongKeyServer = await startTestLinkServer(cleanup, echoHandlers);
+    const broker = createDirectBroker(wrongKeyServer);
 
     const { connection } = await connectToLinkServer(cleanup, server, { secureStore, broker });
 
     await expect(sendEcho(connection, 'secret')).rejects.toMatchObject({ code: 'key_mismatch' });
-    expect(impostor.listPeerKeys()).toEqual([]);
+    expect(wrongKeyServer.listPeerKeys()).toEqual([]);
   });
 
   it("is taken from the QR code ahead of the hub's answer", async () => {

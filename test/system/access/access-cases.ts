@@ -1,6 +1,6 @@
 import type { EndpointInput, EndpointTable } from '@tuckloft/core/contract/endpoint';
 import type { ErrorCode } from '@tuckloft/core/contract/errors';
-import type { AccessScene, CallerName, SceneSpace } from './access-scene';
+import type { AccessFixture, CallerName, FixtureSpace } from './access-fixture';
 
 export type Outcome = 'ok' | ErrorCode;
 export type Outcomes = Record<CallerName, Outcome>;
@@ -9,8 +9,8 @@ export interface AccessCase<Input> {
   description?: string;
   expected: Outcomes;
   /** Runs once for each caller. */
-  buildInput(scene: AccessScene): Input | Promise<Input>;
-  /** The route ends a sign-in or a pairing, so the case gets a scene of its own. */
+  buildInput(fixture: AccessFixture): Input | Promise<Input>;
+  /** The route ends a sign-in or a pairing, so the case gets a fixture of its own. */
   isDestructive?: boolean;
 }
 
@@ -19,7 +19,7 @@ export type AccessRows<Routes extends EndpointTable> = {
 };
 
 /** The outcomes of each kind of route, given how a server refuses the three callers without access. */
-export function defineOutcomes(refusals: Pick<Outcomes, 'revoked' | 'stranger' | 'signedOut'>) {
+export function defineOutcomes(refusals: Pick<Outcomes, 'revoked' | 'nonMember' | 'signedOut'>) {
   const expectForMembers = (outcome: Outcome): Outcomes => ({
     ...refusals,
     owner: outcome,
@@ -33,18 +33,18 @@ export function defineOutcomes(refusals: Pick<Outcomes, 'revoked' | 'stranger' |
   /** One case in the shared space, and one in a private space that every caller must not find. */
   function defineSpaceCases<Input>(
     expected: Outcomes,
-    buildInput: (space: SceneSpace) => Input | Promise<Input>,
+    buildInput: (space: FixtureSpace) => Input | Promise<Input>,
   ): AccessCase<Input>[] {
     return [
       {
         description: 'in the shared space',
         expected,
-        buildInput: (scene) => buildInput(scene.sharedSpace),
+        buildInput: (fixture) => buildInput(fixture.sharedSpace),
       },
       {
         description: "in another member's private space",
         expected: expectForMembers('not_found'),
-        buildInput: (scene) => buildInput(scene.foreignSpace),
+        buildInput: (fixture) => buildInput(fixture.foreignSpace),
       },
     ];
   }
@@ -52,5 +52,5 @@ export function defineOutcomes(refusals: Pick<Outcomes, 'revoked' | 'stranger' |
   return { readers, writers, ownerOnly, expectForMembers, defineSpaceCases };
 }
 
-export const buildSpaceInput = ({ spaceId }: SceneSpace) => ({ id: spaceId });
-export const buildFileInput = ({ photo }: SceneSpace) => ({ id: photo.id });
+export const buildSpaceInput = ({ spaceId }: FixtureSpace) => ({ id: spaceId });
+export const buildFileInput = ({ photo }: FixtureSpace) => ({ id: photo.id });

@@ -6,18 +6,18 @@ import { collectBytes } from '@tuckloft/core/streams/byte-stream';
 import { describe, expect, it } from 'vitest';
 import { setUpSystemSuite } from '../../support/system-suite';
 import type { AccessRows, Outcome } from './access-cases';
-import { createAccessScene, type SceneCaller } from './access-scene';
+import { createAccessFixture, type FixtureCaller } from './access-fixture';
 import { HUB_ACCESS_ROWS } from './hub-access-rows';
 import { NODE_ACCESS_ROWS } from './node-access-rows';
 
 const { hub, cleanup, fileCleanup } = await setUpSystemSuite();
-const sharedScene = await createAccessScene(fileCleanup, hub);
+const sharedFixture = await createAccessFixture(fileCleanup, hub);
 
 function testRoutes<Routes extends EndpointTable>(
   routes: Routes,
   rows: AccessRows<Routes>,
   sendRequest: <Name extends keyof Routes>(
-    caller: SceneCaller,
+    caller: FixtureCaller,
     name: Name,
     input: EndpointInput<Routes[Name]>,
   ) => Promise<unknown>,
@@ -29,10 +29,10 @@ function testRoutes<Routes extends EndpointTable>(
   for (const name in rows) {
     for (const { description = '', expected, buildInput, isDestructive } of rows[name]) {
       it(`${name} ${description}`.trim(), async () => {
-        const scene = isDestructive ? await createAccessScene(cleanup, hub) : sharedScene;
+        const fixture = isDestructive ? await createAccessFixture(cleanup, hub) : sharedFixture;
         const outcomes: Record<string, Outcome> = {};
-        for (const [callerName, caller] of Object.entries(scene.callers)) {
-          outcomes[callerName] = await sendRequest(caller, name, await buildInput(scene)).then(
+        for (const [callerName, caller] of Object.entries(fixture.callers)) {
+          outcomes[callerName] = await sendRequest(caller, name, await buildInput(fixture)).then(
             () => 'ok' as const,
             (error) => toErrorBody(error).code,
           );

@@ -9,16 +9,16 @@ import {
   type Outcome,
   type Outcomes,
 } from './access-cases';
-import type { AccessScene } from './access-scene';
+import type { AccessFixture } from './access-fixture';
 
 const { readers, writers, ownerOnly, expectForMembers, defineSpaceCases } = defineOutcomes({
   revoked: 'access_removed',
-  stranger: 'not_found',
+  nonMember: 'not_found',
   signedOut: 'unauthorized',
 });
 
 function expectForSignedIn(outcome: Outcome): Outcomes {
-  return { ...expectForMembers(outcome), revoked: outcome, stranger: outcome };
+  return { ...expectForMembers(outcome), revoked: outcome, nonMember: outcome };
 }
 
 const signedIn = expectForSignedIn('ok');
@@ -26,9 +26,9 @@ const hiddenFromAllButOwner: Outcomes = { ...expectForSignedIn('not_found'), own
 const REMOTE_APP = { type: 'web', name: 'NAS', host: 'localhost', port: 80 } as const;
 
 const buildEmptyInput = () => ({});
-const buildNodeInput = ({ node }: AccessScene) => ({ id: node.id });
+const buildNodeInput = ({ node }: AccessFixture) => ({ id: node.id });
 
-async function buildRemoteAppInput({ callers, node }: AccessScene) {
+async function buildRemoteAppInput({ callers, node }: AccessFixture) {
   const { remoteApp } = await callers.owner.client.call('POST /nodes/:id/remote-apps', {
     ...REMOTE_APP,
     id: node.id,
@@ -36,7 +36,7 @@ async function buildRemoteAppInput({ callers, node }: AccessScene) {
   return { ...REMOTE_APP, id: remoteApp.id };
 }
 
-function buildCrossSpaceInput({ sharedSpace, foreignSpace }: AccessScene) {
+function buildCrossSpaceInput({ sharedSpace, foreignSpace }: AccessFixture) {
   return { id: sharedSpace.photo.id, spaceId: foreignSpace.spaceId, parentPath: '/' };
 }
 

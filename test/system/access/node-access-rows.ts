@@ -9,12 +9,12 @@ import {
   type AccessCase,
   type AccessRows,
 } from './access-cases';
-import type { AccessScene, SceneSpace } from './access-scene';
+import type { AccessFixture, FixtureSpace } from './access-fixture';
 
 // A node knows only the keys on its access list, so it refuses every other key in the same way.
 const { readers, writers, ownerOnly, expectForMembers, defineSpaceCases } = defineOutcomes({
   revoked: 'access_removed',
-  stranger: 'access_removed',
+  nonMember: 'access_removed',
   signedOut: 'access_removed',
 });
 
@@ -24,7 +24,7 @@ const UNKNOWN_PUBLIC_KEY = 'A'.repeat(43);
 
 const OPERATION_BUILDERS: Record<
   FileOperation['type'],
-  (space: SceneSpace) => Promise<FileOperation>
+  (space: FixtureSpace) => Promise<FileOperation>
 > = {
   createFolder: async ({ spaceId }) => ({
     type: 'createFolder',
@@ -52,7 +52,7 @@ function defineRemoteCases<Fields extends object>(
   ];
 }
 
-function buildRemoteTargetInput({ hub }: AccessScene) {
+function buildRemoteTargetInput({ hub }: AccessFixture) {
   const { hostname: host, port } = new URL(hub.url);
   return {
     id: randomUUID(),

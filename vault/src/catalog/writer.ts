@@ -20,7 +20,7 @@ export interface Writer {
   /** Shares one commit among all waiting plans, which therefore must only add entries. */
   runGrouped<Result>(plan: Plan<Result>): Promise<Result>;
   /** Runs `operation` between two transactions. */
-  runExclusively<Result>(operation: () => Promise<Result>): Promise<Result>;
+  runExclusive<Result>(operation: () => Promise<Result>): Promise<Result>;
   start(): Promise<void>;
   /** Waits for the running transaction and refuses later ones. */
   stop(): Promise<void>;
@@ -42,7 +42,7 @@ interface GroupMember {
 
 export function createWriter(parts: WriterParts): Writer {
   const { disk, index, storage, createHasher, journal, outbox, usage, clock, logger } = parts;
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   const waitingMembers: GroupMember[] = [];
   let isStarted = false;
 
@@ -52,7 +52,7 @@ export function createWriter(parts: WriterParts): Writer {
       await journal.finishRollback();
       const result = await operation();
       // The change is durable, so a failure to announce it must not be reported as its failure.
-      await announceChanges().catch((err: unknown) =>
+      await publishChanges().catch((err: unknown) =>
         logger.error({ err }, 'changes not announced'),
       );
       return result;
@@ -62,7 +62,7 @@ export function createWriter(parts: WriterParts): Writer {
     }
   }
 
-  async function announceChanges(): Promise<void> {
+  async function publishChanges(): Promise<void> {
     await usage.refresh();
     await outbox.deliverNewChanges();
   }
@@ -116,13 +116,13 @@ export function createWriter(parts: WriterParts): Writer {
 
   async function commitWaitingMembers(): Promise<void> {
     const members = waitingMembers.splice(0, MAX_BATCH_SIZE);
-    if (waitingMembers.length > 0) void runSerially(commitWaitingMembers);
+    if (waitingMembers.length > 0) void runExclusive(commitWaitingMembers);
     await commitGroup(members);
   }
 
   return {
-    runTransaction: (plan) => runSerially(() => commitWithReserve(plan)),
-    runExclusively: (operation) => runSerially(() => runWrite(operation)),
+    runTransaction: (plan) => runExclusive(() => commitWithReserve(plan)),
+    runExclusive: (operation) => runExclusive(() => runWrite(operation)),
     runGrouped: (plan) =>
       new Promise((resolve, reject) => {
         waitingMembers.push({
@@ -132,7 +132,7 @@ export function createWriter(parts: WriterParts): Writer {
           },
           reject,
         });
-        if (waitingMembers.length === 1) void runSerially(commitWaitingMembers);
+        if (waitingMembers.length === 1) void runExclusive(commitWaitingMembers);
       }),
     async start() {
       await outbox.load();
@@ -141,7 +141,7 @@ export function createWriter(parts: WriterParts): Writer {
     },
     async stop() {
       isStarted = false;
-      await runSerially(() => undefined);
+      await runExclusive(() => undefined);
     },
   };
 }

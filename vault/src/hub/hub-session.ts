@@ -56,7 +56,7 @@ export function createHubSession(parts: HubSessionParts): HubSession {
     connectionError: null,
     pairing: null,
   }));
-  const saveSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   let socketLifetime = new AbortController();
   let channel: ControlChannel<HubMethods> | null = null;
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
@@ -96,7 +96,7 @@ export function createHubSession(parts: HubSessionParts): HubSession {
 
   async function applyAccessList(accessList: AccessList | null): Promise<void> {
     const wasClaimed = accessStore.store.getState().accessList !== null;
-    await saveSerially(() => accessStore.saveAccessList(accessList));
+    await runExclusive(() => accessStore.saveAccessList(accessList));
     if (accessList) {
       store.setState({ pairing: null });
       if (!wasClaimed) tasks.lease.schedule();

@@ -40,7 +40,7 @@ const INITIAL_REPORT: NodeReport = {
   },
 };
 
-function getFullness(freeBytes: number, capacityBytes: number): NodeHealth['disk'] {
+function getDiskSpaceState(freeBytes: number, capacityBytes: number): NodeHealth['disk'] {
   if (freeBytes < FULL_FREE_BYTES) return 'full';
   return freeBytes < capacityBytes * NEARLY_FULL_FRACTION ? 'nearlyFull' : 'ok';
 }
@@ -89,7 +89,7 @@ export function createNodeReporter(
     const userIds = listChargedUserIds(access.getState().accessList);
     setHealth(
       {
-        disk: areFilesMissing ? 'filesMissing' : getFullness(freeBytes, capacityBytes),
+        disk: areFilesMissing ? 'filesMissing' : getDiskSpaceState(freeBytes, capacityBytes),
         damagedFileCount,
         indexing,
       },

@@ -19,7 +19,7 @@ export function createPublisher(
   { outbox, database, logger }: StorageServices,
   callHub: VaultContext['callHub'],
 ): Publisher {
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   let requestedCheckCount = 0;
   let finishedCheckCount = 0;
 
@@ -60,7 +60,7 @@ export function createPublisher(
   }
 
   return {
-    publishChanges: () => runSerially(() => publishUpTo(outbox.getDeliveredSeq())),
+    publishChanges: () => runExclusive(() => publishUpTo(outbox.getDeliveredSeq())),
     requestHistoryCheck: () => void requestedCheckCount++,
   };
 }

@@ -54,12 +54,12 @@ function isResultOf(step: DiskStep, stat: DiskStat | null): boolean {
 async function listAppliedSteps(disk: Disk, steps: DiskStep[]): Promise<DiskStep[]> {
   const appliedSteps: DiskStep[] = [];
   // What is at such a path is the old content, although a later step names it as its destination.
-  const unvacatedPaths = new Set<string>();
+  const occupiedPaths = new Set<string>();
   for (const step of steps) {
-    if (!unvacatedPaths.has(step.toPath) && isResultOf(step, await disk.stat(step.toPath))) {
+    if (!occupiedPaths.has(step.toPath) && isResultOf(step, await disk.stat(step.toPath))) {
       appliedSteps.push(step);
     } else if (step.type === 'rename') {
-      unvacatedPaths.add(step.fromPath);
+      occupiedPaths.add(step.fromPath);
     }
   }
   return appliedSteps;

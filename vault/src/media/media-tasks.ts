@@ -16,12 +16,12 @@ export async function runMediaBacklog(
   renderer: PreviewRenderer,
   signal: AbortSignal,
 ): Promise<void> {
-  let wakeUp = () => {};
-  const unsubscribe = context.catalog.subscribe(() => wakeUp());
-  signal.addEventListener('abort', () => wakeUp());
+  let resumeLoop = () => {};
+  const unsubscribe = context.catalog.subscribe(() => resumeLoop());
+  signal.addEventListener('abort', () => resumeLoop());
 
   while (!signal.aborted) {
-    const nextChange = new Promise<void>((resolve) => (wakeUp = resolve));
+    const nextChange = new Promise<void>((resolve) => (resumeLoop = resolve));
     try {
       const hasMore = await processBatch(context, renderer, signal);
       if (!hasMore) await nextChange;

@@ -23,7 +23,7 @@ export interface FolderDiff {
   /** Added and edited files. */
   changedFiles: DiskChange[];
   /** Entries whose name changed only in letter case or Unicode form. */
-  respelledEntries: { entry: DiskEntry; fileId: string }[];
+  equivalentNameEntries: { entry: DiskEntry; fileId: string }[];
   missingIds: string[];
 }
 
@@ -98,17 +98,17 @@ function compareEntries(
   }
 
   const addedDirectories: DiskEntry[] = [];
-  const respelledEntries: FolderDiff['respelledEntries'] = [];
+  const equivalentNameEntries: FolderDiff['equivalentNameEntries'] = [];
   const childrenByFoldedName = new Map(
     [...unmatchedChildren.values()].map((child) => [foldCase(child.diskName), child]),
   );
   for (const entry of unmatchedEntries) {
     const child = childrenByFoldedName.get(foldCase(entry.name));
     if (child && isSameKind(child, entry) && unmatchedChildren.delete(child.diskName)) {
-      respelledEntries.push({ entry, fileId: child.id });
+      equivalentNameEntries.push({ entry, fileId: child.id });
     } else if (entry.kind === 'directory') addedDirectories.push(entry);
     else if (entry.kind === 'file') changedFiles.push({ entry, fileId: null });
   }
   const missingIds = [...unmatchedChildren.values()].map(({ id }) => id);
-  return { subfolderIds, addedDirectories, changedFiles, respelledEntries, missingIds };
+  return { subfolderIds, addedDirectories, changedFiles, equivalentNameEntries, missingIds };
 }

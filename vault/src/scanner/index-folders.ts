@@ -13,9 +13,9 @@ import { chooseOutsideLocation } from './outside-location';
 
 async function planRespellings(
   transaction: Transaction,
-  { folder, respelledEntries }: FolderDiff,
+  { folder, equivalentNameEntries }: FolderDiff,
 ): Promise<void> {
-  for (const { entry, fileId } of respelledEntries) {
+  for (const { entry, fileId } of equivalentNameEntries) {
     const file = await transaction.index.findFile(fileId);
     if (!file) continue;
     // An entry that is listed under another name than its disk name keeps the listed one.

@@ -22,7 +22,7 @@ export interface ScanTarget extends FolderReference {
 }
 
 /** What a walk found. It names folders rather than new files, so its size follows the folder count. */
-export interface ScanFindings {
+export interface ScanResult {
   changedFolders: FolderReference[];
   changedFileCount: number;
   missing: MissingEntries[];
@@ -40,8 +40,8 @@ export async function walkFolders(
   services: StorageServices,
   targets: ScanTarget[],
   options: ScanOptions,
-): Promise<ScanFindings> {
-  const findings: ScanFindings = { changedFolders: [], changedFileCount: 0, missing: [] };
+): Promise<ScanResult> {
+  const scanResult: ScanResult = { changedFolders: [], changedFileCount: 0, missing: [] };
   const visitedKeys = new Set<string>();
   // Recursive targets are taken first, so a visited folder never needs a deeper second visit.
   const stack = [...targets].sort(
@@ -62,24 +62,24 @@ export async function walkFolders(
     for (const id of diff.subfolderIds) {
       if (!knownIds.has(id)) stack.push({ spaceId: target.spaceId, id, isRecursive: true });
     }
-    if (diff.changedFiles.length > 0) findings.changedFolders.push(target);
-    findings.changedFileCount += diff.changedFiles.length;
+    if (diff.changedFiles.length > 0) scanResult.changedFolders.push(target);
+    scanResult.changedFileCount += diff.changedFiles.length;
     if (diff.missingIds.length > 0) {
-      findings.missing.push({
+      scanResult.missing.push({
         folder: target,
         isReadable: diff.isReadable,
         fileIds: diff.missingIds,
       });
     }
   }
-  return findings;
+  return scanResult;
 }
 
 async function applyNameChanges(
   services: StorageServices,
   diff: FolderDiff,
 ): Promise<FolderDiff | null> {
-  if (diff.addedDirectories.length + diff.respelledEntries.length === 0) return diff;
+  if (diff.addedDirectories.length + diff.equivalentNameEntries.length === 0) return diff;
   await indexFolderNames(services, diff.folder);
   return diffFolder(services, diff.folder);
 }
@@ -98,10 +98,10 @@ function splitByCountAndSize(changes: DiskChange[]): DiskChange[][] {
   return batches;
 }
 
-/** Indexes the added and edited files of `findings`. Returns the folders whose files have not settled. */
+/** Indexes the added and edited files of `scanResult`. Returns the folders whose files have not settled. */
 export async function indexChangedFiles(
   services: StorageServices,
-  { changedFolders, changedFileCount }: ScanFindings,
+  { changedFolders, changedFileCount }: ScanResult,
   { signal, reportProgress }: ScanOptions,
 ): Promise<FolderReference[]> {
   const unsettledFolders: FolderReference[] = [];

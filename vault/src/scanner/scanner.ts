@@ -45,7 +45,7 @@ export function createScanner(services: StorageServices): Scanner {
   const pendingTargets = createTargetQueue();
   const watches = createFolderWatches(services.disk, queueFolder);
   const missingFilePolicy = createMissingFilePolicy(services);
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   let controller = new AbortController();
   let subscriptions: (() => void)[] = [];
   let heldFolders: FolderReference[] = [];
@@ -56,7 +56,7 @@ export function createScanner(services: StorageServices): Scanner {
     ...services,
     name: 'folder scan',
     retryDelayMs: RETRY_DELAY_MS,
-    run: () => runSerially(() => scanPendingTargets(false)),
+    run: () => runExclusive(() => scanPendingTargets(false)),
   });
   const fullScan = createBackgroundTask({
     ...services,
@@ -125,12 +125,12 @@ export function createScanner(services: StorageServices): Scanner {
     const hadUnwatchedFolders = watches.hasUnwatchedFolders();
     try {
       const startedAtMs = clock.now();
-      const findings = await walkFolders(services, targets, options);
+      const scanResult = await walkFolders(services, targets, options);
       walkDurationMs = clock.now() - startedAtMs;
-      for (const folder of await indexChangedFiles(services, findings, options))
+      for (const folder of await indexChangedFiles(services, scanResult, options))
         queueFolder(folder);
       // Additions come first, because a file that seems missing may only have moved.
-      if (!options.signal.aborted) await settleMissingFiles(findings.missing, isLossConfirmed);
+      if (!options.signal.aborted) await settleMissingFiles(scanResult.missing, isLossConfirmed);
       if (watches.hasUnwatchedFolders() && !hadUnwatchedFolders)
         fullScan.schedule(MIN_UNWATCHED_INTERVAL_MS);
     } catch (error) {
@@ -142,7 +142,7 @@ export function createScanner(services: StorageServices): Scanner {
   }
 
   function runFullScan(isLossConfirmed: boolean): Promise<void> {
-    return runSerially(async () => {
+    return runExclusive(async () => {
       for (const space of storage.listServedSpaces())
         pendingTargets.addTarget({ spaceId: space.id, id: null }, true);
       await scanPendingTargets(isLossConfirmed);
@@ -168,7 +168,7 @@ export function createScanner(services: StorageServices): Scanner {
       controller.abort();
       for (const unsubscribe of subscriptions) unsubscribe();
       await Promise.all([fullScan.stop(), partialScan.stop()]);
-      await runSerially(watches.unwatchAll);
+      await runExclusive(watches.unwatchAll);
       pendingTargets.clearTargets();
     },
     handlers: {

@@ -12,7 +12,7 @@ import {
   MARKER_PATH,
   METADATA_DIRECTORY,
   PRIVATE_DIRECTORY,
-  SET_ASIDE_DIRECTORY,
+  ARCHIVE_DIRECTORY,
   SHARED_DIRECTORY,
   SPACES_DIRECTORY,
   STAGING_DIRECTORY,
@@ -45,14 +45,14 @@ export async function createSpaceMetadata(disk: Disk, space: SpaceDirectories): 
  * Moves an earlier owner's files into a directory that is a complete storage directory itself.
  * Its name depends only on `marker`, so an interrupted run continues where it stopped.
  */
-export async function setOwnerAside(disk: Disk, marker: Marker): Promise<void> {
+export async function archiveOwnerFiles(disk: Disk, marker: Marker): Promise<void> {
   const id = marker.spaces[0]?.id ?? marker.storageId;
   const name = toDiskName(
     `${marker.ownerEmail} ${id.slice(-6)}`.replaceAll('/', '_'),
     id,
     'windows',
   );
-  let directory = joinPath(SET_ASIDE_DIRECTORY, name);
+  let directory = joinPath(ARCHIVE_DIRECTORY, name);
   // The marker is written last, so a directory that has one is from an earlier, finished run.
   while (await disk.stat(directory + MARKER_PATH)) directory += '+';
   await createDirectories(disk, directory + METADATA_DIRECTORY, ROOT_PATH);

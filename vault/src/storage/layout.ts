@@ -4,7 +4,7 @@ import type { SpaceDirectories } from '../vault-context';
 export const SHARED_DIRECTORY = '/Shared';
 export const PRIVATE_DIRECTORY = '/Private';
 export const COPIES_DIRECTORY = '/Copies';
-export const SET_ASIDE_DIRECTORY = '/Set aside';
+export const ARCHIVE_DIRECTORY = '/Set aside';
 
 export const METADATA_DIRECTORY = '/.tuckloft';
 export const MARKER_PATH = `${METADATA_DIRECTORY}/marker.json`;

@@ -5,7 +5,7 @@ import { createDirectories } from '../disk/disk-files';
 import type { StorageServices } from '../storage-services';
 import type { StorageFeature } from '../vault-context';
 import { adoptPromotedCopies } from './adopt-copies';
-import { createSpaceMetadata, createStorageMetadata, setOwnerAside } from './directories';
+import { createSpaceMetadata, createStorageMetadata, archiveOwnerFiles } from './directories';
 import { MARKER_PATH, METADATA_DIRECTORY } from './layout';
 import {
   belongsToAnotherOwner,
@@ -35,7 +35,7 @@ export function createStorageLifecycle(
 ): StorageLifecycle {
   const { disk, database, indexConnection, journal, writer, storage } = services;
   const { access, stateStore, logger } = services;
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   let isStopped = false;
 
   const monitor = createBackgroundTask({
@@ -43,7 +43,7 @@ export function createStorageLifecycle(
     name: 'disk check',
     retryDelayMs: DISK_CHECK_INTERVAL_MS,
     async run() {
-      await runSerially(reconcile);
+      await runExclusive(reconcile);
       monitor.schedule(DISK_CHECK_INTERVAL_MS);
     },
   });
@@ -59,7 +59,7 @@ export function createStorageLifecycle(
     return marker;
   }
 
-  async function followAccessList(): Promise<void> {
+  async function reconcileSpaces(): Promise<void> {
     await adoptPromotedCopies(services);
     await updateMarker(services, (marker) => mergeAccessList(marker, access.getState().accessList));
   }
@@ -74,7 +74,7 @@ export function createStorageLifecycle(
     if (belongsToAnotherOwner(marker, access.getState().accessList)) {
       await indexConnection.recreate();
       await migrateIndex(database);
-      await setOwnerAside(disk, marker);
+      await archiveOwnerFiles(disk, marker);
       await createStorageMetadata(disk);
       marker = createMarker(marker.storageId);
       await writeMarker(disk, marker);
@@ -86,7 +86,7 @@ export function createStorageLifecycle(
     }
     await storage.adoptMarker(marker);
     await writer.start();
-    await followAccessList();
+    await reconcileSpaces();
     for (const feature of features) await feature.start();
   }
 
@@ -122,7 +122,7 @@ export function createStorageLifecycle(
         hasSameMarker &&
         !indexConnection.isCorrupt() &&
         !belongsToAnotherOwner(marker, access.getState().accessList);
-      if (isUsable) return followAccessList();
+      if (isUsable) return reconcileSpaces();
       logger.warn({}, 'closing the storage: its marker, index or owner changed');
       storage.store.setState({ isMissing: !hasSameMarker });
       await closeStorage();
@@ -140,14 +140,14 @@ export function createStorageLifecycle(
         await createDirectories(disk, METADATA_DIRECTORY);
         await writeMarker(disk, createMarker());
       }
-      await runSerially(reconcile);
+      await runExclusive(reconcile);
       monitor.start(DISK_CHECK_INTERVAL_MS);
     },
-    reconcile: () => runSerially(reconcile),
+    reconcile: () => runExclusive(reconcile),
     async stop() {
       isStopped = true;
       await monitor.stop();
-      await runSerially(closeStorage);
+      await runExclusive(closeStorage);
     },
   };
 }

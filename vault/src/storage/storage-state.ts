@@ -44,7 +44,7 @@ export function createStorageState(disk: Disk, access: StoreApi<AccessState>): S
     marker: null,
   }));
   // A check in the middle of a save would take the node's own new marker for another disk.
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   let markerSignature: string | null = null;
 
   async function readMarkerSignature(): Promise<string | null> {
@@ -53,7 +53,7 @@ export function createStorageState(disk: Disk, access: StoreApi<AccessState>): S
   }
 
   function hasSameMarker(): Promise<boolean> {
-    return runSerially(async () => {
+    return runExclusive(async () => {
       // A disk that cannot answer counts as missing.
       const signature = await readMarkerSignature().catch(() => null);
       return signature !== null && signature === markerSignature;
@@ -83,7 +83,7 @@ export function createStorageState(disk: Disk, access: StoreApi<AccessState>): S
     hasSameMarker,
     adoptMarker,
     saveMarker: (marker) =>
-      runSerially(() => writeMarker(disk, marker).then(() => adoptMarker(marker))),
+      runExclusive(() => writeMarker(disk, marker).then(() => adoptMarker(marker))),
     requireOpen() {
       const { isOpen, isMissing } = store.getState();
       if (!isOpen) throw isMissing ? new TuckloftError('disk_missing') : createNotReadyError();

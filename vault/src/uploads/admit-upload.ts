@@ -101,8 +101,8 @@ export async function admitUpload(
     await registry.removeUpload(earlierUpload);
   }
 
-  const duplicateAnswer = await checkDuplicates(services, destination, request, signal);
-  if (duplicateAnswer) return duplicateAnswer;
+  const duplicateResult = await checkDuplicates(services, destination, request, signal);
+  if (duplicateResult) return duplicateResult;
   if (registry.uploads.has(key) || registry.uploads.size >= MAX_ADMITTED_UPLOAD_COUNT) {
     throw new TuckloftError('unavailable', 'The storage device is busy. Try again in a moment');
   }

@@ -11,7 +11,7 @@ export interface RouteDescription {
   state: 'inUse' | 'trying' | 'failed' | 'unused';
 }
 
-const ROUTE_WORDING = {
+const ROUTE_TEXTS = {
   websocket: {
     title: 'Home network',
     unreachable: 'No answer. You may be on another network, or a firewall is in the way.',
@@ -57,7 +57,7 @@ export function describeStatus({ phase, mode, error }: ConnectionStatus): string
 export function describeRoutes(status: ConnectionStatus): RouteDescription[] {
   return (['websocket', 'webrtc', 'relay'] as const).map((kind) => ({
     kind,
-    title: ROUTE_WORDING[kind].title,
+    title: ROUTE_TEXTS[kind].title,
     ...describeRoute(status, kind),
   }));
 }
@@ -85,10 +85,10 @@ function describeRoute(
     case 'keyMismatch':
       return { state: 'failed', detail: 'A different device answered, so nothing was sent to it.' };
     case 'blocked':
-      return { state: 'failed', detail: ROUTE_WORDING[kind].blocked };
+      return { state: 'failed', detail: ROUTE_TEXTS[kind].blocked };
     case 'timeout':
     case 'unreachable':
-      return { state: 'failed', detail: ROUTE_WORDING[kind].unreachable };
+      return { state: 'failed', detail: ROUTE_TEXTS[kind].unreachable };
     default:
       return { state: 'unused', detail: describeUntriedRoute(status, kind) };
   }

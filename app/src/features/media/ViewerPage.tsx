@@ -20,7 +20,7 @@ interface ViewerPageProps extends Omit<ViewerGestures, 'gesture' | 'canSwipe'> {
 export function ViewerPage(props: ViewerPageProps) {
   const { item, pageIndex, isCurrent, viewport, position, dismissOffset, zoom, isZoomed } = props;
   const [attemptCount, setAttemptCount] = useState(0);
-  const retry = () => setAttemptCount(attemptCount + 1);
+  const retryLoading = () => setAttemptCount(attemptCount + 1);
   const pageStyle = useAnimatedStyle(() => {
     const { scale, x, y } = isCurrent ? zoom.get() : NO_ZOOM;
     return {
@@ -40,12 +40,12 @@ export function ViewerPage(props: ViewerPageProps) {
           item={item}
           isCurrent={isCurrent}
           isZoomed={isZoomed}
-          onRetry={retry}
+          onRetry={retryLoading}
         />
       );
     }
     return isCurrent ? (
-      <PlayerPage key={attemptCount} item={item} onRetry={retry} />
+      <PlayerPage key={attemptCount} item={item} onRetry={retryLoading} />
     ) : (
       <Poster item={item} />
     );

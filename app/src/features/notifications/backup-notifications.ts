@@ -34,11 +34,11 @@ interface BackupNotificationParts {
  */
 export function watchBackupNotifications(parts: BackupNotificationParts): () => void {
   const { backupStore, preferences, notifier, clock, logger } = parts;
-  const runInOrder = pLimit(1);
+  const runExclusive = pLimit(1);
   let scheduledTimeMs: number | null | undefined;
 
   function callNotifier(call: () => Promise<void>): void {
-    runInOrder(call).catch((err: unknown) => logger.warn({ err }, 'backup notification failed'));
+    runExclusive(call).catch((err: unknown) => logger.warn({ err }, 'backup notification failed'));
   }
 
   async function requestFirstPermission(): Promise<void> {

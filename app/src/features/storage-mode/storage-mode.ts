@@ -52,7 +52,7 @@ export async function openStorageMode(parts: StorageModeParts): Promise<StorageM
     vault: null,
     startError: null,
   }));
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   let isAppInForeground = false;
 
   async function saveSettings(changes: Partial<StorageSettings>): Promise<void> {
@@ -85,7 +85,7 @@ export async function openStorageMode(parts: StorageModeParts): Promise<StorageM
   }
 
   function setHubUrl(hubUrl: string | null): Promise<void> {
-    return runSerially(async () => {
+    return runExclusive(async () => {
       await saveSettings({ hubUrl });
       await stopNode();
       await startNode();
@@ -99,7 +99,7 @@ export async function openStorageMode(parts: StorageModeParts): Promise<StorageM
     turnOff: () => setHubUrl(null),
     setForeground(isForeground) {
       isAppInForeground = isForeground;
-      return runSerially(isForeground ? startNode : stopNode);
+      return runExclusive(isForeground ? startNode : stopNode);
     },
   };
 }

@@ -41,25 +41,25 @@ function createPathResolver(root: Directory) {
   }
 
   /** The checks matter: on iOS `File.create` deletes a directory that is in its way. */
-  function getVacantUri(path: string): string {
+  function getUnusedUri(path: string): string {
     if (findItem(path)) throw new TuckloftError('conflict');
     requireDirectory(getParentPath(path));
     return getUri(path);
   }
 
-  return { findItem, requireDirectory, getVacantUri };
+  return { findItem, requireDirectory, getUnusedUri };
 }
 
 /** A storage directory inside the app's sandbox, where no other program writes or makes links. */
 export async function openPhoneDisk(root: Directory, clock: Clock): Promise<Disk> {
-  const { findItem, requireDirectory, getVacantUri } = createPathResolver(root);
+  const { findItem, requireDirectory, getUnusedUri } = createPathResolver(root);
   const runCall = createDiskCallRunner(clock);
 
   /** `replaceFile` deletes before it moves, so a kill in between can leave only the marker's backup. */
   async function restoreMarker(): Promise<void> {
     if (findItem(MARKER_PATH)) return;
     const backup = findItem(MARKER_BACKUP_PATH);
-    if (backup) await backup.copy(new File(getVacantUri(MARKER_PATH)));
+    if (backup) await backup.copy(new File(getUnusedUri(MARKER_PATH)));
   }
 
   function stat(path: string): DiskStat | null {
@@ -79,11 +79,11 @@ export async function openPhoneDisk(root: Directory, clock: Clock): Promise<Disk
   }
 
   function createDirectory(path: string): void {
-    if (!(findItem(path) instanceof Directory)) new Directory(getVacantUri(path)).create();
+    if (!(findItem(path) instanceof Directory)) new Directory(getUnusedUri(path)).create();
   }
 
   function openFile(path: string, mode: 'read' | 'write'): DiskFile {
-    if (mode === 'write' && !findItem(path)) new File(getVacantUri(path)).create();
+    if (mode === 'write' && !findItem(path)) new File(getUnusedUri(path)).create();
     const item = findItem(path);
     if (!(item instanceof File)) throw new TuckloftError(item ? 'conflict' : 'not_found');
     return openPhoneDiskFile(item, mode, runCall);
@@ -92,7 +92,7 @@ export async function openPhoneDisk(root: Directory, clock: Clock): Promise<Disk
   function rename(fromPath: string, toPath: string): void {
     const item = findItem(fromPath);
     if (!item) throw new TuckloftError('not_found');
-    const uri = getVacantUri(toPath);
+    const uri = getUnusedUri(toPath);
     item.moveSync(item instanceof File ? new File(uri) : new Directory(uri));
   }
 

@@ -58,14 +58,14 @@ export function createSendHandler(parts: {
     },
   );
 
-  const createStopper = (route: 'POST /sends/pause' | 'POST /sends/cancel') =>
+  const createStopBatcher = (route: 'POST /sends/pause' | 'POST /sends/cancel') =>
     createBatcher(MAX_BATCH_SIZE, async (spaceId, sendIds: string[]) => {
       await getSpaceConnection(spaceId).call(route, { sendIds });
       return sendIds;
     });
   const stoppers = {
-    paused: createStopper('POST /sends/pause'),
-    cancelled: createStopper('POST /sends/cancel'),
+    paused: createStopBatcher('POST /sends/pause'),
+    cancelled: createStopBatcher('POST /sends/cancel'),
   };
   const pendingSubmissions = new Map<string, Promise<unknown>>();
 

@@ -36,7 +36,7 @@ export interface BrowserController<Entry extends BrowserEntry>
   openEntryMenu(entry: Entry, anchor: MenuAnchor | undefined): void;
   openFolderMenu(anchor: MenuAnchor): void;
   /** Absent on the first screen of the Files tab. */
-  goUp: (() => void) | undefined;
+  openParentFolder: (() => void) | undefined;
 }
 
 /** Connects the state and the actions of one folder. */
@@ -121,6 +121,6 @@ export function useBrowserController<Entry extends BrowserEntry>(
     },
     openFolderMenu: (anchor) =>
       openMenu({ anchor, items: joinGroups(addActions, [selectAllAction, layoutAction]) }),
-    goUp: path === ROOT_PATH ? onExit : () => onNavigate(getParentPath(path)),
+    openParentFolder: path === ROOT_PATH ? onExit : () => onNavigate(getParentPath(path)),
   };
 }

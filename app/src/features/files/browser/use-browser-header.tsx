@@ -46,7 +46,7 @@ function getSearchHeader(
 export function useBrowserHeader<Entry extends BrowserEntry>(
   browser: BrowserController<Entry>,
 ): ScreenHeaderProps {
-  const { source, path, view, listing, selection, layoutAction, goUp } = browser;
+  const { source, path, view, listing, selection, layoutAction, openParentFolder } = browser;
   const isWide = useLayout().hasTwoColumns;
   const folderName = getBaseName(path) || source.title;
   const selectButton = (
@@ -67,9 +67,11 @@ export function useBrowserHeader<Entry extends BrowserEntry>(
     return { ...getSearchHeader(view, scopeName), actions: selectButton };
   }
   return {
-    title: goUp ? folderName : 'Files',
-    hasLargeTitle: !goUp,
-    leading: goUp ? <IconButton icon="back" label="Back" onPress={() => goUp()} /> : null,
+    title: openParentFolder ? folderName : 'Files',
+    hasLargeTitle: !openParentFolder,
+    leading: openParentFolder ? (
+      <IconButton icon="back" label="Back" onPress={() => openParentFolder()} />
+    ) : null,
     actions: (
       <>
         <IconButton icon="search" label="Search" onPress={() => view.setSearchText('')} />

@@ -53,12 +53,12 @@ export function useListing<Entry extends BrowserEntry>(
       structuralSharing: false,
       refetchOnWindowFocus: false,
     });
-  const isGone = hasErrorCode(error, 'not_found', 'forbidden', 'access_removed');
+  const isInaccessible = hasErrorCode(error, 'not_found', 'forbidden', 'access_removed');
 
   const entries = useMemo(() => {
-    const loadedEntries = isGone ? [] : (data?.pages.flatMap((page) => page.files) ?? []);
+    const loadedEntries = isInaccessible ? [] : (data?.pages.flatMap((page) => page.files) ?? []);
     return canQuery ? loadedEntries : filterEntries(loadedEntries, query);
-  }, [data, isGone, canQuery, query]);
+  }, [data, isInaccessible, canQuery, query]);
 
   useEffect(() => {
     if (!canQuery && hasNextPage && !isFetching && !error) void fetchNextPage();

@@ -26,7 +26,7 @@ export function useShortcuts<Entry extends BrowserEntry>(browser: BrowserControl
     const handlers: Record<string, (() => void) | undefined> = {
       Enter: onlyEntry && (() => browser.openEntry(onlyEntry)),
       Escape: selection.isSelecting ? selection.stopSelecting : () => view.setSearchText(null),
-      Backspace: browser.goUp,
+      Backspace: browser.openParentFolder,
       'Mod+z': browser.changes.undoDelete,
       'Mod+f': openSearch,
       '/': openSearch,

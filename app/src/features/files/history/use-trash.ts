@@ -51,7 +51,7 @@ export function useTrashChanges({ node, space }: SpaceLocation) {
   const versionBytes =
     node.spaceUsage.find(({ spaceId }) => spaceId === space.id)?.versionBytes ?? 0;
 
-  async function erase(requests: { fileIds?: string[]; includeVersions?: boolean }[]) {
+  async function sendEraseRequests(requests: { fileIds?: string[]; includeVersions?: boolean }[]) {
     const connection = account.getSpaceConnection(space.id);
     let totalFreedBytes = 0;
     for (const request of requests) {
@@ -76,7 +76,7 @@ export function useTrashChanges({ node, space }: SpaceLocation) {
     const fileIds = files.map(({ id }) => id);
     const requests = [];
     while (fileIds.length > 0) requests.push({ fileIds: fileIds.splice(0, MAX_BATCH_SIZE) });
-    await runChange(erase(requests));
+    await runChange(sendEraseRequests(requests));
   }
 
   async function emptyTrash() {
@@ -94,7 +94,7 @@ export function useTrashChanges({ node, space }: SpaceLocation) {
         },
       ],
     });
-    if (request) await runChange(erase([request]));
+    if (request) await runChange(sendEraseRequests([request]));
   }
 
   return {

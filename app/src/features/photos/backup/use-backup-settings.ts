@@ -12,17 +12,17 @@ export function useBackupSettings() {
   const { showToast, showError } = useToast();
   const settings = useBackupState((state) => state.settings);
 
-  async function askForPhotosOnce(): Promise<void> {
+  async function requestPhotoAccessOnce(): Promise<void> {
     if ((await gallery?.getPermission()) === 'undetermined') await gallery?.requestPermission();
   }
 
   async function applyChanges(changes: Partial<BackupSettings>): Promise<void> {
-    if (changes.enabled) await askForPhotosOnce();
+    if (changes.enabled) await requestPhotoAccessOnce();
     await backup.updateSettings(changes);
   }
 
   async function backUpNow(): Promise<void> {
-    await askForPhotosOnce();
+    await requestPhotoAccessOnce();
     const { lastPass } = backup.store.getState();
     await backup.backUpNow();
     // A pass with nothing to send changes nothing on the screen, so it is acknowledged here.

@@ -10,11 +10,11 @@ import { createFixedBroker, createTestConnectionManager } from '../../support/li
 import { createSpaceClient, type SpaceClient } from '../../support/space-client';
 import { waitUntil } from '../../support/wait-until';
 
-export type AccessScene = Awaited<ReturnType<typeof createAccessScene>>;
-export type CallerName = keyof AccessScene['callers'];
-export type SceneCaller = AccessScene['callers'][CallerName];
+export type AccessFixture = Awaited<ReturnType<typeof createAccessFixture>>;
+export type CallerName = keyof AccessFixture['callers'];
+export type FixtureCaller = AccessFixture['callers'][CallerName];
 
-export interface SceneSpace extends SpaceClient {
+export interface FixtureSpace extends SpaceClient {
   /** For requests that leave the file in place. */
   photo: FileEntry;
   /** Stores a text file under a new name, and returns once the hub lists it. */
@@ -22,7 +22,7 @@ export interface SceneSpace extends SpaceClient {
 }
 
 /** A real node with one signed-in device for each kind of caller. */
-export async function createAccessScene(cleanup: CleanupStack, hub: TestHub) {
+export async function createAccessFixture(cleanup: CleanupStack, hub: TestHub) {
   const admin = await hub.signIn();
   const agent = await startTestAgent(cleanup, { hubUrl: hub.url });
   const pairingCode = await agent.getPairingCode();
@@ -56,7 +56,7 @@ export async function createAccessScene(cleanup: CleanupStack, hub: TestHub) {
   // The owner is last, so a route that destroys something is first refused to everybody else.
   const callers = {
     signedOut: await signInDevice({ email: admin.email }),
-    stranger: await signInDevice(),
+    nonMember: await signInDevice(),
     revoked: await signInMember('readwrite'),
     read: await signInMember('read'),
     readwrite: await signInMember('readwrite'),
@@ -76,7 +76,7 @@ export async function createAccessScene(cleanup: CleanupStack, hub: TestHub) {
     height: 48,
   });
 
-  async function openSpace(spaceId: string): Promise<SceneSpace> {
+  async function openSpace(spaceId: string): Promise<FixtureSpace> {
     const space = createSpaceClient(otherMember.connection, spaceId);
     async function addFile(
       path = `/${randomUUID()}.txt`,

@@ -91,7 +91,7 @@ const responses: { [Name in HubRouteName]?: EndpointOutput<HubRoutes[Name]> } = 
 };
 
 /** A `fetch` with fixed answers for one account. Any other request waits until it is aborted. */
-export function fetchCannedResponse(url: string, init: RequestInit): Promise<Response> {
+export function fetchStubResponse(url: string, init: RequestInit): Promise<Response> {
   const routeName = `${init.method} ${new URL(url).pathname.replace(ID, ':id')}` as HubRouteName;
   const body = responses[routeName];
   return new Promise((resolve, reject) => {
