@@ -23,6 +23,6 @@ export interface HubContext {
   rateLimiter: RateLimiter;
   metrics: Registry;
   backgroundTasks: BackgroundTasks;
-  /** 32 random bytes that all instances share, for HMACs on values that clients hand back. */
+  /** 32 random bytes that all instances share, for HMACs on values that clients send back. */
   signingKey: Buffer;
 }

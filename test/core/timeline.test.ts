@@ -16,7 +16,7 @@ import {
 import { describe, expect, it } from 'vitest';
 import { createEntryTree } from '../support/entry-tree';
 
-/** Returns the Timeline of `files` as `[day, ...names]`, and checks each day's count on the way. */
+/** Returns the Timeline of `files` as `[day, ...names]`, and checks each day's count. */
 async function readTimeline(files: Record<string, Partial<FileEntry>>, viewerOffsetHours = 0) {
   const database = openSqliteDatabase(':memory:');
   const scope = { spaceId: randomUUID(), viewerOffsetMinutes: viewerOffsetHours * 60 };

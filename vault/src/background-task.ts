@@ -5,7 +5,7 @@ import type { Logger } from '@tuckloft/core/ports/logger';
 export interface BackgroundTask {
   /** Allows runs, and schedules the first. */
   start(delayMs?: number): void;
-  /** The earliest request wins. Ignored while stopped. */
+  /** The earliest due time applies. Ignored while stopped. */
   schedule(delayMs?: number): void;
   /** Aborts the current run and waits for it. */
   stop(): Promise<void>;

@@ -22,7 +22,7 @@ export function toDiskStat(stats: BigIntStats): DiskStat {
   return {
     kind: isFile ? 'file' : stats.isDirectory() ? 'directory' : 'other',
     sizeBytes: isFile ? Number(stats.size) : 0,
-    // Setting a time goes through a double, which can land just below the millisecond.
+    // Setting a time goes through a double, which can round to just below the millisecond.
     modifiedAtMs: Math.round(Number(stats.mtimeNs / 1000n) / 1000),
     inode: stats.ino === 0n ? null : String(stats.ino),
   };

@@ -3,7 +3,7 @@ import Sqlite from 'better-sqlite3';
 
 /**
  * Takes an exclusive lock, or throws `conflict` with `busyMessage`. Returns the release function.
- * It is SQLite's file lock, which the system releases when a process dies, so it is never stale.
+ * It is SQLite's file lock, which the system releases when a process exits, so it is never stale.
  */
 export function acquireProcessLock(filePath: string, busyMessage: string): () => void {
   const connection = new Sqlite(filePath, { timeout: 0 });

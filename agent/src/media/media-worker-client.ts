@@ -3,7 +3,7 @@ import { extname } from 'node:path';
 import { JSONRPCClient, type JSONRPCRequest, type JSONRPCResponse } from 'json-rpc-2.0';
 import type { MediaWorkerMethods } from './worker-protocol';
 
-/** The worker's entry lies beside this module, in the source tree and in the bundle alike. */
+/** The worker's entry is in the directory of this module, in the source tree and in the bundle alike. */
 const WORKER_URL = new URL(`./media-worker${extname(import.meta.url)}`, import.meta.url);
 const IDLE_TIMEOUT_MS = 15_000;
 const REQUEST_TIMEOUT_MS = 120_000;

@@ -10,7 +10,7 @@ interface RadioGroupProps<Value extends string> {
   onChange(value: NoInfer<Value>): void;
 }
 
-/** A form group of choices, each with room for an explanation. */
+/** A form group of choices, each with a description. */
 export function RadioGroup<Value extends string>({
   title,
   options,

@@ -12,7 +12,7 @@ interface StagedDownloadParts {
   downloadManager: DownloadManager;
 }
 
-/** A partial download that survives a reload. `commit` hands it to the browser's download manager. */
+/** A partial download that survives a reload. `commit` passes it to the browser's download manager. */
 export function createStagedDownload(
   { partStore, downloadManager }: StagedDownloadParts,
   transferId: string,

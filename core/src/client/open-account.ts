@@ -93,7 +93,7 @@ export async function openAccount(options: AccountOptions): Promise<OpenAccount>
       }
     }
     connections.close();
-    // A refused token is also how a lost device learns that it was signed out.
+    // A refused token also tells a lost device that it was signed out.
     if (reason !== 'shutdown') await secureStore.deleteAllItems();
     await database.close();
     if (reason === 'signOut') await parts.databases.deleteDatabase(databaseName);

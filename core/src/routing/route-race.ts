@@ -139,7 +139,7 @@ function isAccessError(error: unknown): boolean {
 function selectError({ refusal, broker, keyMismatch }: RaceErrors): unknown {
   // The hub knows why a caller has no access; a node only knows that the key is not listed.
   if (isAccessError(broker)) return broker;
-  // A stranger at the old address of a node that is known to be away is no cause for alarm.
+  // A different key at the last address of an offline node is expected, and is not reported.
   if (hasErrorCode(broker, 'node_offline', 'hub_unreachable')) return refusal ?? broker;
   return (
     refusal ??

@@ -20,7 +20,7 @@ export interface UploadOptions {
   onAdmitted?(upload: { uploadId: string; sizeBytes: number; offset: number }): void;
   /** Content has begun to flow. It is called again when the upload moves to a better route. */
   onStarted?(mode: LinkMode): void;
-  /** Bytes were handed to the link. They are not confirmed yet. */
+  /** Bytes were written to the link. They are not confirmed yet. */
   onBytesSent?(byteCount: number): void;
   /** Every byte before `confirmedBytes` is flushed to the node's disk. */
   onProgress?(confirmedBytes: number): void;

@@ -4,7 +4,7 @@ import type { HubContext } from '../hub-context';
 import { unpairNode } from '../nodes/unpair-node';
 import { includeUserNodes, loadUser } from './users';
 
-/** Removes what the hub knows of a user. No file on any disk is touched. */
+/** Deletes the hub's records of a user. No file on any disk is touched. */
 export async function deleteAccount(context: HubContext, userId: string): Promise<void> {
   const { database, clock } = context;
   await changeAccess(context, async (change) => {

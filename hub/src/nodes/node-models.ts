@@ -69,7 +69,7 @@ export function defineNodeModel(sequelize: Sequelize) {
   });
 }
 
-/** Kept for a while after it expires, so that a late claim is told why it failed. */
+/** Retained after expiry, so that a late claim gets a specific error. */
 export interface PairingCodeRecord extends Model<InferAttributes<PairingCodeRecord>> {
   codeHash: string;
   nodeId: string;

@@ -10,7 +10,7 @@ export interface NetworkNamespace {
   runScript(script: string): Promise<string>;
 }
 
-/** The namespace has no name and no link to the host, so it vanishes with its processes. Needs root. */
+/** The namespace has no name and no link to the host, so it is destroyed when its processes exit. Needs root. */
 export async function createNamespace(cleanup: CleanupStack): Promise<NetworkNamespace> {
   const holderScript = 'ip link set lo up && echo ready && exec cat';
   const holder = startProgram(cleanup, ['unshare', '--net', 'sh', '-c', holderScript]);

@@ -9,7 +9,7 @@ import { createRemoteFiles, type RemoteFiles } from '@tuckloft/vault/remotes/rem
 import { requireService } from '@tuckloft/vault/remotes/remote-request-guards';
 import type { CleanupStack } from '../cleanup-stack';
 
-/** Knows no name, so that no test sends a DNS query. IP addresses are never looked up. */
+/** Resolves no host name, so that no test sends a DNS query. IP addresses are never looked up. */
 export const failLookup: LookupFunction = (hostname, _options, callback) => {
   const error = Object.assign(new Error(`getaddrinfo ENOTFOUND ${hostname}`), {
     code: 'ENOTFOUND',

@@ -19,7 +19,7 @@ export interface Caller {
 
 export type ListedUser = AccessList['users'][number];
 
-/** Every method denies by throwing a `TuckloftError`. Hidden and absent things look the same. */
+/** Every method denies by throwing a `TuckloftError`. Hidden and absent resources give the same error. */
 export interface Gate {
   identifyPeer(peerPublicKey: string): Caller;
   requireUser(caller: Caller): ListedUser;

@@ -55,7 +55,7 @@ export async function lookUpHashes(
     presentFiles.set(contentHash, await findPresentFile(services, query, contentHash));
   }
 
-  // Reading a batch takes a while, and a file that was read first may have been trashed since.
+  // A file that was read early in the batch may have been trashed since.
   const results: HashLookup[] = [];
   for (const contentHash of contentHashes) {
     const file = presentFiles.get(contentHash);

@@ -32,7 +32,7 @@ export interface Outbox {
   markPublished(entry: Pick<OutboxEntry, 'seq' | 'changeId'>): Promise<void>;
 }
 
-/** Gives the outbox a history that the hub cannot know, so that the hub asks for a snapshot. */
+/** Gives the outbox a new history, so that the hub asks for a snapshot. */
 export function buildForceSnapshotStatement(): SqlStatement {
   return { sql: 'UPDATE outbox_state SET publishedChangeId = ?', params: [createUuid()] };
 }

@@ -25,7 +25,7 @@ export async function moveEntry(
     return renameEntry(context, operation);
 
   const copiedSignature = await getSubtreeSignature(services.index, source);
-  // Only the owner may take shared files away for good, so a member's move leaves them in the trash.
+  // Only the owner may remove shared files permanently, so a member's move leaves them in the trash.
   const commitWithTrash: OperationContext['commit'] = (planCopy) =>
     commit(async (transaction) => {
       const trashedFile = await planTrash(context, transaction, operation);

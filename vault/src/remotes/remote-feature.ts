@@ -32,7 +32,7 @@ export function createRemoteFeature(context: VaultContext): RemoteFeature {
   const sessions = createRemoteSessions(context.remoteConnector ?? refuseConnection, context.clock);
   const { runAsOwner, runWithClient, runWithFiles } = createRequestGuards(context, sessions);
 
-  // The node forgets the secrets of a device as soon as that device is signed out.
+  // The node discards the secrets of a device as soon as that device is signed out.
   const unsubscribe = context.access.subscribe(({ accessList }) => {
     const devices = accessList?.users.find(({ role }) => role === 'owner')?.devices ?? [];
     sessions.closeSessions(

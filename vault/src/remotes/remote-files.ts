@@ -49,7 +49,7 @@ export function createRemoteFiles(
       RESPONSE_TIMEOUT_MS,
       clock,
     );
-    // A server could otherwise steer an import out of its destination.
+    // Such names from a server would allow path traversal during an import.
     return entries
       .filter(({ name }) => !/^\.{0,2}$|\//.test(name))
       .map((entry) => toRemoteFile(joinPath(path, entry.name), entry));
@@ -110,7 +110,7 @@ export function createRemoteFiles(
   }
 
   async function writeAndRename({ parentPath, name, sizeBytes, content }: NewRemoteFile) {
-    // Samba marks a dot file as hidden for good, and Nextcloud refuses the extension `.part`.
+    // Samba marks a dot file as hidden permanently, and Nextcloud refuses the extension `.part`.
     const temporaryPath = joinPath(parentPath, `tuckloft-${createUuid()}.uploading`);
     try {
       await storage.writeFile(temporaryPath, content, sizeBytes, signal);

@@ -21,7 +21,7 @@ interface Session extends SessionKey {
   cancelIdleTimer?: CancelTimer;
 }
 
-/** The only place where a node holds remote-app secrets. */
+/** The only module of a node that holds remote-app secrets. */
 export interface RemoteSessions {
   testTarget(target: RemoteTarget, signal: AbortSignal): Promise<void>;
   /** Verifies the connection. A session with an equal target is kept, and any other is replaced. */

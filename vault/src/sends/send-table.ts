@@ -18,7 +18,7 @@ export interface Send {
   unfinishedUploadIds: Record<string, string>;
 }
 
-/** A finished send is kept for `RETENTION_MS`, so that an app that was off learns its result. */
+/** A finished send is kept for `RETENTION_MS`, so that an offline app can read its result later. */
 export async function loadSends(database: SqlDatabase, nowMs: number): Promise<Send[]> {
   await migrateDatabase(database, 'sends', MIGRATIONS);
   await database.runBatch([

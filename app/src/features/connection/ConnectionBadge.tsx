@@ -14,7 +14,7 @@ interface ConnectionBadgeProps {
   nodeId: string;
 }
 
-/** Shows how the node is reached, and opens the Connection sheet. It keeps a link open to know. */
+/** Shows how the node is reached, and opens the Connection sheet. It keeps a link open to read the route. */
 export function ConnectionBadge({ nodeId }: ConnectionBadgeProps) {
   const { status, connect } = useConnection(nodeId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

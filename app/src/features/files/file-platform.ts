@@ -10,9 +10,9 @@ export interface ArchiveItem {
   content: ContentSource | null;
 }
 
-/** Streams to a browser's download manager. Each promise resolves once the last byte is handed over. */
+/** Streams to a browser's download manager. Each promise resolves once the last byte is written. */
 export interface DownloadManager {
-  /** Whether `LocalFiles` has room to hold a download of this size until it is verified. */
+  /** Whether `LocalFiles` has the free space to hold a download of this size until it is verified. */
   canStageDownload(sizeBytes: number): Promise<boolean>;
   saveContent(source: ContentSource): Promise<void>;
   saveArchive(name: string, items: AsyncIterable<ArchiveItem>): Promise<void>;

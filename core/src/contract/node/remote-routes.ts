@@ -11,7 +11,7 @@ export const remoteSecretSchema = z.object({
 });
 export type RemoteSecret = z.infer<typeof remoteSecretSchema>;
 
-/** An address with its secret and pin. It travels only inside the link and is never stored. */
+/** An address with its secret and pin. It is sent only over the link and is never stored. */
 export const remoteTargetSchema = remoteAddressSchema
   .extend(remoteSecretSchema.shape)
   .extend({

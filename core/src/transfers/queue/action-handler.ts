@@ -48,7 +48,7 @@ export function createActionHandler(parts: {
       try {
         return await runThroughHub(hub, attempt);
       } catch (error) {
-        // The hub learns of a new file a moment after the node has stored it.
+        // The node publishes a new file to the hub only after storing it.
         const mayWorkOverLink = isConnectivityError(error) || hasErrorCode(error, 'not_found');
         if (signal.aborted || !mayWorkOverLink) throw error;
       }

@@ -22,7 +22,7 @@ export function canReachNode(connections: ConnectionManager, nodeId: string): Pr
   );
 }
 
-/** Knows which nodes cannot be reached now. `onChange` runs whenever that may have changed. */
+/** Tracks which nodes cannot be reached now. `onChange` runs whenever that may have changed. */
 export function createOutageTracker(parts: OutageParts, onChange: () => void) {
   const { nodes, connections, networkMonitor, clock } = parts;
   const probeTimers = new Map<string, CancelTimer>();

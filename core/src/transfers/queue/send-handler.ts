@@ -104,7 +104,7 @@ export function createSendHandler(parts: {
       for (let previousBytes = Infinity; ; await sleep(clock, STATUS_INTERVAL_MS, signal)) {
         throwIfAborted(signal);
         const status = await rejectOnAbort(fetchStatus(job.sourceSpaceId, transfer.id), signal);
-        // The node forgets its sends when its index is rebuilt. The retry submits this one again.
+        // The node loses its sends when its index is rebuilt. The retry submits this one again.
         if (!status) throw new TuckloftError('connection_lost');
         const { state, totalBytes, doneBytes, mode, error } = status;
         if (error) throw fromErrorBody(error);

@@ -24,7 +24,7 @@ export interface SendJob {
   fileId: string;
   sourceSpaceId: string;
   parentPath: string;
-  /** True once the source node may know of the send. */
+  /** True once the source node may have received the send. */
   isSubmitted?: boolean;
 }
 

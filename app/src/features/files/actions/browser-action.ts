@@ -1,11 +1,11 @@
 import type { IconName } from '../../../kit/icon-names';
 import type { MenuItem } from '../../../kit/menu/use-menu';
 
-/** One thing that the user may do now. Menus, header buttons and the keyboard all run these. */
+/** An action that is currently available. Menus, header buttons and the keyboard all run these. */
 export interface BrowserAction extends MenuItem {
   icon: IconName;
   shortcuts?: string[];
-  /** Gets a button of its own in the header, where there is room. */
+  /** Gets a button of its own in the header, if the width allows. */
   isPrimary?: boolean;
 }
 

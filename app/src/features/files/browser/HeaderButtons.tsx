@@ -21,7 +21,7 @@ export function ActionButton({ action }: { action: BrowserAction }) {
   return <IconButton icon={action.icon} label={action.label} onPress={() => action.onPress()} />;
 }
 
-/** Shows the action's label where there is room for it. */
+/** Shows the action's label if the width allows. */
 export function BulkActionButton({ action }: { action: BrowserAction }) {
   if (!useLayout().hasSidebar) return <ActionButton action={action} />;
   return (

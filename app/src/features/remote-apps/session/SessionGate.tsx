@@ -16,7 +16,7 @@ interface SessionGateProps {
   children(session: RemoteSession): ReactNode;
 }
 
-/** Shows every state on the way to a connected entry, and then the screen that `children` returns. */
+/** Shows each connection state until the entry is connected, and then the screen that `children` returns. */
 export function SessionGate({ nodeId, remoteAppId, leading, children }: SessionGateProps) {
   const isOffline = useIsOffline();
   const list = useRemoteApps(nodeId);

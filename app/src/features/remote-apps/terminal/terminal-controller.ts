@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { NO_MODIFIERS, type Modifiers } from './terminal-keys';
 import type { TerminalCommand, TerminalEvent } from './terminal-protocol';
 
-/** Output pauses at this many unprocessed writes, so that a flood cannot exhaust the page's memory. */
+/** Output pauses at this many unprocessed writes, so that fast output cannot exhaust the page's memory. */
 export const MAX_PENDING_WRITE_COUNT = 32;
 
 export interface TerminalState {
