@@ -47,7 +47,7 @@ export async function startTestLinkServer(
 }
 export type TestLinkServer = Awaited<ReturnType<typeof startTestLinkServer>>;
 
-export function toLoopbackRoute(port: number): Route {
+function toLoopbackRoute(port: number): Route {
   return { kind: 'websocket', url: `ws://127.0.0.1:${port}/link` };
 }
 

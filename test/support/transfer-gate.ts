@@ -2,8 +2,6 @@ import type { ClientParts } from '@tuckloft/core/client/client-parts';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 
-export type TransferGate = ReturnType<typeof createTransferGate>;
-
 /** Stalls a device's file content at a chosen offset, so that a test can act in mid-transfer. */
 export function createTransferGate() {
   const startOffsets: number[] = [];

@@ -2,7 +2,7 @@ import type { PickedItems } from '@tuckloft/app/src/features/files/picked-items'
 import type { PickedFileStore } from './picked-file-store';
 
 /** Resolves to no files when the user cancels. */
-export function showFileChooser(kind: 'files' | 'folder'): Promise<File[]> {
+function showFileChooser(kind: 'files' | 'folder'): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     multiple: true,

@@ -3,7 +3,7 @@ import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
 import { HOUR_MS } from '../rules/durations';
 import { RETRY_DELAYS_MS } from '../rules/limits';
 
-export const RECHECK_INTERVAL_MS = 24 * HOUR_MS;
+const RECHECK_INTERVAL_MS = 24 * HOUR_MS;
 
 /**
  * The state of one asset in one space.

@@ -8,7 +8,7 @@ import type { RouteAttempt } from './connection-state';
 import type { KnownNodes } from './known-nodes';
 
 /** A higher rank is faster, and replaces a link of a lower rank. */
-export const ROUTE_RANKS: Record<RouteKind, number> = { relay: 1, webrtc: 2, websocket: 3 };
+const ROUTE_RANKS: Record<RouteKind, number> = { relay: 1, webrtc: 2, websocket: 3 };
 /** On the same network a WebSocket connects within this time, and WebRTC is never started. */
 const WEBRTC_DELAY_MS = 300;
 

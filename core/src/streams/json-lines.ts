@@ -11,7 +11,7 @@ export function encodeJsonLine(value: unknown): Uint8Array {
 }
 
 /** Yields each newline-terminated line. An unterminated last line is an incomplete write and is dropped. */
-export async function* splitLines(stream: ByteStream): AsyncGenerator<string> {
+async function* splitLines(stream: ByteStream): AsyncGenerator<string> {
   let pending: Uint8Array = new Uint8Array();
   for await (const buffer of stream) {
     pending = pending.byteLength === 0 ? buffer : concat([pending, buffer]);

@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock } from '@tuckloft/core/ports/clock';
 import type { Logger } from '@tuckloft/core/ports/logger';
 
-export const METER_SYNC_INTERVAL_MS = 2_000;
+const METER_SYNC_INTERVAL_MS = 2_000;
 /** Keeps the pings of an idle link from causing database writes. */
 const MIN_SYNC_BYTES = 64 * 1024;
 const MIN_INSTANCE_SHARE = 0.1;

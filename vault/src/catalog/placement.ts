@@ -99,7 +99,7 @@ export async function prepareFolder(
   return folder;
 }
 
-export function toChildFolder(parent: Folder, { id, path, diskName }: Location): Folder {
+function toChildFolder(parent: Folder, { id, path, diskName }: Location): Folder {
   return { spaceId: parent.spaceId, id, path, diskPath: joinPath(parent.diskPath, diskName) };
 }
 
