@@ -25,7 +25,7 @@ export async function eraseSpace(services: StorageServices, spaceId: string): Pr
   await eraseTrash(services, condition);
   await eraseVersions(services, condition);
 
-  await writer.runExclusively(async () => {
+  await writer.runExclusive(async () => {
     await storage.requireMarker();
     await removeTree(disk, space.contentPath);
     await removeTree(disk, space.metadataPath);
