@@ -50,7 +50,11 @@ async function buildProgram(
 
 /** Builds `hub/main.mjs` and `agent/main.mjs` below `distDirectory`. */
 export async function buildPrograms(distDirectory: string): Promise<void> {
-  const agentEntryPaths = ['src/main.ts', 'src/media/media-worker.ts'];
+  const agentEntryPaths = [
+    'src/main.ts',
+    'src/media/media-worker.ts',
+    'src/hashing/hash-worker.ts',
+  ];
   await Promise.all([
     buildProgram(distDirectory, 'hub', ['src/main.ts'], []),
     buildProgram(distDirectory, 'agent', agentEntryPaths, AGENT_EXTERNAL_PACKAGES),

@@ -3,5 +3,5 @@ import type { CreateHasher } from '@tuckloft/core/ports/hashing';
 
 export const createNodeHasher: CreateHasher = async () => {
   const hash = createHash('sha256');
-  return { update: (bytes) => hash.update(bytes), digestHex: () => hash.digest('hex') };
+  return { update: (bytes) => void hash.update(bytes), digestHex: () => hash.digest('hex') };
 };

@@ -20,12 +20,17 @@ export interface CopyOutcome {
   newName?: string;
 }
 
+export interface CopyHooks {
+  setDoneBytes(doneBytes: number): void;
+  resetRetries(): void;
+}
+
 export interface CopyTask {
   /** The path to name in messages. */
   label: string;
   sizeBytes: number;
   /** Makes one attempt. */
-  run(hooks: { setDoneBytes(doneBytes: number): void; resetRetries(): void }): Promise<CopyOutcome>;
+  run(hooks: CopyHooks): Promise<CopyOutcome>;
 }
 
 /** True when every remaining file would fail in the same way. */

@@ -7,7 +7,7 @@ import { openInstallation } from '@tuckloft/core/client/installation';
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import { systemClock } from '@tuckloft/core/ports/clock';
 import type { Logger } from '@tuckloft/core/ports/logger';
-import { createNodeHasher } from '../adapters/hasher';
+import { createThreadedHashing } from '../hashing/threaded-hashing';
 import { createNodeNetworkMonitor } from '../network/network-monitor';
 import { createNodeNetwork } from '../network/node-network';
 import { createDatabaseStore } from './database-store';
@@ -50,7 +50,7 @@ export async function withClient<Result>(
     fetch,
     network: createNodeNetwork({ hubUrl }),
     networkMonitor: createNodeNetworkMonitor(systemClock),
-    createHasher: createNodeHasher,
+    createHasher: createThreadedHashing(),
     clock: systemClock,
     logger: createDebugLogger(),
   });

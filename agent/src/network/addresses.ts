@@ -35,7 +35,7 @@ export function listExternalAddresses(): string[] {
       .flatMap((entries) => entries ?? [])
       // A link-local IPv6 address needs a scope that only the dialing device knows.
       .filter(({ internal, scopeid }) => !internal && !scopeid)
-      .sort((left, right) => left.family.localeCompare(right.family))
+      .sort((left, right) => Number(left.family === 'IPv6') - Number(right.family === 'IPv6'))
       .map(({ address }) => address)
   );
 }

@@ -6,6 +6,7 @@ import { displayNameSchema } from '@tuckloft/core/contract/models/fields';
 import { systemClock } from '@tuckloft/core/ports/clock';
 import { createPrivateDirectory, getHomeDirectory } from '../cli/home-directory';
 import { isSystemError } from '../cli/local/system-errors';
+import { createThreadedHashing } from '../hashing/threaded-hashing';
 import { createMediaWorkerClient } from '../media/media-worker-client';
 import { openAgentLog } from './agent-log';
 import { getNodeDirectory } from './node-directory';
@@ -57,6 +58,7 @@ export async function runServe({
     const agent = await startAgent({
       ...settings,
       mediaWorker,
+      createHasher: createThreadedHashing(),
       clock: systemClock,
       logger: log.logger,
     });

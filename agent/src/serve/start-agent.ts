@@ -2,6 +2,7 @@ import { lookup as systemLookup } from 'node:dns';
 import { mkdir } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import type { Clock } from '@tuckloft/core/ports/clock';
+import type { CreateHasher } from '@tuckloft/core/ports/hashing';
 import type { Logger } from '@tuckloft/core/ports/logger';
 import type { NetworkParts } from '@tuckloft/core/link/network-parts';
 import { loadAccessStore } from '@tuckloft/vault/access/access-store';
@@ -36,6 +37,8 @@ export interface AgentOptions {
   mediaWorker: MediaWorkerClient;
   clock: Clock;
   logger: Logger;
+  /** Defaults to hashing on the calling thread. */
+  createHasher?: CreateHasher;
   /** Each defaults to this computer's own. */
   disk?: Disk;
   network?: NetworkParts;
@@ -64,7 +67,7 @@ async function createNodeVault(options: AgentOptions, nodeDirectory: string): Pr
     mediaProcessor: await createNodeMediaProcessor(storageDirectory, options.mediaWorker),
     remoteConnector: createRemoteConnector({ lookup }),
     hasSamba: await isRcloneInstalled(),
-    createHasher: createNodeHasher,
+    createHasher: options.createHasher ?? createNodeHasher,
     clock,
     logger,
   });

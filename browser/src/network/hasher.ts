@@ -4,5 +4,5 @@ import { createSHA256 } from 'hash-wasm';
 /** WebCrypto can only hash a whole buffer, so streams go through WebAssembly. */
 export const createBrowserHasher: CreateHasher = async () => {
   const hash = await createSHA256();
-  return { update: (bytes) => hash.update(bytes), digestHex: () => hash.digest('hex') };
+  return { update: (bytes) => void hash.update(bytes), digestHex: () => hash.digest('hex') };
 };

@@ -68,7 +68,7 @@ async function computeDigest(
   const statBefore = await source.stat();
   const ageMs = clock.now() - statBefore.modifiedAtMs;
   if (Math.abs(ageMs) < SETTLE_MS) await sleep(clock, SETTLE_MS - ageMs);
-  const digest = await hashStream(source.read(0), createHasher);
+  const digest = await hashStream(source.read(0), createHasher, statBefore.sizeBytes);
   const statAfter = await source.stat();
   const isWhole =
     digest.sizeBytes === statBefore.sizeBytes && digest.sizeBytes === statAfter.sizeBytes;

@@ -42,11 +42,11 @@ async function* verifyHash(
   const hasher = await createHasher();
   let lastBuffer: Uint8Array | null = null;
   for await (const buffer of stream) {
-    hasher.update(buffer);
+    await hasher.update(buffer);
     if (lastBuffer) yield lastBuffer;
     lastBuffer = buffer;
   }
-  if (hasher.digestHex() !== expectedHash) throw new TuckloftError('hash_mismatch');
+  if ((await hasher.digestHex()) !== expectedHash) throw new TuckloftError('hash_mismatch');
   if (lastBuffer) yield lastBuffer;
 }
 

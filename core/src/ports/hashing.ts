@@ -1,8 +1,12 @@
 export interface Sha256Hasher {
-  update(bytes: Uint8Array): void;
+  /** Await the result before the next call, and before changing `bytes`. */
+  update(bytes: Uint8Array): Promise<void> | void;
   /** Ends the hasher. */
-  digestHex(): string;
+  digestHex(): Promise<string> | string;
 }
 
-/** Creates a streaming hasher backed by the platform's native or WebAssembly SHA-256. */
-export type CreateHasher = () => Promise<Sha256Hasher>;
+/**
+ * Creates a streaming hasher backed by the platform's native or WebAssembly SHA-256. A large
+ * `expectedBytes` lets a platform move the work to another thread.
+ */
+export type CreateHasher = (expectedBytes?: number) => Promise<Sha256Hasher>;

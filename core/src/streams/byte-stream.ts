@@ -24,12 +24,13 @@ export async function collectBytes(stream: ByteStream, maxBytes: number): Promis
 export async function hashStream(
   stream: ByteStream,
   createHasher: CreateHasher,
+  expectedBytes?: number,
 ): Promise<{ contentHash: string; sizeBytes: number }> {
-  const hasher = await createHasher();
+  const hasher = await createHasher(expectedBytes);
   let sizeBytes = 0;
   for await (const buffer of stream) {
-    hasher.update(buffer);
+    await hasher.update(buffer);
     sizeBytes += buffer.byteLength;
   }
-  return { contentHash: hasher.digestHex(), sizeBytes };
+  return { contentHash: await hasher.digestHex(), sizeBytes };
 }

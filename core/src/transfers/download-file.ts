@@ -35,7 +35,7 @@ async function hashWrittenChunks({ file, sink }: Download, hasher: Sha256Hasher)
   let hashedBytes = 0;
   for await (const buffer of sink.read()) {
     const keptBytes = buffer.subarray(0, resumeOffset - hashedBytes);
-    hasher.update(keptBytes);
+    await hasher.update(keptBytes);
     hashedBytes += keptBytes.byteLength;
     if (hashedBytes === resumeOffset) break;
   }
@@ -58,7 +58,7 @@ async function* receiveContent(
     for await (const buffer of stream.body) {
       const previousChunkStart = getChunkStart(offset);
       offset += buffer.byteLength;
-      hasher.update(buffer);
+      await hasher.update(buffer);
       // Excess content fails the hash check, and must not fill the disk first.
       if (offset > file.sizeBytes) return;
       yield buffer;
@@ -77,10 +77,10 @@ async function* receiveContent(
  */
 export async function downloadFile(download: Download): Promise<string> {
   const { file, sink } = download;
-  const hasher = await download.createHasher();
+  const hasher = await download.createHasher(file.sizeBytes);
   const offset = await hashWrittenChunks(download, hasher);
   await sink.write(offset, receiveContent(download, offset, hasher));
-  if (hasher.digestHex() !== file.contentHash) {
+  if ((await hasher.digestHex()) !== file.contentHash) {
     await sink.discard();
     throw new TuckloftError('hash_mismatch');
   }

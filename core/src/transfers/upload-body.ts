@@ -34,7 +34,11 @@ async function* readPinnedSource(
 }
 
 export async function hashPinnedSource(pinned: PinnedSource): Promise<string> {
-  const { contentHash } = await hashStream(readPinnedSource(pinned, 0), pinned.createHasher);
+  const { contentHash } = await hashStream(
+    readPinnedSource(pinned, 0),
+    pinned.createHasher,
+    pinned.stat.sizeBytes,
+  );
   return contentHash;
 }
 
@@ -45,9 +49,10 @@ export async function hashPinnedSource(pinned: PinnedSource): Promise<string> {
 export async function* createUploadBody(
   pinned: PinnedSource,
   offset: number,
-  hooks: { shouldEndEarly(): boolean; onBytesSent?(byteCount: number): void },
+  hooks: { shouldEndEarly(): boolean; onBytesSent?(byteCount: number): void; onEnd?(): void },
 ): ByteStream {
-  const hasher = offset === 0 && !pinned.contentHash ? await pinned.createHasher() : null;
+  const hasher =
+    offset === 0 && !pinned.contentHash ? await pinned.createHasher(pinned.stat.sizeBytes) : null;
   let position = offset;
   for await (const buffer of readPinnedSource(pinned, offset)) {
     const chunkEnd = position - (position % CHUNK_BYTES) + CHUNK_BYTES;
@@ -56,12 +61,13 @@ export async function* createUploadBody(
       yield buffer.subarray(0, chunkEnd - position);
       return;
     }
-    hasher?.update(buffer);
+    await hasher?.update(buffer);
     position += buffer.byteLength;
     yield buffer;
     hooks.onBytesSent?.(buffer.byteLength);
   }
   // A resumed upload hashes last, so that a short background run spends its time on new chunks.
-  pinned.contentHash ??= hasher?.digestHex() ?? (await hashPinnedSource(pinned));
+  pinned.contentHash ??= (await hasher?.digestHex()) ?? (await hashPinnedSource(pinned));
   yield fromString(pinned.contentHash);
+  hooks.onEnd?.();
 }

@@ -48,12 +48,13 @@ async function buildRequest(
 ): Promise<UploadRequestInput> {
   const path = normalizePath(fields.path);
   const hasher = await createHasher();
-  hasher.update(
+  await hasher.update(
     fromString(JSON.stringify([resumeKey, spaceId, path, fields.base, sizeBytes, modifiedAtMs])),
   );
+  const digest = await hasher.digestHex();
   return {
     ...fields,
-    uploadId: formatUuid({ random: fromString(hasher.digestHex().slice(0, 32), 'base16') }),
+    uploadId: formatUuid({ random: fromString(digest.slice(0, 32), 'base16') }),
     path,
     sizeBytes,
     modifiedAt: new Date(Math.min(Math.max(modifiedAtMs, 0), MAX_TIMESTAMP_MS)).toISOString(),
@@ -86,12 +87,17 @@ export function createUploader(parts: UploaderParts): Uploader {
   );
 
   /** Returns null when the body ended early to move to a better route. */
-  async function sendContent(attempt: UploadAttempt, offset: number): Promise<FileEntry | null> {
+  async function sendContent(
+    attempt: UploadAttempt,
+    offset: number,
+    onBodyEnd: () => void,
+  ): Promise<FileEntry | null> {
     const { spaceId, request, pinned, options } = attempt;
     let hasBetterRoute = () => false;
     const body = createUploadBody(pinned, offset, {
       shouldEndEarly: () => hasBetterRoute(),
       onBytesSent: options.onBytesSent,
+      onEnd: onBodyEnd,
     });
     const stream = await getConnection(spaceId).openStream(
       'PUT /uploads/:id',
@@ -136,7 +142,9 @@ export function createUploader(parts: UploaderParts): Uploader {
       const { offset } = admission;
       options.onAdmitted?.({ uploadId, sizeBytes, offset });
       try {
-        const file = await limitStreams(sizeBytes, signal, () => sendContent(attempt, offset));
+        const file = await limitStreams(sizeBytes, signal, (onBodyEnd) =>
+          sendContent(attempt, offset, onBodyEnd),
+        );
         if (file) return { file, isDuplicate: false };
       } catch (error) {
         // The admission can lapse while the upload waits for a stream, as when the node restarts.

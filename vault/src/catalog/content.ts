@@ -1,5 +1,6 @@
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
+import { readAhead } from '@tuckloft/core/streams/read-ahead';
 import type { DiskStat } from '../disk/disk';
 import { isSameStat, readBlocks, type ByteRange } from '../disk/disk-files';
 import { hashDiskFile } from '../disk/disk-hashing';
@@ -43,18 +44,20 @@ export async function* readVerifiedContent(
   if (file.damagedHash !== null) throw new TuckloftError('file_damaged');
   const endOffset = Math.min(file.sizeBytes, startOffset + length);
   const hasher =
-    startOffset === 0 && endOffset === file.sizeBytes ? await services.createHasher() : null;
+    startOffset === 0 && endOffset === file.sizeBytes
+      ? await services.createHasher(file.sizeBytes)
+      : null;
   const diskFile = await services.disk.openFile(diskPath, 'read');
   try {
     const stat = await diskFile.stat();
     if (stat.sizeBytes !== file.sizeBytes) throw new TuckloftError('source_changed');
     let offset = startOffset;
-    for await (const block of readBlocks(diskFile, startOffset, endOffset)) {
-      hasher?.update(block);
+    for await (const block of readAhead(readBlocks(diskFile, startOffset, endOffset))) {
+      await hasher?.update(block);
       offset += block.byteLength;
       if (offset === endOffset) {
         if (!isSameStat(stat, await diskFile.stat())) throw new TuckloftError('source_changed');
-        if (hasher) await requireHash(services, file, hasher.digestHex(), stat);
+        if (hasher) await requireHash(services, file, await hasher.digestHex(), stat);
       }
       yield block;
     }

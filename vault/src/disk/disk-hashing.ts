@@ -1,5 +1,6 @@
 import { createCancelledError } from '@tuckloft/core/link/cancellation';
 import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
+import { allocUnsafe } from 'uint8arrays/alloc';
 import type { Disk, DiskFile } from './disk';
 import { DISK_BLOCK_BYTES, withOpenFile, type ByteRange } from './disk-files';
 
@@ -17,7 +18,7 @@ export async function advanceHash(
   isCancelled: () => boolean,
 ): Promise<void> {
   if (progress.offset >= endOffset) return;
-  const buffer = new Uint8Array(Math.min(DISK_BLOCK_BYTES, endOffset - progress.offset));
+  const buffer = allocUnsafe(Math.min(DISK_BLOCK_BYTES, endOffset - progress.offset));
   while (progress.offset < endOffset) {
     if (isCancelled()) throw createCancelledError();
     const byteCount = await file.read(
@@ -25,7 +26,7 @@ export async function advanceHash(
       progress.offset,
     );
     if (byteCount === 0) return;
-    progress.hasher.update(buffer.subarray(0, byteCount));
+    await progress.hasher.update(buffer.subarray(0, byteCount));
     progress.offset += byteCount;
   }
 }
@@ -37,8 +38,8 @@ export function hashDiskFile(
 ): Promise<string> {
   const { offset, length = Infinity } = range;
   return withOpenFile(disk, path, 'read', async (file) => {
-    const hasher = await createHasher();
     const endOffset = Math.min((await file.stat()).sizeBytes, offset + length);
+    const hasher = await createHasher(endOffset - offset);
     await advanceHash(file, { hasher, offset }, endOffset, () => signal?.aborted === true);
     return hasher.digestHex();
   });

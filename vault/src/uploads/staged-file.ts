@@ -1,3 +1,4 @@
+import { deferRejection } from '@tuckloft/core/async/defer-rejection';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
 import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
@@ -44,12 +45,8 @@ export function createStagedFile(target: StagingTarget, confirmedOffset = 0): St
   return { confirmedOffset, isStarted: confirmedOffset > 0, readBack: null, ...target };
 }
 
-/** Starts work that is awaited later, without its failure counting as unhandled until then. */
-function startTask(task: () => Promise<void>): Promise<void> {
-  const promise = task();
-  promise.catch(() => undefined);
-  return promise;
-}
+/** Starts work that is awaited later. */
+const startTask = (task: () => Promise<void>) => deferRejection(task());
 
 async function hashWrittenBytes(
   { createHasher }: StagingParts,
@@ -58,7 +55,10 @@ async function hashWrittenBytes(
   endOffset: number,
   isCancelled: () => boolean,
 ): Promise<Sha256Hasher> {
-  const readBack = (staged.readBack ??= { hasher: await createHasher(), offset: 0 });
+  const readBack = (staged.readBack ??= {
+    hasher: await createHasher(staged.sizeBytes),
+    offset: 0,
+  });
   await advanceHash(file, readBack, endOffset, isCancelled);
   if (readBack.offset < endOffset) throw new TuckloftError('hash_mismatch');
   return readBack.hasher;
@@ -76,6 +76,7 @@ export function writeStagedFile(
 ): Promise<StagedContent | null> {
   return withOpenFile(parts.disk, staged.path, 'write', async (file) => {
     let writing = Promise.resolve();
+    let flushing = Promise.resolve();
     let confirming = Promise.resolve();
     let hashing = Promise.resolve();
     let isEnded = false;
@@ -83,10 +84,17 @@ export function writeStagedFile(
       hashWrittenBytes(parts, staged, file, endOffset, () => isEnded || signal?.aborted === true);
 
     function confirmChunk(endOffset: number): void {
-      const [chunkWrite, previousHashing] = [writing, hashing];
-      const confirmation = startTask(async () => {
+      const [chunkWrite, previousConfirmation, previousHashing] = [writing, confirming, hashing];
+      const chunkFlush = startTask(async () => {
         await chunkWrite;
         await file.flush();
+        // The receiving loop waits for this, so it stops after a refused confirmation.
+        await previousConfirmation;
+      });
+      flushing = chunkFlush;
+      const confirmation = startTask(async () => {
+        await previousConfirmation;
+        await chunkFlush;
         await onChunkFlushed?.(endOffset);
         staged.confirmedOffset = endOffset;
       });
@@ -108,7 +116,7 @@ export function writeStagedFile(
         writing = startTask(() => file.write(buffers, offset));
         offset += byteCount;
         if (offset % CHUNK_BYTES !== 0 || offset === staged.sizeBytes) continue;
-        await confirming;
+        await flushing;
         confirmChunk(offset);
       }
       await writing;
@@ -119,17 +127,17 @@ export function writeStagedFile(
       await file.setModifiedTime(Date.parse(modifiedAt));
       await file.flush();
       await hashing;
-      const contentHash = (await hashUpTo(staged.sizeBytes)).digestHex();
+      const hasher = await hashUpTo(staged.sizeBytes);
       staged.readBack = null;
       return {
         path: staged.path,
-        contentHash,
+        contentHash: await hasher.digestHex(),
         stat: await file.stat(),
         modifiedAt,
       };
     } finally {
       isEnded = true;
-      await Promise.allSettled([writing, confirming, hashing]);
+      await Promise.allSettled([writing, flushing, confirming, hashing]);
     }
   });
 }

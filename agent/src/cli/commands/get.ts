@@ -6,8 +6,7 @@ import { iterateFiles } from '@tuckloft/core/file-index/file-pages';
 import { getNumberedName, splitPath } from '@tuckloft/core/rules/paths';
 import { downloadFile } from '@tuckloft/core/transfers/download-file';
 import { createStreamLimiter, type StreamLimiter } from '@tuckloft/core/transfers/stream-limiter';
-import { createNodeHasher } from '../../adapters/hasher';
-import { copyFiles, type CopyTask } from '../copy-files';
+import { copyFiles, type CopyHooks, type CopyOutcome, type CopyTask } from '../copy-files';
 import { createDownloadDirectory, type DownloadDirectory } from '../local/download-directory';
 import { hashLocalFile } from '../local/file-source';
 import { getRemoteEntry, resolveRemotePath, type RemotePath } from '../remote-path';
@@ -38,7 +37,10 @@ function createTask(
 ): CopyTask {
   const relativePath = splitPath(file.path).slice(skippedDepth).join('/');
 
-  const copyEntry: CopyTask['run'] = async ({ setDoneBytes, resetRetries }) => {
+  async function copyEntry(
+    { setDoneBytes, resetRetries }: CopyHooks,
+    onBodyEnd: () => void,
+  ): Promise<CopyOutcome> {
     if (file.isFolder) {
       await directory.createDirectory(relativePath);
       return {};
@@ -50,17 +52,21 @@ function createTask(
       file,
       // The same version finds its partial file again in the next run.
       sink: await directory.openSink(`${file.id}-${file.version}`, relativePath),
-      createHasher: createNodeHasher,
-      onProgress: setDoneBytes,
+      createHasher: account.createHasher,
+      onProgress(receivedBytes) {
+        setDoneBytes(receivedBytes);
+        if (receivedBytes === file.sizeBytes) onBodyEnd();
+      },
       onChunkWritten: resetRetries,
     });
     return { state: 'copied', newName: path === preferredPath ? undefined : basename(path) };
-  };
+  }
 
   return {
     label: relativePath,
     sizeBytes: file.isFolder ? 0 : file.sizeBytes,
-    run: (hooks) => limitStreams(file.sizeBytes, undefined, () => copyEntry(hooks)),
+    run: (hooks) =>
+      limitStreams(file.sizeBytes, undefined, (onBodyEnd) => copyEntry(hooks, onBodyEnd)),
   };
 }
 

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSource } from '@tuckloft/core/ports/local-files';
 import { hashStream, type ByteStream } from '@tuckloft/core/streams/byte-stream';
+import { readAhead } from '@tuckloft/core/streams/read-ahead';
 import { createNodeHasher } from '../../adapters/hasher';
 import { describeError } from './system-errors';
 
@@ -47,7 +48,7 @@ export function createFileSource(path: string): FileSource {
     },
     async *read(offset) {
       try {
-        yield* readLocalFile(path, offset);
+        yield* readAhead(readLocalFile(path, offset));
       } catch (error) {
         throwUnreadable(error);
       }

@@ -1,5 +1,6 @@
 import { closeSync, constants, fsync, ftruncateSync, openSync, writev } from 'node:fs';
 import { promisify } from 'node:util';
+import { deferRejection } from '@tuckloft/core/async/defer-rejection';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 
@@ -21,12 +22,6 @@ async function writeBlock(
   if (bytesWritten < buffers.reduce((sum, buffer) => sum + buffer.byteLength, 0)) {
     throw new TuckloftError('disk_full', 'The disk of this computer is full');
   }
-}
-
-/** Marks the rejection of `operation` as handled until a later `await` receives it. */
-function deferRejection(operation: Promise<void>): Promise<void> {
-  operation.catch(() => {});
-  return operation;
 }
 
 /** Replaces everything from `offset` with `content`, and flushes. Receiving and writing overlap. */

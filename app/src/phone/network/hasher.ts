@@ -3,5 +3,5 @@ import { createHash } from 'react-native-quick-crypto';
 
 export const createPhoneHasher: CreateHasher = async () => {
   const hash = createHash('sha256');
-  return { update: (bytes) => hash.update(bytes), digestHex: () => hash.digest('hex') };
+  return { update: (bytes) => void hash.update(bytes), digestHex: () => hash.digest('hex') };
 };
