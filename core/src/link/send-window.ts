@@ -9,7 +9,6 @@ const MAX_WRITE_BYTES = 256 * 1024;
 const SMALL_WRITE_BYTES = 1024;
 const SMALL_WRITE_MARGIN_BYTES = 2 * MAX_WRITE_BYTES;
 const PINGS_PER_WINDOW = 8;
-const MAX_PING_INTERVAL_BYTES = 512 * 1024;
 /** Queueing delay, on top of the base round-trip time, that the window aims for. */
 const TARGET_DELAY_MS = 100;
 const BASE_LIFETIME_MS = 15_000;
@@ -66,8 +65,7 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
   }
 
   function pingIfDue(): void {
-    const intervalBytes = Math.min(windowBytes / PINGS_PER_WINDOW, MAX_PING_INTERVAL_BYTES);
-    if (writtenBytes - pingedBytes >= intervalBytes) sendPing();
+    if (writtenBytes - pingedBytes >= windowBytes / PINGS_PER_WINDOW) sendPing();
   }
 
   function hasRoomFor(byteCount: number): boolean {

@@ -1,13 +1,12 @@
 import { Uint8ArrayList } from 'uint8arraylist';
 
 const NOISE_RECORD_PAYLOAD_BYTES = 65_519;
-const FLUSH_THRESHOLD_BYTES = 4 * NOISE_RECORD_PAYLOAD_BYTES;
 /** Below `MAX_PIPE_MESSAGE_BYTES`, also as base64. */
 const MAX_BATCH_BYTES = 8 * NOISE_RECORD_PAYLOAD_BYTES;
 
 /**
  * Returns a function that collects the writes of one turn of the event loop. Small frames then
- * share a Noise record and a socket message.
+ * share a Noise record and a socket message, and bulk data fills whole records.
  */
 export function createWriteBatcher(
   deferTask: (task: () => void) => void,
@@ -16,8 +15,8 @@ export function createWriteBatcher(
   const pending = new Uint8ArrayList();
   let isFlushScheduled = false;
 
-  function flushPending(): void {
-    while (pending.byteLength > 0) {
+  function writeBatches(minBatchBytes: number): void {
+    while (pending.byteLength >= minBatchBytes) {
       const batch = pending.sublist(0, Math.min(pending.byteLength, MAX_BATCH_BYTES));
       pending.consume(batch.byteLength);
       writeBatch(batch);
@@ -26,12 +25,12 @@ export function createWriteBatcher(
 
   return (bytes) => {
     pending.append(bytes);
-    if (pending.byteLength >= FLUSH_THRESHOLD_BYTES) return flushPending();
+    writeBatches(MAX_BATCH_BYTES);
     if (isFlushScheduled) return;
     isFlushScheduled = true;
     deferTask(() => {
       isFlushScheduled = false;
-      flushPending();
+      writeBatches(1);
     });
   };
 }
