@@ -1,4 +1,8 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+
+/** More workers would use up the 100 connections that PostgreSQL allows by default. */
+const MAX_WORKER_COUNT = 4;
 
 function defineSuite(
   name: string,
@@ -10,6 +14,8 @@ function defineSuite(
     test: {
       name,
       globalSetup,
+      // The source has no global state, so a worker loads it once for all of its test files.
+      isolate: false,
       include: directories.map((directory) => `test/${directory}/**/*.test.ts`),
       testTimeout: timeoutMs,
       hookTimeout: timeoutMs,
@@ -20,6 +26,7 @@ function defineSuite(
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
       defineSuite('unit', ['core', 'vault', 'hub', 'agent', 'app', 'system'], 60_000),
       defineSuite('acceptance', ['acceptance'], 180_000, ['test/support/dev-app-export.ts']),
