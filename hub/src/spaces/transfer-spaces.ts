@@ -42,6 +42,7 @@ async function retireSourceNode(
   });
   if (!sourceNode) return;
   change.nodeIds.add(sourceNodeId);
+  if (sourceNode.mirrorNodeId) change.nodeIds.add(sourceNode.mirrorNodeId);
   const inheritedMirrorId =
     sourceNode.mirrorNodeId === targetNode.id ? null : sourceNode.mirrorNodeId;
   await targetNode.update(

@@ -12,7 +12,7 @@ import { checkFileFits } from '../uploads/admit-upload';
 import { createStagedFile, writeStagedFile, type StagedContent } from '../uploads/staged-file';
 import { authorizeSpacePeer, findSpacePeer, type MirrorServices } from './mirror-peers';
 
-export const FETCH_CONCURRENCY = 16;
+export const FETCH_CONCURRENCY = 8;
 
 /** True when `error` concerns one file, so that the remaining files are still worth trying. */
 export function isSingleFileError(error: unknown): error is TuckloftError {

@@ -6,13 +6,23 @@ import { addRecord } from '../catalog/transaction';
 import { findSpacePeer } from '../mirror/mirror-peers';
 import type { StorageServices } from '../storage-services';
 
-/** Only its source may change a copy, so an outside edit or deletion there counts as damage. */
-function recordCopyDamage(services: StorageServices, fileId: string): Promise<void> {
-  return services.writer.runTransaction(async (transaction) => {
-    const file = await services.index.findFile(fileId);
-    // Without a source the copy is stopped, or is being moved by a promotion.
-    if (file?.damagedHash !== null || !findSpacePeer(services, file.spaceId)) return;
-    if (matchesDisk(file, await statEntry(services, file))) return;
+async function hasIndexedStat(services: StorageServices, file: StoredFile): Promise<boolean> {
+  try {
+    return matchesDisk(file, await statEntry(services, file));
+  } catch (error) {
+    if (hasErrorCode(error, 'disk_error')) return false;
+    throw error;
+  }
+}
+
+/** Marks a file as damaged, unless it has its indexed size and time after all. */
+function recordStatDamage(services: StorageServices, fileId: string): Promise<void> {
+  const { writer, index, storage } = services;
+  return writer.runTransaction(async (transaction) => {
+    const file = await index.findFile(fileId);
+    if (file?.damagedHash !== null || (await hasIndexedStat(services, file))) return;
+    // A copy without a source is stopped, or is being moved by a promotion.
+    if (storage.isCopiedSpace(file.spaceId) && !findSpacePeer(services, file.spaceId)) return;
     addRecord(transaction, 'update', { ...file, damagedHash: UNREADABLE_HASH });
   });
 }
@@ -26,10 +36,12 @@ export async function checkFile(
   try {
     const { state } = await checkContent(services, file, signal);
     if (state !== 'changed' && state !== 'missing') return;
-    if (services.storage.isCopiedSpace(file.spaceId)) await recordCopyDamage(services, file.id);
+    // Only its source may change a copy, so an outside edit or deletion there counts as damage.
+    if (services.storage.isCopiedSpace(file.spaceId)) await recordStatDamage(services, file.id);
     else if (state === 'changed') await refreshFile(services, file);
   } catch (error) {
+    if (hasErrorCode(error, 'disk_error')) return recordStatDamage(services, file.id);
     // Another program is using or has just removed the file. The scanner follows that.
-    if (!hasErrorCode(error, 'file_busy', 'not_found')) throw error;
+    if (!hasErrorCode(error, 'file_busy', 'not_found', 'source_changed')) throw error;
   }
 }

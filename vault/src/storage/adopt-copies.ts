@@ -70,7 +70,7 @@ export async function adoptPromotedCopies(services: StorageServices): Promise<vo
     await dropUnusedSpace(services, copy, listedIds);
     const { source, adoptedPath, ...space } = copy;
     const contentPath = adoptedPath ?? (await reserveAdoptedPath(services, copy));
-    await writer.runExclusively(() => moveDirectory(disk, copy.contentPath, contentPath));
+    await writer.runExclusive(() => moveDirectory(disk, copy.contentPath, contentPath));
     await updateMarker(services, (marker) => replaceSpace(marker, { ...space, contentPath }));
     await removeEmptyCopyDirectories(disk, copy.contentPath);
   }

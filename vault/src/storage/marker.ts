@@ -123,10 +123,13 @@ export function createMarkerSpace(
     basePath +
     (space.kind === 'shared' ? SHARED_DIRECTORY : joinPath(PRIVATE_DIRECTORY, personName));
   const isTaken = otherSpaces.some(({ contentPath }) => contentPath === path);
+  // A space that was given a new id keeps the metadata directory of its old one.
+  const metadataPath = joinPath(SPACES_DIRECTORY, space.id);
+  const isMetadataTaken = otherSpaces.some((other) => other.metadataPath === metadataPath);
   return {
     ...space,
     contentPath: isTaken ? addIdSuffix(path, space.id) : path,
-    metadataPath: joinPath(SPACES_DIRECTORY, space.id),
+    metadataPath: isMetadataTaken ? joinPath(SPACES_DIRECTORY, createUuid()) : metadataPath,
   };
 }
 

@@ -11,7 +11,7 @@ export async function updateMarker(
 ): Promise<void> {
   const currentMarker = storage.getMarker();
   if (JSON.stringify(transform(currentMarker)) === JSON.stringify(currentMarker)) return;
-  await writer.runExclusively(async () => {
+  await writer.runExclusive(async () => {
     // Another update may have been ahead in the queue.
     const savedMarker = storage.getMarker();
     const marker = transform(savedMarker);

@@ -56,9 +56,11 @@ export function createCopyFeature(
       const spaceIds = spaces.map(({ id }) => id);
       const sync = createCopySync(services, { source, spaceIds, signal });
       lastSyncIds.delete(source.nodeId);
-      await acceptSync(sync, policy, request);
+      const mayHaveDeletions = await acceptSync(sync, policy, request);
       lastSyncIds.set(source.nodeId, syncId);
-      await applySync(sync, policy, (progress) => progressLines.push(encodeJsonLine(progress)));
+      await applySync(sync, policy, mayHaveDeletions, (progress) =>
+        progressLines.push(encodeJsonLine(progress)),
+      );
     }).then(
       () => progressLines.end(),
       (error: unknown) => progressLines.end(toError(error)),

@@ -17,16 +17,19 @@ import { clearSourceListing, countOutstandingFiles, saveSourceChanges } from './
 /** Each report reaches the hub and every open app. */
 const PROGRESS_INTERVAL_MS = 2_000;
 
-/** Records the source's spaces and entries, and carries out what the owner has decided. */
+/**
+ * Records the source's spaces and entries, and carries out what the owner has decided. Returns false
+ * when nothing was deleted, which spares `applySync` a pass over the whole index.
+ */
 export async function acceptSync(
   sync: CopySync,
   policy: DeletionPolicy,
   { input, body }: NodeRequest<'POST /copies/sync'>,
-): Promise<void> {
+): Promise<boolean> {
   const { disk, database, storage } = sync;
   await addCopiedSpaces(sync, sync.source, input.spaces);
   if (input.previousSyncId === null) await clearSourceListing(database, sync.spaceIds);
-  await saveSourceChanges(
+  const hasDeletions = await saveSourceChanges(
     sync,
     decodeJsonLines(stopOnAbort(body, sync.signal), mirrorChangeSchema),
   );
@@ -40,12 +43,14 @@ export async function acceptSync(
     await createDirectories(disk, space.contentPath);
   }
   if (input.areDeletionsConfirmed) await trashHeldFiles(sync, policy);
+  return hasDeletions || input.areDeletionsConfirmed || input.previousSyncId === null;
 }
 
 /** Makes the copy match what the source lists. The last progress that it reports is the result. */
 export async function applySync(
   sync: CopySync,
   policy: DeletionPolicy,
+  mayHaveDeletions: boolean,
   reportProgress: (progress: CopyProgress) => void,
 ): Promise<void> {
   const counts = await countOutstandingFiles(sync);
@@ -60,7 +65,7 @@ export async function applySync(
     cancelTimer(),
   );
   // Additions come first, because a file that seems deleted may only have a new id.
-  await applyDeletions(sync, policy);
+  if (mayHaveDeletions || counts.heldDeletionCount > 0) await applyDeletions(sync, policy);
   if (errorCode === null) {
     for (const spaceId of sync.spaceIds) {
       await removeTree(sync.disk, getIncomingDirectory(sync.storage.getSpace(spaceId)));

@@ -46,16 +46,20 @@ export function clearSourceListing(database: SqlDatabase, spaceIds: string[]): P
   return database.runBatch([{ sql: `DELETE FROM source_entries WHERE ${IN_SPACES_SQL}`, params }]);
 }
 
+/** Returns true when any change is a deletion. */
 export async function saveSourceChanges(
   sync: CopySync,
   changes: AsyncIterable<MirrorChange>,
-): Promise<void> {
+): Promise<boolean> {
   const statements: SqlStatement[] = [];
+  let hasDeletions = false;
   for await (const change of changes) {
+    hasDeletions ||= change.file === null;
     statements.push(buildChangeStatement(sync, change));
     if (statements.length === MAX_BATCH_SIZE) await sync.database.runBatch(statements.splice(0));
   }
   await sync.database.runBatch(statements);
+  return hasDeletions;
 }
 
 export async function countOutstandingFiles({ database, spaceIds }: CopySync) {

@@ -41,20 +41,23 @@ async function restoreFile(
   );
 }
 
-/** Fetches back the files whose deletion the mirror holds. One that fails stays held. Safe to repeat. */
+/** Fetches back the files whose deletion the mirror holds. Returns the count that stay held. */
 export async function restoreHeldFiles(
   services: MirrorServices,
   target: PeerNode,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<number> {
   const connection = await services.getPeerConnection(target);
   const { body } = await connection.openStream('GET /copies/held-files', {}, { signal });
   const heldFiles = decodeJsonLines(body, mirroredFileSchema);
+  let failedCount = 0;
   await runConcurrently(heldFiles, FETCH_CONCURRENCY, async (file) => {
     if (!services.storage.listServedSpaces().some(({ id }) => id === file.spaceId)) return;
     await restoreFile(services, file, signal).catch((error: unknown) => {
       if (!isSingleFileError(error)) throw error;
       services.logger.warn({ err: error, fileId: file.id }, 'held file not restored');
+      failedCount++;
     });
   });
+  return failedCount;
 }

@@ -23,6 +23,7 @@ const MIN_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 60_000;
 /** Earlier failures are normal while either node restarts or learns of the other. */
 const MIN_REPORTED_FAILURE_COUNT = 3;
+const RESTORE_ERROR = 'Some files could not be put back. Check that there is room, and try again.';
 
 export interface SourceParts {
   scanner: StoreApi<ScannerState>;
@@ -59,7 +60,8 @@ export function createSourceFeature(
   async function syncTarget(target: PeerNode, signal: AbortSignal): Promise<boolean> {
     await storage.requireMarker();
     const decision = pendingDecision;
-    if (decision === 'restore') await restoreHeldFiles(services, target, signal);
+    const unrestoredCount =
+      decision === 'restore' ? await restoreHeldFiles(services, target, signal) : 0;
     // A confirmation is sent once only, so that it never covers files that are held later.
     if (pendingDecision === decision) pendingDecision = null;
 
@@ -74,6 +76,7 @@ export function createSourceFeature(
       hasHeldDeletions = counts.heldDeletionCount > 0;
     }
     if (isComplete) statusStore.updateStatus(target.nodeId, { lastSyncedAt: startedAt });
+    if (unrestoredCount > 0) statusStore.updateStatus(target.nodeId, { error: RESTORE_ERROR });
     await statusStore.saveStatus();
     return isComplete && !hasHeldDeletions;
   }
