@@ -1,12 +1,23 @@
 import { TuckloftError } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
 import type { FilePage, FileQuery } from '../contract/models/file-query';
-import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
-import { decodeListingCursor, encodeListingCursor } from '../rules/listing-order';
+import type { SqlDatabase, SqlStatement, SqlValue } from '../ports/sql-database';
+import {
+  decodeListingCursor,
+  encodeListingCursor,
+  type ListingCursor,
+} from '../rules/listing-order';
 import { foldCase, ROOT_PATH } from '../rules/paths';
 import { fromFileRow, type FileRow } from './file-row';
 
 const SORT_COLUMNS = { name: 'sortKey', modifiedAt: 'modifiedAt', sizeBytes: 'sizeBytes' } as const;
+
+interface Listing {
+  spaceId: string;
+  parent: FileEntry | null;
+  query: FileQuery;
+  cursor: ListingCursor | null;
+}
 
 export async function findFileById(
   database: SqlDatabase,
@@ -34,46 +45,81 @@ export async function listFiles(
   spaceId: string,
   query: FileQuery,
 ): Promise<FilePage> {
-  const parent = await findFileByPath(database, spaceId, query.path);
-  if (query.path !== ROOT_PATH && !parent?.isFolder) {
-    throw new TuckloftError('not_found', 'That folder does not exist');
-  }
-  const conditions = [{ sql: 'spaceId = ?', params: [spaceId] }, ...buildFilters(parent, query)];
-  if (query.cursor) conditions.push(buildCursorCondition(query.cursor, query));
+  const listing = {
+    spaceId,
+    query,
+    parent: await findFolder(database, spaceId, query.path),
+    cursor: query.cursor ? decodeListingCursor(query.cursor) : null,
+  };
+  const sections = [buildSectionQuery(listing, false)];
+  if (!query.category && listing.cursor?.isFolder !== false)
+    sections.push(buildSectionQuery(listing, true));
 
   const rows = await database.queryRows<FileRow>(
-    `SELECT * FROM files WHERE ${conditions.map(({ sql }) => sql).join(' AND ')}
-     ORDER BY isFolder DESC, ${SORT_COLUMNS[query.sort]} ${query.order}, id ${query.order} LIMIT ?`,
-    [...conditions.flatMap(({ params }) => params ?? []), query.limit + 1],
+    `SELECT * FROM files WHERE rowid IN (${sections.map(({ sql }) => sql).join(' UNION ALL ')})
+     ORDER BY isFolder DESC, ${getOrderTerms(query)} LIMIT ?`,
+    [...collectParams(sections), query.limit + 1],
   );
   const files = rows.slice(0, query.limit).map(fromFileRow);
   const lastFile = rows.length > query.limit ? files.at(-1) : undefined;
   return { files, nextCursor: lastFile ? encodeListingCursor(lastFile, query.sort) : null };
 }
 
-function buildFilters(parent: FileEntry | null, query: FileQuery): SqlStatement[] {
-  if (!query.recursive && !query.category && !query.search) {
-    return [{ sql: 'parentId IS ?', params: [parent?.id ?? null] }];
-  }
-  const filters: SqlStatement[] = [];
-  if (parent) {
-    // "0" is the character after "/", so this range holds exactly the descendants.
-    const pathKey = foldCase(parent.path);
-    filters.push({ sql: 'pathKey > ? AND pathKey < ?', params: [`${pathKey}/`, `${pathKey}0`] });
-  }
-  if (query.category)
-    filters.push({ sql: 'category = ? AND NOT isFolder', params: [query.category] });
-  if (query.search)
-    filters.push({ sql: 'instr(nameKey, ?) > 0', params: [foldCase(query.search)] });
-  return filters;
+/** Resolves to null for the root. */
+async function findFolder(database: SqlDatabase, spaceId: string, path: string) {
+  if (path === ROOT_PATH) return null;
+  const folder = await findFileByPath(database, spaceId, path);
+  if (!folder?.isFolder) throw new TuckloftError('not_found', 'That folder does not exist');
+  return folder;
 }
 
-function buildCursorCondition(encodedCursor: string, query: FileQuery): SqlStatement {
-  const cursor = decodeListingCursor(encodedCursor);
-  const isFolder = cursor.isFolder ? 1 : 0;
-  const operator = query.order === 'asc' ? '>' : '<';
+function getOrderTerms({ sort, order }: FileQuery): string {
+  return `${SORT_COLUMNS[sort]} ${order}, id ${order}`;
+}
+
+function collectParams(statements: SqlStatement[]): SqlValue[] {
+  return statements.flatMap(({ params }) => params ?? []);
+}
+
+/**
+ * Folders and files are selected apart, so that one index serves both directions of the order. Only
+ * rowids are selected, so that a scan stays inside its index.
+ */
+function buildSectionQuery(listing: Listing, isFolder: boolean): SqlStatement {
+  const { spaceId, query, cursor } = listing;
+  const conditions = [
+    { sql: 'spaceId = ?', params: [spaceId] },
+    buildScopeCondition(listing, isFolder),
+  ];
+  if (query.category) conditions.push({ sql: 'category = ?', params: [query.category] });
+  if (query.search)
+    conditions.push({ sql: 'instr(nameKey, ?) > 0', params: [foldCase(query.search)] });
+  if (cursor?.isFolder === isFolder) {
+    conditions.push({
+      sql: `(${SORT_COLUMNS[query.sort]}, id) ${query.order === 'asc' ? '>' : '<'} (?, ?)`,
+      params: [cursor.sortValue, cursor.id],
+    });
+  }
   return {
-    sql: `(isFolder < ? OR (isFolder = ? AND (${SORT_COLUMNS[query.sort]}, id) ${operator} (?, ?)))`,
-    params: [isFolder, isFolder, cursor.sortValue, cursor.id],
+    sql: `SELECT * FROM (
+      SELECT rowid FROM files WHERE ${conditions.map(({ sql }) => sql).join(' AND ')}
+      ORDER BY ${getOrderTerms(query)} LIMIT ?)`,
+    params: [...collectParams(conditions), query.limit + 1],
+  };
+}
+
+function buildScopeCondition({ parent, query }: Listing, isFolder: boolean): SqlStatement {
+  if (!query.recursive && !query.category && !query.search)
+    return {
+      sql: 'isFolder = ? AND parentId IS ?',
+      params: [Number(isFolder), parent?.id ?? null],
+    };
+  if (!parent) return { sql: 'isFolder = ?', params: [Number(isFolder)] };
+  // "0" is the character after "/", so this range holds exactly the descendants. The unary plus
+  // keeps SQLite from scanning the whole space by name instead.
+  const pathKey = foldCase(parent.path);
+  return {
+    sql: '+isFolder = ? AND pathKey > ? AND pathKey < ?',
+    params: [Number(isFolder), `${pathKey}/`, `${pathKey}0`],
   };
 }

@@ -17,7 +17,15 @@ const MIGRATIONS: Migration[] = [
       groupId TEXT, isCompanion INTEGER NOT NULL
     )`,
     'CREATE INDEX files_by_path ON files (spaceId, pathKey)',
-    'CREATE INDEX files_by_parent ON files (spaceId, parentId, isFolder DESC, sortKey, id)',
+    `CREATE INDEX files_by_parent
+      ON files (spaceId, parentId, isFolder, sortKey, id, sizeBytes, modifiedAt)`,
+  ],
+];
+
+const SEARCH_MIGRATIONS: Migration[] = [
+  [
+    `CREATE INDEX files_by_name
+      ON files (spaceId, isFolder, sortKey, id, nameKey, category, sizeBytes, modifiedAt)`,
   ],
 ];
 
@@ -59,6 +67,14 @@ const UPDATE_DESCENDANT_PATHS_SQL = `
 /** Creates the `files` table of live entries, which a node's index and an app's replica share. */
 export function migrateFileTable(database: SqlDatabase): Promise<void> {
   return migrateDatabase(database, 'files', MIGRATIONS);
+}
+
+/**
+ * Adds the index that holds every column a search filters or sorts by. A node goes without it,
+ * because it answers searches only while the hub is down.
+ */
+export function migrateSearchIndex(database: SqlDatabase): Promise<void> {
+  return migrateDatabase(database, 'search', SEARCH_MIGRATIONS);
 }
 
 function toRowValues(file: FileEntry): SqlValue[] {
