@@ -13,14 +13,19 @@ import { createBrowserPhotoPlatform } from './photos/browser-photo-platform';
 import { browserRemoteAppsPlatform } from './remote-apps/browser-remote-apps-platform';
 import { openBrowserSecureStore } from './secure-store';
 
+/**
+ * SQLite has a fixed pool of six files here, so temporary tables must not take one. Each page that
+ * it reads or writes is a costly call to the browser, so pages are large.
+ */
+const SQLITE_PRAGMAS = 'PRAGMA temp_store = MEMORY; PRAGMA page_size = 32768;';
+
 export async function createBrowserParts(): Promise<AppParts> {
   const log = await openAppLog(AsyncStorage, systemClock);
   return {
     defaultHubUrl: location.origin,
     device: { platform: 'browser', name: getBrowserName() },
     secureStore: await openBrowserSecureStore(),
-    // SQLite has a fixed pool of six files here, so temporary tables must not take one.
-    databases: createSqliteDatabases({ pragmas: 'PRAGMA temp_store = MEMORY;' }),
+    databases: createSqliteDatabases({ pragmas: SQLITE_PRAGMAS }),
     fetch: (url, init) => fetch(url, init),
     network: await createBrowserNetwork(),
     networkMonitor: createBrowserNetworkMonitor(),

@@ -7,10 +7,11 @@ import {
   buildBulkChangeStatements,
   buildBulkUpsertStatement,
   migrateFileTable,
+  migrateSearchIndex,
 } from '../file-index/file-table';
 import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
 
-type SnapshotPage = EndpointOutput<HubRoutes['GET /spaces/:id/snapshot']>;
+export type SnapshotPage = EndpointOutput<HubRoutes['GET /spaces/:id/snapshot']>;
 
 const replicaSpaceSchema = z.object({
   id: z.uuid(),
@@ -27,12 +28,26 @@ type Position = z.infer<typeof positionSchema>;
 
 export type Replica = Awaited<ReturnType<typeof openReplica>>;
 
+function advanceSnapshot({ seq, spaces }: Position, spaceId: string, page: SnapshotPage): Position {
+  const newSpace = { id: spaceId, listingId: page.listingId, snapshotSeq: page.seq };
+  const space = spaces.find(({ id }) => id === spaceId) ?? newSpace;
+  return {
+    // No event before the first snapshot can concern the replica.
+    seq: spaces.length === 0 ? page.seq : seq,
+    spaces: [
+      ...spaces.filter(({ id }) => id !== spaceId),
+      { ...space, snapshotCursor: page.nextCursor },
+    ],
+  };
+}
+
 /**
  * The local copy of every space's listing. Rows and position change in one transaction, so a crash
  * neither loses nor repeats a page. The caller serializes writes.
  */
 export async function openReplica(database: SqlDatabase) {
   await migrateFileTable(database);
+  await migrateSearchIndex(database);
   const savedPosition = await openSavedValue(database, 'replica', positionSchema);
   let position: Position = (await savedPosition.read()) ?? { seq: 0, spaces: [] };
 
@@ -48,21 +63,18 @@ export async function openReplica(database: SqlDatabase) {
     listSpaces: () => position.spaces,
     findSpace,
 
-    async applySnapshotPage(spaceId: string, page: SnapshotPage): Promise<void> {
-      const otherSpaces = position.spaces.filter(({ id }) => id !== spaceId);
-      const space = {
-        ...(findSpace(spaceId) ?? {
-          id: spaceId,
-          listingId: page.listingId,
-          snapshotSeq: page.seq,
-        }),
-        snapshotCursor: page.nextCursor,
-      };
-      await commitChanges([buildBulkUpsertStatement(page.files)], {
-        // No event before the first snapshot can concern the replica.
-        seq: position.spaces.length === 0 ? page.seq : position.seq,
-        spaces: [...otherSpaces, space],
-      });
+    /** Commits the pages in one transaction. When `pages` throws, those before are still committed. */
+    async applySnapshotPages(spaceId: string, pages: AsyncIterable<SnapshotPage>): Promise<void> {
+      const statements: SqlStatement[] = [];
+      let nextPosition = position;
+      try {
+        for await (const page of pages) {
+          statements.push(buildBulkUpsertStatement(page.files));
+          nextPosition = advanceSnapshot(nextPosition, spaceId, page);
+        }
+      } finally {
+        if (statements.length > 0) await commitChanges(statements, nextPosition);
+      }
     },
 
     /** Advances to `seq`. Returns the events that no snapshot contains or will contain. */

@@ -6,9 +6,11 @@ import type { EndpointOutput } from '../contract/endpoint';
 import type { HubRoutes } from '../contract/hub-routes';
 import type { HubClient } from '../hub-client/hub-client';
 import type { ChangeFeed } from './change-feed';
-import type { Replica } from './replica';
+import type { Replica, SnapshotPage } from './replica';
 
 const POLL_WAIT_SECONDS = 20;
+/** A snapshot comes in id order, so a commit of any size rewrites most pages of the other indexes. */
+const SNAPSHOT_PAGES_PER_COMMIT = 10;
 
 type EventPage = EndpointOutput<HubRoutes['GET /sync']>;
 
@@ -82,11 +84,18 @@ export function createSynchronizer(parts: SynchronizerParts): Synchronizer {
     }
   }
 
+  async function* fetchSnapshotPages(id: string): AsyncGenerator<SnapshotPage> {
+    let cursor = replica.findSpace(id)?.snapshotCursor;
+    for (let count = 0; count < SNAPSHOT_PAGES_PER_COMMIT && cursor !== null; count++) {
+      const page = await hub.call('GET /spaces/:id/snapshot', { id, cursor }, { signal });
+      yield page;
+      cursor = page.nextCursor;
+    }
+  }
+
   async function fetchSnapshot(id: string): Promise<void> {
     while (!isSpaceComplete(id)) {
-      const cursor = replica.findSpace(id)?.snapshotCursor ?? undefined;
-      const page = await hub.call('GET /spaces/:id/snapshot', { id, cursor }, { signal });
-      await replica.applySnapshotPage(id, page);
+      await replica.applySnapshotPages(id, fetchSnapshotPages(id));
       publishSpaces([id]);
     }
   }
