@@ -1,7 +1,7 @@
+import { runAbortableTasks } from '../async/abortable-tasks';
 import { splitIntoBatches } from '../async/split-into-batches';
 import { hasErrorCode, toErrorBody, TuckloftError, type ErrorBody } from '../contract/errors';
 import type { AssetDeleter, BackupSource } from '../ports/backup-source';
-import { runAbortableTasks } from './abortable-tasks';
 import { areDigestsEqual, computeDigests, isRevisionCurrent } from './asset-digests';
 import {
   buildDeleteAssetStatement,

@@ -1,7 +1,7 @@
+import { runAbortableTasks } from '../async/abortable-tasks';
 import { hasErrorCode } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
 import { DAY_MS } from '../rules/durations';
-import { runAbortableTasks } from './abortable-tasks';
 import { hashAsset, isRevisionCurrent } from './asset-digests';
 import {
   buildDigestStatements,

@@ -1,10 +1,10 @@
+import { runAbortableTasks } from '../async/abortable-tasks';
 import { toErrorBody, TuckloftError, type ErrorBody } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
 import { isReadable } from '../ports/backup-source';
 import type { Gallery } from '../ports/gallery';
 import { downloadFile } from '../transfers/download-file';
 import { isConnectivityError } from '../transfers/retries';
-import { runAbortableTasks } from './abortable-tasks';
 import type { BackupContext } from './backup-context';
 import { GALLERY_SOURCE_ID } from './backup-plan';
 import { findLocalHashes, hashPossibleCopies } from './local-copies';

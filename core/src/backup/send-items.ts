@@ -1,8 +1,8 @@
+import { runAbortableTasks } from '../async/abortable-tasks';
 import { splitIntoBatches } from '../async/split-into-batches';
 import { hasErrorCode, toErrorBody } from '../contract/errors';
 import { CHUNK_BYTES } from '../rules/limits';
 import { isConnectivityError } from '../transfers/retries';
-import { runAbortableTasks } from './abortable-tasks';
 import {
   buildInvalidateStatements,
   buildPresenceStatement,

@@ -1,7 +1,7 @@
+import { awaitAll } from '@tuckloft/core/async/await-all';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { joinPath } from '@tuckloft/core/rules/paths';
 import pLimit from 'p-limit';
-import { awaitAll } from '../await-all';
 import { readLiveContent, refreshFile } from '../catalog/content';
 import { createFileId, withDiskStat } from '../catalog/new-entries';
 import { chooseLocation, prepareFolder } from '../catalog/placement';

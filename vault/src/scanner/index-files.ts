@@ -1,6 +1,6 @@
+import { awaitAll } from '@tuckloft/core/async/await-all';
 import { joinPath } from '@tuckloft/core/rules/paths';
 import pLimit from 'p-limit';
-import { awaitAll } from '../await-all';
 import {
   createFileEntry,
   createFileId,
