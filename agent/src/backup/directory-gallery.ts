@@ -1,10 +1,10 @@
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { splitIntoBatches } from '@tuckloft/core/async/split-into-batches';
-import { sumSizeBytes } from '@tuckloft/core/backup/asset-ledger';
 import type { BackupSource, SourceAsset } from '@tuckloft/core/ports/backup-source';
 import { getCategory } from '@tuckloft/core/rules/categories';
 import { ROOT_PATH } from '@tuckloft/core/rules/paths';
+import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
 import { createFileSource } from '../cli/local/file-source';
 import { ignoreMissingPath } from '../cli/local/system-errors';
 import { walkSource } from '../cli/local/walk-source';

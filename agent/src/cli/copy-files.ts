@@ -2,6 +2,7 @@ import { hasErrorCode } from '@tuckloft/core/contract/errors';
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import { formatCount, formatNumber } from '@tuckloft/core/format/format-count';
 import type { Clock } from '@tuckloft/core/ports/clock';
+import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
 import {
   isConnectivityError,
   isRetryableError,
@@ -58,7 +59,7 @@ function describeFailures(labelsByMessage: Map<string, string[]>): Error[] {
 
 /** Runs the tasks with retries and a progress bar, prints a summary, and rejects if any failed. */
 export async function copyFiles(tasks: CopyTask[], clock: Clock): Promise<void> {
-  const totalBytes = tasks.reduce((sum, task) => sum + task.sizeBytes, 0);
+  const totalBytes = sumSizeBytes(tasks);
   const progressBar = startProgressBar();
   const counts = { copied: 0, skipped: 0 };
   const notices: string[] = [];

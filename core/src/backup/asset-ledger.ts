@@ -1,5 +1,6 @@
 import type { AssetLimitation, SourceAsset } from '../ports/backup-source';
 import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
+import { sumSizeBytes } from '../rules/total-size';
 
 /**
  * `excluded` assets are left out by the settings. `absent` ones are no longer listed; their hashes
@@ -131,8 +132,4 @@ export function buildInvalidateStatements(assetKey: number): SqlStatement[] {
     "DELETE FROM backup_items WHERE assetKey = ? AND state <> 'failed'",
     'UPDATE backup_assets SET sizeBytes = NULL WHERE assetKey = ?',
   ].map((sql) => ({ sql, params: [assetKey] }));
-}
-
-export function sumSizeBytes(items: readonly { sizeBytes: number }[]): number {
-  return items.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
 }

@@ -2,12 +2,12 @@ import { runAbortableTasks } from '../async/abortable-tasks';
 import { splitIntoBatches } from '../async/split-into-batches';
 import { hasErrorCode, toErrorBody, TuckloftError, type ErrorBody } from '../contract/errors';
 import type { AssetDeleter, BackupSource } from '../ports/backup-source';
+import { sumSizeBytes } from '../rules/total-size';
 import { areDigestsEqual, computeDigests, isRevisionCurrent } from './asset-digests';
 import {
   buildDeleteAssetStatement,
   buildPresenceStatement,
   findAssetsByKey,
-  sumSizeBytes,
   type LedgerAsset,
 } from './asset-ledger';
 import { createAssetReader } from './asset-reader';

@@ -2,12 +2,12 @@ import { runAbortableTasks } from '../async/abortable-tasks';
 import { splitIntoBatches } from '../async/split-into-batches';
 import { hasErrorCode, toErrorBody } from '../contract/errors';
 import { CHUNK_BYTES } from '../rules/limits';
+import { sumSizeBytes } from '../rules/total-size';
 import { isConnectivityError } from '../transfers/retries';
 import {
   buildInvalidateStatements,
   buildPresenceStatement,
   findAssetsByKey,
-  sumSizeBytes,
   type LedgerAsset,
 } from './asset-ledger';
 import type { BackupContext } from './backup-context';

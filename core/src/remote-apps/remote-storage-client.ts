@@ -9,6 +9,7 @@ import type { ContentSource } from '../gateway/content-gateway';
 import type { FileSource } from '../ports/local-files';
 import { getMimeType } from '../rules/categories';
 import { getBaseName, getParentPath, joinPath, normalizeName, splitPath } from '../rules/paths';
+import { sumSizeBytes } from '../rules/total-size';
 import type { ByteStream } from '../streams/byte-stream';
 import { decodeJsonLines } from '../streams/json-lines';
 import type { RemoteSession } from './remote-app-service';
@@ -107,7 +108,7 @@ export function createRemoteStorageClient({
       const files = await Promise.all(
         uploads.map(async (upload) => ({ ...upload, ...(await upload.source.stat()) })),
       );
-      const totalBytes = files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+      const totalBytes = sumSizeBytes(files);
       const knownPaths = new Set([parentPath]);
       let storedBytes = 0;
 

@@ -1,6 +1,7 @@
 import type { Category } from '@tuckloft/core/contract/models/file-entry';
 import type { SpaceUsage } from '@tuckloft/core/contract/models/node-status';
 import type { SqlDatabase } from '@tuckloft/core/ports/sql-database';
+import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccessState } from '../access/access-store';
 
@@ -23,7 +24,7 @@ export interface UsageTracker {
 }
 
 function sumBytes(rows: UsageRow[]): number {
-  return rows.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+  return sumSizeBytes(rows);
 }
 
 export function createUsageTracker(

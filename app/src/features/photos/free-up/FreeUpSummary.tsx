@@ -1,6 +1,6 @@
-import { sumSizeBytes } from '@tuckloft/core/backup/asset-ledger';
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import { formatCount } from '@tuckloft/core/format/format-count';
+import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../kit/Chip';
 import { Text } from '../../../kit/Text';

@@ -1,0 +1,3 @@
+export function sumSizeBytes(items: readonly { sizeBytes: number }[]): number {
+  return items.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
+}
