@@ -25,6 +25,19 @@ describe.skipIf(process.platform === 'win32')('directory modes', () => {
   });
 });
 
+describe('two renames at once', () => {
+  // A disk can take two listed names for one, as a case-folding one does with "ß" and "ss".
+  it('do not overwrite each other at one destination', async () => {
+    const directory = await createTemporaryDirectory(cleanup);
+    for (const name of ['a', 'b']) await writeFile(join(directory, name), name);
+    const disk = createNodeDisk(directory);
+
+    await Promise.allSettled([disk.rename('/a', '/c'), disk.rename('/b', '/c')]);
+
+    expect(await readDiskTree(disk, '')).toEqual({ '/b': 'b', '/c': 'a' });
+  });
+});
+
 describe('symbolic links', () => {
   it('does not open a file that is a link', async () => {
     const directory = await createTemporaryDirectory(cleanup);

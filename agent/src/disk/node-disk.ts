@@ -1,5 +1,5 @@
-import { lstatSync } from 'node:fs';
-import { mkdir, readdir, rename, rmdir, statfs, unlink } from 'node:fs/promises';
+import { lstatSync, renameSync } from 'node:fs';
+import { mkdir, readdir, rmdir, statfs, unlink } from 'node:fs/promises';
 import { join, resolve, sep } from 'node:path';
 import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
@@ -73,19 +73,20 @@ async function createDirectory(systemPath: string, mode: number): Promise<void> 
   }
 }
 
-async function renameWhenFree(fromPath: string, toPath: string): Promise<void> {
+async function retryWhileBusy(operation: () => void): Promise<void> {
   for (const delayMs of BUSY_RETRY_DELAYS_MS) {
     try {
-      return await rename(fromPath, toPath);
+      return operation();
     } catch (error) {
       if (!hasErrorCode(toDiskError(error), 'file_busy')) throw error;
       await sleep(delayMs);
     }
   }
-  return rename(fromPath, toPath);
+  return operation();
 }
 
-async function renameWithoutReplacing(fromPath: string, toPath: string): Promise<void> {
+/** Synchronous, so that no other rename takes `toPath` between the check and the call. */
+function renameWithoutReplacing(fromPath: string, toPath: string): void {
   const target = statPath(toPath);
   // On a case-insensitive disk both spellings name the same file.
   if (
@@ -94,7 +95,7 @@ async function renameWithoutReplacing(fromPath: string, toPath: string): Promise
   ) {
     throw new TuckloftError('conflict');
   }
-  return renameWhenFree(fromPath, toPath);
+  renameSync(fromPath, toPath);
 }
 
 async function removePath(systemPath: string): Promise<void> {
@@ -121,9 +122,13 @@ export function createNodeDisk(storageDirectory: string): Disk {
       withDiskErrors(() => createDirectory(toSystemPath(path), getDirectoryMode(path))),
     openFile: (path, mode) => withDiskErrors(() => openNodeFile(toSystemPath(path), mode)),
     rename: (fromPath, toPath) =>
-      withDiskErrors(() => renameWithoutReplacing(toSystemPath(fromPath), toSystemPath(toPath))),
+      withDiskErrors(() =>
+        retryWhileBusy(() => renameWithoutReplacing(toSystemPath(fromPath), toSystemPath(toPath))),
+      ),
     replaceFile: (fromPath, toPath) =>
-      withDiskErrors(() => renameWhenFree(toSystemPath(fromPath), toSystemPath(toPath))),
+      withDiskErrors(() =>
+        retryWhileBusy(() => renameSync(toSystemPath(fromPath), toSystemPath(toPath))),
+      ),
     remove: (path) => withDiskErrors(() => removePath(toSystemPath(path))),
     flushDirectory: (path) => skipIfUnsupported(() => flushDirectory(toSystemPath(path))),
     watchDirectory: (path, listener) => watchDirectory(resolve(join(rootPath, path)), listener),
