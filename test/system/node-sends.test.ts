@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createNodeDisk } from '@tuckloft/agent/disk/node-disk';
 import { createNodeNetwork } from '@tuckloft/agent/network/node-network';
 import { fromErrorBody } from '@tuckloft/core/contract/errors';
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
@@ -9,12 +10,16 @@ import { generateIdentity } from '@tuckloft/core/link/identity';
 import { createConnectionManager } from '@tuckloft/core/routing/connection-manager';
 import { createHttpBroker } from '@tuckloft/core/routing/session-broker';
 import { PROBE_INTERVAL_MS } from '@tuckloft/core/transfers/queue/outage-tracker';
+import { runConcurrently } from '@tuckloft/core/transfers/run-concurrently';
+import { UPLOAD_WINDOW_SIZE } from '@tuckloft/core/transfers/upload';
 import { createMemorySecureStore } from '@tuckloft/dev/stand-ins/memory-secure-store';
 import { createRelaySwitch } from '@tuckloft/dev/stand-ins/relay-switch';
 import { PERMIT_LIFETIME_MS } from '@tuckloft/vault/sends/permits';
 import { describe, expect, it } from 'vitest';
 import type { TestDevice } from '../support/client-fixture';
 import { enqueueText, getTransfer, uploadText, waitForTransfer } from '../support/device-actions';
+import { flipFirstByte } from '../support/disk-tree';
+import { createSpaceClient } from '../support/space-client';
 import { startTestSystem, type TestSystem } from '../support/system-fixture';
 import { setUpSystemSuite } from '../support/system-suite';
 
@@ -85,6 +90,32 @@ describe('a send', () => {
     ]);
     expect(await readFile(join(target.sharedDirectory, 'Inbox/Trips/plan.txt'), 'utf8')).toBe(
       'by train',
+    );
+  });
+
+  it('copies the rest of a large folder, and names the file that is damaged', async () => {
+    const source = await startTestSystem(cleanup, hub);
+    const target = await source.addNode();
+    const { device, privateSpaceId: spaceId } = source;
+    const space = createSpaceClient(device.account.getSpaceConnection(spaceId), spaceId);
+    await space.uploadFile('/Trips/a.txt', 'damaged');
+    await flipFirstByte(createNodeDisk(source.privateDirectory), '/Trips/a.txt');
+    await runConcurrently(Array(UPLOAD_WINDOW_SIZE).keys(), 128, async (index) => {
+      await space.uploadFile(`/Trips/b${index}.txt`, 'intact');
+    });
+
+    const transferId = await enqueueSend(
+      device,
+      await space.getFile('/Trips'),
+      target.sharedSpaceId,
+    );
+
+    expect(await waitForTransfer(device, transferId)).toMatchObject({
+      state: 'failed',
+      error: 'a.txt: The file is damaged on the storage device',
+    });
+    expect(await readdir(join(target.sharedDirectory, 'Inbox/Trips'))).toHaveLength(
+      UPLOAD_WINDOW_SIZE,
     );
   });
 

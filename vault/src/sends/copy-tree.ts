@@ -1,13 +1,28 @@
+import {
+  hasErrorCode,
+  toErrorBody,
+  TuckloftError,
+  type ErrorCode,
+} from '@tuckloft/core/contract/errors';
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import { iterateFiles } from '@tuckloft/core/file-index/file-pages';
 import type { NodeConnection } from '@tuckloft/core/link/node-connection';
-import { joinPath } from '@tuckloft/core/rules/paths';
+import { getBaseName, joinPath } from '@tuckloft/core/rules/paths';
 import { throwIfAborted } from '@tuckloft/core/transfers/abort';
 import { runConcurrently } from '@tuckloft/core/transfers/run-concurrently';
 import { UPLOAD_WINDOW_SIZE, type Uploader } from '@tuckloft/core/transfers/upload';
 import type { VaultContext } from '../vault-context';
 import { createCatalogSource } from './catalog-source';
 import type { Send } from './send-table';
+
+/** Failures of one file, after which the rest of a folder can still be sent. */
+const FILE_ERROR_CODES: ErrorCode[] = [
+  'file_damaged',
+  'file_too_large',
+  'invalid_name',
+  'invalid_path',
+  'not_found',
+];
 
 export interface SendAttempt {
   send: Send;
@@ -91,10 +106,18 @@ export async function copyTree(context: VaultContext, attempt: SendAttempt): Pro
   const items = await listTreeItems(context, send);
   send.status.totalBytes = items.reduce((sum, item) => sum + item.sizeBytes, 0);
   send.status.doneBytes = 0;
+  const fileErrors: TuckloftError[] = [];
   await runConcurrently(items, UPLOAD_WINDOW_SIZE, async (item) => {
     throwIfAborted(signal);
-    if (!item.isFolder) return copyFile(context, attempt, item);
-    const input = { permit: send.destination.permit, path: item.destinationPath };
-    await connection.call('POST /permits/folders', input, { signal });
+    try {
+      if (!item.isFolder) return await copyFile(context, attempt, item);
+      const input = { permit: send.destination.permit, path: item.destinationPath };
+      await connection.call('POST /permits/folders', input, { signal });
+    } catch (error) {
+      if (item.id === send.fileId || !hasErrorCode(error, ...FILE_ERROR_CODES)) throw error;
+      const { code, message } = toErrorBody(error);
+      fileErrors.push(new TuckloftError(code, `${getBaseName(item.destinationPath)}: ${message}`));
+    }
   });
+  if (fileErrors[0]) throw fileErrors[0];
 }
