@@ -79,12 +79,13 @@ async function chooseEntry(
   { history, nodes }: World,
   step: FileStep,
 ): Promise<FileEntry | undefined> {
+  const { getVault, privateSpaceId, sharedSpaceId } = nodes[step.nodeIndex];
   const files =
     step.type === 'restore'
       ? history.deletedFiles
-      : await listIndexedFiles((await nodes[step.nodeIndex].getVault()).context.database);
-  const candidates = files.filter(
-    ({ contentHash }) => step.type !== 'edit' || history.notesByHash.has(contentHash),
-  );
+      : await listIndexedFiles((await getVault()).context.database);
+  const candidates = files
+    .filter(({ spaceId }) => spaceId === privateSpaceId || spaceId === sharedSpaceId)
+    .filter(({ contentHash }) => step.type !== 'edit' || history.notesByHash.has(contentHash));
   return candidates[step.entryIndex % candidates.length];
 }

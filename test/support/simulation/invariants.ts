@@ -6,6 +6,10 @@ import { hashContent } from '../space-client';
 import type { SimulatedNode } from './simulated-node';
 import type { UserHistory, World } from './simulation-world';
 
+/** A photo whose first byte is flipped. */
+const DAMAGE_PATTERN = /^\ufffdhoto/;
+const COPY_PREFIX_PATTERN = /^\/Copies\/[^/]+/;
+
 function sortByLocation(files: FileEntry[]): FileEntry[] {
   const getKey = ({ path, spaceId }: FileEntry) => path + spaceId;
   return files.toSorted((left, right) => (getKey(left) < getKey(right) ? -1 : 1));
@@ -52,7 +56,7 @@ export function assertConfirmedWritesKept({ history, nodes, phones }: World): vo
 
 /** An entry keeps the hash of its content when the first byte of a photo is flipped. */
 function hashUndamagedText(text: string | null): string {
-  return text === null ? '' : hashContent(text.replace(/^\ufffdhoto/, 'photo'));
+  return text === null ? '' : hashContent(text.replace(DAMAGE_PATTERN, 'photo'));
 }
 
 async function assertSpaceConverged({ phones }: World, node: SimulatedNode, spaceId: string) {
@@ -77,7 +81,24 @@ async function assertSpaceConverged({ phones }: World, node: SimulatedNode, spac
   return { spaceId, files };
 }
 
-/** Throws unless the disks, the indexes, the used bytes, both replicas and the hub agree. */
+/** The copy may hold more than its source, because it keeps what the source's disk has lost. */
+function assertMirrored({ nodes: [source, mirror] }: World): void {
+  const copiedTextsByPath = new Map(
+    mirror
+      .listDurableEntries()
+      .filter(({ area }) => area === 'copy')
+      .map(({ diskPath, text }) => [diskPath.replace(COPY_PREFIX_PATTERN, ''), text]),
+  );
+  for (const text of copiedTextsByPath.values()) {
+    assert.doesNotMatch(text ?? '', DAMAGE_PATTERN, 'damage is mirrored');
+  }
+  for (const { area, diskPath, text } of source.listDiskEntries()) {
+    if (area !== 'live' || DAMAGE_PATTERN.test(text ?? '')) continue;
+    assert.deepEqual({ diskPath, copy: copiedTextsByPath.get(diskPath) }, { diskPath, copy: text });
+  }
+}
+
+/** Throws unless the disks, the indexes, the used bytes, the replicas, the hub and any mirror agree. */
 export async function assertConverged(world: World): Promise<void> {
   const listings: { spaceId: string; files: FileEntry[] }[] = [];
   for (const node of world.nodes) {
@@ -86,6 +107,7 @@ export async function assertConverged(world: World): Promise<void> {
   }
   const { hub } = world.phones[0].getAccount();
   const { nodes: listedNodes } = await hub.call('GET /nodes', {});
+  if (listedNodes.some(({ mirrorNodeId }) => mirrorNodeId)) assertMirrored(world);
   for (const node of world.nodes) {
     // Each character of these texts is one byte on the disk.
     const usedBytes = node

@@ -117,5 +117,11 @@ export function simulateSeed(
   const property = fc.asyncProperty(simulationStepsArbitrary, (steps) =>
     runSimulation(hub, steps, defects),
   );
-  return fc.assert(property, { seed, numRuns: 1, unbiased: true, endOnFailure: true });
+  return fc.assert(property, {
+    seed,
+    numRuns: 1,
+    unbiased: true,
+    endOnFailure: true,
+    includeErrorInReport: true,
+  });
 }

@@ -26,7 +26,7 @@ export interface PhotoStep {
 }
 
 export type FaultStep =
-  | { type: 'restartHub' | 'restoreNetwork' }
+  | { type: 'restartHub' | 'restoreNetwork' | 'startMirror' }
   | { type: 'disconnectPhone' | 'killPhone'; phoneIndex: PairIndex }
   | { type: 'disconnectNode' | 'disconnectNodeFromHub' | 'restartNode'; nodeIndex: PairIndex }
   | { type: 'crashNode'; nodeIndex: PairIndex; writeCount: number; mode: FaultMode };
@@ -83,6 +83,7 @@ const faultStep: fc.Arbitrary<SimulationStep> = fc.record({
   type: chooseByWeight({
     crashNode: 8,
     restoreNetwork: 8,
+    startMirror: 4,
     disconnectPhone: 3,
     killPhone: 3,
     disconnectNode: 2,

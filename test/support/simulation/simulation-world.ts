@@ -10,6 +10,7 @@ import { startSimulatedPhone, type SimulatedPhoneOptions } from './simulated-pho
 
 const CLOCK_JUMP_MS = 500;
 const MIN_JUMP_INTERVAL_MS = 4;
+const MAX_JUMP_INTERVAL_MS = 100;
 const TIMEOUT_MS = 45_000;
 
 /** Defects to hand in, which the simulation is expected to find. */
@@ -75,7 +76,8 @@ export async function startWorld(cleanup: CleanupStack, hub: TestHub, defects: S
       }
       clock.advanceTime(CLOCK_JUMP_MS);
       // The jumps slow down, so that on a slow machine a request can finish before its timeout.
-      await sleep(Math.max(MIN_JUMP_INTERVAL_MS, (performance.now() - startedAtMs) / 40));
+      const intervalMs = Math.max(MIN_JUMP_INTERVAL_MS, (performance.now() - startedAtMs) / 40);
+      await sleep(Math.min(MAX_JUMP_INTERVAL_MS, intervalMs));
     }
   }
 
