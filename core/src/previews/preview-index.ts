@@ -28,14 +28,16 @@ export async function openPreviewIndex(database: SqlDatabase) {
   return {
     saveRecords: (records: PreviewRecord[], useTimes: Map<string, number>) =>
       database.runBatch([
-        ...records.map(({ key, spaceId, sizeBytes }) => ({
-          sql: 'INSERT OR REPLACE INTO previews VALUES (?, ?, ?, 0)',
-          params: [key, spaceId, sizeBytes],
-        })),
-        ...[...useTimes].map(([key, usedAtMs]) => ({
-          sql: 'UPDATE previews SET usedAtMs = ? WHERE key = ?',
-          params: [usedAtMs, key],
-        })),
+        {
+          sql: `INSERT OR REPLACE INTO previews
+            SELECT value ->> 'key', value ->> 'spaceId', value ->> 'sizeBytes', 0 FROM json_each(?)`,
+          params: [JSON.stringify(records)],
+        },
+        {
+          sql: `UPDATE previews SET usedAtMs = value ->> 1
+            FROM json_each(?) WHERE previews.key = value ->> 0`,
+          params: [JSON.stringify([...useTimes])],
+        },
       ]),
     deleteRecords: (keys: string[]) =>
       database.runBatch([
