@@ -7,6 +7,7 @@ import { openApp, type AppDriver } from '../support/app-driver';
 import { readStoredPhotos } from '../support/backup-fixture';
 import { startBrowserStack } from '../support/browser-stack';
 import { createCleanupStack } from '../support/cleanup-stack';
+import { expectHidden, expectVisible } from '../support/screen-assertions';
 import { startTestSystem, type TestSystem } from '../support/system-fixture';
 import { PhotosDriver } from './photos-driver';
 
@@ -102,6 +103,24 @@ it('pages through the viewer and shows the details of a photo', async () => {
     .toMatch(/IMG_0006\.jpg.*160 × 120/s);
   await app.getButton('Close').click();
   await app.getButton('Close viewer').click();
+});
+
+it('pages by a sideways swipe, and closes the viewer by a swipe down', async () => {
+  const { mouse } = app.page;
+  async function swipeBy(deltaX: number, deltaY: number) {
+    await mouse.move(650, 400);
+    await mouse.down();
+    await mouse.move(650 + deltaX, 400 + deltaY, { steps: 10 });
+    await mouse.up();
+  }
+  await photos.getTile('IMG_0005.jpg').click();
+  await app.getHeading('20 June 2026').waitFor();
+
+  await swipeBy(-600, 0);
+  await expectVisible(app.getHeading('17 June 2026'));
+  await swipeBy(0, 400);
+
+  await expectHidden(app.getButton('Close viewer'));
 });
 
 it('frees only the 5 verified of 7 photos, which remain on the Timeline', async () => {

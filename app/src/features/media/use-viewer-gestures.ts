@@ -34,6 +34,7 @@ export function useViewerGestures(options: ViewerGestureOptions) {
   const dismissOffset = useSharedValue(0);
   const zoom = useSharedValue(NO_ZOOM);
   const panMode = useSharedValue<'page' | 'dismiss' | 'picture'>('page');
+  const touchOrigin = useSharedValue({ x: 0, y: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
 
   useEffect(() => {
@@ -54,9 +55,12 @@ export function useViewerGestures(options: ViewerGestureOptions) {
     .enabled(canSwipe)
     .averageTouches(true)
     .hitSlop({ bottom: isPicture ? 0 : -PLAYER_CONTROLS_HEIGHT })
-    .onStart(({ numberOfPointers, velocityX, velocityY }) => {
+    .onBegin(({ x, y }) => touchOrigin.set({ x, y }))
+    .onStart(({ numberOfPointers, x, y }) => {
+      // At activation the translation is reset, and the velocity can still be zero.
+      const origin = touchOrigin.get();
       if (zoom.get().scale > 1 || numberOfPointers > 1) panMode.set('picture');
-      else panMode.set(Math.abs(velocityY) > Math.abs(velocityX) ? 'dismiss' : 'page');
+      else panMode.set(Math.abs(y - origin.y) > Math.abs(x - origin.x) ? 'dismiss' : 'page');
     })
     .onChange(({ changeX, changeY, translationX, translationY }) => {
       if (panMode.get() === 'picture') {
