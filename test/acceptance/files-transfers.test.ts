@@ -124,7 +124,7 @@ it('queues a rename made offline, and runs it after reconnecting', async () => {
   await app.setSwitches({ network: 'offline' });
   await app.getText('Offline.').waitFor();
   await files.renameEntry('before.txt', 'after.txt');
-  await app.getText('Change queued').waitFor();
+  await app.getText('Queued: Rename before.txt to after.txt').waitFor();
   expect(await folder.listStoredPaths()).toEqual(['before.txt']);
 
   await app.setSwitches({ network: 'wifi' });

@@ -45,10 +45,10 @@ export function FilesScreen(props: ScreenProps<'Files'>) {
   );
 }
 
-function listQueuedFileIds(transfers: readonly Transfer[]): string[] {
-  return transfers
-    .filter((transfer) => transfer.direction === 'action' && isTransferActive(transfer))
-    .flatMap(({ fileId }) => fileId ?? []);
+function listQueuedActions(transfers: readonly Transfer[]): Transfer[] {
+  return transfers.filter(
+    (transfer) => transfer.direction === 'action' && isTransferActive(transfer),
+  );
 }
 
 interface SpaceBrowserProps {
@@ -63,9 +63,9 @@ function SpaceBrowser({ location, path, showFolder }: SpaceBrowserProps) {
   const { pushScreen } = useAppNavigation();
   const { showError } = useToast();
   const source = useSpaceSource(space);
-  const queuedFileIds = useStore(
+  const queuedActions = useStore(
     transfers.store,
-    useShallow((state) => listQueuedFileIds(state.transfers)),
+    useShallow((state) => listQueuedActions(state.transfers)),
   );
   useSpaceChanges(space.id);
 
@@ -95,7 +95,7 @@ function SpaceBrowser({ location, path, showFolder }: SpaceBrowserProps) {
     <FileBrowser
       source={source}
       path={path}
-      queuedEntryIds={queuedFileIds}
+      queuedActions={queuedActions}
       banner={<SpaceBanner node={node} />}
       locationBar={
         <LocationBar

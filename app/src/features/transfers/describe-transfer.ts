@@ -13,7 +13,7 @@ const DIRECTION_LABELS: Record<TransferDirection, { pending: string; done: strin
   upload: { pending: 'Upload to', done: 'Uploaded to' },
   download: { pending: 'Download from', done: 'Downloaded from' },
   nodeToNode: { pending: 'Send to', done: 'Sent to' },
-  action: { pending: 'Change on', done: 'Done on' },
+  action: { pending: 'Change on', done: 'Changed on' },
 };
 
 /** "Upload to Attic laptop" */

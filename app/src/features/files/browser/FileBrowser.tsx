@@ -27,7 +27,7 @@ export function FileBrowser<Entry extends BrowserEntry>(props: FileBrowserProps<
 }
 
 function FolderView<Entry extends BrowserEntry>(props: FileBrowserProps<Entry>) {
-  const { source, path, locationBar, queuedEntryIds, renderError } = props;
+  const { source, path, locationBar, queuedActions, renderError } = props;
   const browser = useBrowserController(props);
   const { view, listing, selection, addActions } = browser;
   const headerProps = useBrowserHeader(browser);
@@ -38,7 +38,8 @@ function FolderView<Entry extends BrowserEntry>(props: FileBrowserProps<Entry>) 
   const retryListing = () => void listing.refetch();
 
   function getNote(entry: Entry): string | null {
-    if (queuedEntryIds?.includes(entry.id)) return 'Change queued';
+    const queuedAction = queuedActions?.filter(({ fileId }) => fileId === entry.id).at(-1);
+    if (queuedAction) return `Queued: ${queuedAction.name}`;
     const parentPath = getParentPath(entry.path);
     return parentPath === path ? null : `In ${getFolderName(parentPath)}`;
   }

@@ -1,3 +1,4 @@
+import type { Transfer } from '@tuckloft/core/transfers/transfer';
 import type { ReactNode } from 'react';
 import type { BrowserAction } from '../actions/browser-action';
 import type { BrowserEntry, BrowserSource } from './browser-source';
@@ -15,8 +16,8 @@ export interface FileBrowserProps<Entry extends BrowserEntry> {
   getExtraActions?(entry: Entry): BrowserAction[];
   /** Added to the header's menu. */
   extraMenuActions?: BrowserAction[];
-  /** Entries with a change that waits in Transfers. */
-  queuedEntryIds?: readonly string[];
+  /** Changes that wait in Transfers. Each is noted under its entry. */
+  queuedActions?: readonly Transfer[];
   /** Shown at the root folder, in place of the breadcrumb. */
   locationBar?: ReactNode;
   banner?: ReactNode;
