@@ -55,6 +55,22 @@ test('the sidebar switches Files to another device', async () => {
   await expectVisible(app.getText('Plans.pdf'));
 });
 
+test('a new installation starts on the device that holds the user’s files', async () => {
+  const otherSystem = await startTestSystem(cleanup, stack.hub);
+  await storeFiles(otherSystem, { 'Letter.txt': 'a' });
+  const { hub } = otherSystem.device.account;
+  await expect
+    .poll(async () => (await hub.call('GET /nodes', {})).nodes[0]?.spaceUsage)
+    .toContainEqual(expect.objectContaining({ fileCount: 1 }));
+  await pairScriptedNode(cleanup, stack.hub.url, { client: hub });
+  const newApp = await openApp(cleanup, stack);
+
+  await newApp.signIn({ email: otherSystem.device.email });
+  await newApp.openTab('Files');
+
+  await expectVisible(newApp.getText('Letter.txt'));
+});
+
 test('a menu works by keyboard', async () => {
   await app.openDevice(system.node.name);
   await app.getButton('Device options').press('Enter');

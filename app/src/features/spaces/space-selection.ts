@@ -33,11 +33,17 @@ export function listSpaceLocations(nodes: StorageNode[]): SpaceLocation[] {
   return nodes.flatMap((node) => listSpaces(node).map((space) => ({ node, space })));
 }
 
-/** Returns the space `spaceId`, or the first space when that one is no longer listed. */
+function countPrivateFiles({ node, space }: SpaceLocation): number {
+  if (space.kind !== 'private') return 0;
+  return node.spaceUsage.find(({ spaceId }) => spaceId === space.id)?.fileCount ?? 0;
+}
+
+/** Returns the space `spaceId`, else the private space with the most files, else the first space. */
 export function resolveSelection(
   nodes: StorageNode[],
   spaceId: string | null,
 ): SpaceLocation | null {
   const locations = listSpaceLocations(nodes);
+  locations.sort((left, right) => countPrivateFiles(right) - countPrivateFiles(left));
   return locations.find(({ space }) => space.id === spaceId) ?? locations[0] ?? null;
 }
