@@ -35,17 +35,17 @@ function listSecureStoreKeys({ page }: AppDriver): Promise<IDBValidKey[]> {
 }
 
 test('a new display name is saved on the hub', async () => {
-  await app.getButton(/^Name/).click();
+  await app.getButton('Change name').click();
 
   await app.getField('Name').fill('  Family admin ');
   await app.pressDialogButton('Save');
 
-  await expectVisible(app.getButton('Name Family admin'));
+  await expectVisible(app.getText('Family admin'));
   expect((await hub.call('GET /account', {})).user.displayName).toBe('Family admin');
 });
 
 test('a name that cannot be saved stays in its field', async () => {
-  await app.getButton(/^Name/).click();
+  await app.getButton('Change name').click();
   await app.setSwitches({ network: 'offline' });
   cleanup.add(() => app.setSwitches({ network: 'wifi' }));
   cleanup.add(() => app.pressDialogButton('Cancel'));

@@ -5,6 +5,7 @@ import { useColors } from '../theme/use-colors';
 
 const SIZES = {
   row: { diameter: 40, variant: 'bodyStrong' },
+  card: { diameter: 56, variant: 'heading' },
   profile: { diameter: 80, variant: 'pageTitle' },
 } as const;
 

@@ -33,6 +33,7 @@ export function NotificationsGroup({ notifier }: NotificationsGroupProps) {
     return (
       <FormGroup title="Notifications" note="Hear when a backup finishes, fails or is overdue.">
         <FormRow
+          icon="notifications"
           tone="accent"
           label={permission.data === 'blocked' ? 'Allow in system settings' : 'Allow notifications'}
           onPress={() => void requestPermission().catch(showError)}
@@ -44,17 +45,20 @@ export function NotificationsGroup({ notifier }: NotificationsGroupProps) {
   return (
     <FormGroup title="Notifications">
       <SwitchRow
+        icon="backup"
         label="Backup finished or failed"
         value={preferences.notifyBackupResults}
         onChange={(notifyBackupResults) => store.setState({ notifyBackupResults })}
       />
       <SwitchRow
+        icon="clock"
         label="No backup for three days"
         value={preferences.notifyBackupOverdue}
         onChange={(notifyBackupOverdue) => store.setState({ notifyBackupOverdue })}
       />
       {createPushChannel && (
         <SwitchRow
+          icon="people"
           label="New shared files"
           value={preferences.notifySharedChanges}
           onChange={(notifySharedChanges) => store.setState({ notifySharedChanges })}

@@ -13,12 +13,17 @@ export function PlanGroup() {
   return (
     <FormGroup title="Purchases">
       <FormRow
+        icon="star"
         label="Plan"
         value={status && PLAN_LABELS[status.plan]}
         onPress={() => openScreen('Plus')}
       />
       {status && (
-        <FormRow label="Relayed this month" value={formatBytes(status.relayBytesThisMonth)} />
+        <FormRow
+          icon="relay"
+          label="Relayed this month"
+          value={formatBytes(status.relayBytesThisMonth)}
+        />
       )}
     </FormGroup>
   );

@@ -21,9 +21,9 @@ export function AboutGroup() {
       title="About"
       note="The log lists recent problems. It holds no passwords, codes or keys."
     >
-      <FormRow label="Server" value={hubUrl.replace(/^https:\/\//, '')} />
-      <FormRow label="Version" value={appVersion} />
-      <FormRow tone="accent" label="Export log" onPress={exportLog} />
+      <FormRow icon="server" label="Server" value={hubUrl.replace(/^https:\/\//, '')} />
+      <FormRow icon="info" label="Version" value={appVersion} />
+      <FormRow icon="share" tone="accent" label="Export log" onPress={exportLog} />
     </FormGroup>
   );
 }

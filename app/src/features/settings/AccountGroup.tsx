@@ -1,10 +1,14 @@
 import { displayNameSchema } from '@tuckloft/core/contract/models/fields';
+import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../account/use-account';
+import { Avatar } from '../../components/Avatar';
 import { useDialogs } from '../../kit/dialogs/use-dialogs';
 import { FormGroup } from '../../kit/FormGroup';
 import { FormRow } from '../../kit/FormRow';
+import { Text } from '../../kit/Text';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useRenameUser, useUserRefresh } from '../../queries/user';
+import { spacing } from '../../theme/metrics';
 
 export function AccountGroup() {
   const user = useUser();
@@ -27,9 +31,26 @@ export function AccountGroup() {
 
   return (
     <FormGroup title="Account">
-      <FormRow label="Name" value={user.displayName} onPress={promptForName} />
-      <FormRow label="Email" value={user.email} />
-      <FormRow label="Signed-in devices" onPress={() => openScreen('SignedInDevices')} />
+      <View style={styles.profile}>
+        <Avatar name={user.displayName} size="card" />
+        <View style={styles.identity}>
+          <Text variant="title">{user.displayName}</Text>
+          <Text variant="detail" color="muted" selectable>
+            {user.email}
+          </Text>
+        </View>
+      </View>
+      <FormRow icon="person" label="Change name" onPress={promptForName} />
+      <FormRow
+        icon="devices"
+        label="Signed-in devices"
+        onPress={() => openScreen('SignedInDevices')}
+      />
     </FormGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  profile: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.gutter },
+  identity: { flex: 1 },
+});

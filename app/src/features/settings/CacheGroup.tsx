@@ -33,11 +33,13 @@ export function CacheGroup() {
       note="Cached thumbnails and previews also show offline."
     >
       <FormRow
+        icon="photos"
         label="Cache size"
         value={`${formatBytes(usedBytes)} of ${formatBytes(limitBytes)}`}
         onPress={openLimitMenu}
       />
       <FormRow
+        icon="freeSpace"
         tone="accent"
         label="Clear cache"
         onPress={() => void previews.clear().then(() => showToast('Cache cleared'), showError)}

@@ -48,10 +48,16 @@ export function SignOutGroup() {
     <FormGroup>
       <FormRow
         tone="danger"
+        icon="signOut"
         label="Sign out"
         onPress={() => void confirmSignOut().catch(showError)}
       />
-      <FormRow tone="danger" label="Delete account" onPress={confirmDeletion} />
+      <FormRow
+        tone="danger"
+        icon="deleteForever"
+        label="Delete account"
+        onPress={confirmDeletion}
+      />
     </FormGroup>
   );
 }
