@@ -1,6 +1,7 @@
 import type { NodePlatform } from '@tuckloft/core/contract/models/storage-node';
 import type { ClientPlatform } from '@tuckloft/core/contract/models/user';
 import { useId, type ComponentType } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Stop } from 'react-native-svg';
 import { Desktop, Laptop, Nas, Phone, Tablet, type DrawingProps } from './DeviceDrawings';
 
@@ -37,7 +38,7 @@ export function DevicePicture({ device, size, isOff }: DevicePictureProps) {
   const Drawing = isTablet ? Tablet : platformDrawing;
   const [startColor, endColor] = isOff ? SCREEN_OFF : screenGradient;
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 80 80">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 80 80" style={styles.picture}>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
           <Stop offset="0" stopColor={startColor} />
@@ -48,3 +49,5 @@ export function DevicePicture({ device, size, isOff }: DevicePictureProps) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ picture: { flexShrink: 0 } });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { sizes, spacing } from '../theme/metrics';
+import { useLayout } from '../theme/use-layout';
 import { Icon } from './Icon';
 import type { IconName } from './icon-names';
 import { Text } from './Text';
@@ -31,18 +32,27 @@ export function FormRow({
   trailing = onPress && !tone ? <Icon name="chevronRight" size={20} color="muted" /> : null,
   ...accessibilityProps
 }: FormRowProps) {
+  const { hasLargeText } = useLayout();
+  const hasTrailingValue = Boolean(value) && !hasLargeText;
+  const rowStyle = [styles.row, hasLargeText && styles.wrapping];
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={tone ?? 'muted'} />}
-      <View style={value ? styles.textBesideValue : styles.text}>
+      <View
+        style={[
+          hasTrailingValue ? styles.textBesideValue : styles.text,
+          hasLargeText && styles.largeText,
+        ]}
+      >
         <Text color={tone}>{label}</Text>
+        {value && hasLargeText ? <Text color="muted">{value}</Text> : null}
         {detail ? (
           <Text variant="detail" color="muted">
             {detail}
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {hasTrailingValue ? (
         <Text color="muted" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
@@ -50,9 +60,9 @@ export function FormRow({
       {trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable disabled={isDisabled} onPress={onPress} style={styles.row} {...accessibilityProps}>
+    <Touchable disabled={isDisabled} onPress={onPress} style={rowStyle} {...accessibilityProps}>
       {content}
     </Touchable>
   );
@@ -67,6 +77,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },
+  // With large text, a wide trailing button wraps under the label.
+  wrapping: { flexWrap: 'wrap' },
+  largeText: { minWidth: '50%' },
   text: { flex: 1 },
   textBesideValue: { flexGrow: 1, maxWidth: '65%' },
   value: { flexShrink: 1, minWidth: 0, marginStart: 'auto', textAlign: 'right' },

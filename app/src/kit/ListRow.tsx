@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorRole } from '../theme/colors';
-import { sizes, spacing } from '../theme/metrics';
+import { radii, sizes, spacing } from '../theme/metrics';
 import { useColors } from '../theme/use-colors';
+import { useLayout } from '../theme/use-layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -34,15 +35,16 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps) {
   const colors = useColors();
+  const { hasLargeText } = useLayout();
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Text numberOfLines={1} ellipsizeMode="middle">
+        <Text numberOfLines={hasLargeText ? 2 : 1} ellipsizeMode={hasLargeText ? 'tail' : 'middle'}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" color={detailColor} numberOfLines={2} isTabular>
+          <Text variant="detail" color={detailColor} numberOfLines={hasLargeText ? 5 : 3} isTabular>
             {detail}
           </Text>
         ) : null}
@@ -54,7 +56,10 @@ export function ListRow({
   return (
     <View style={[styles.row, isSelected && { backgroundColor: colors.selected }]}>
       {touchableProps.onPress ? (
-        <Touchable style={styles.content} {...touchableProps}>
+        <Touchable
+          style={[styles.content, Boolean(actions) && styles.besideActions]}
+          {...touchableProps}
+        >
           {content}
         </Touchable>
       ) : (
@@ -76,6 +81,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
+  besideActions: { borderTopEndRadius: radii.input, borderBottomEndRadius: radii.input },
   text: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
 });

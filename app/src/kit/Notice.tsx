@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorRole } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
 import { useColors } from '../theme/use-colors';
+import { useLayout } from '../theme/use-layout';
 import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './icon-names';
@@ -31,6 +32,15 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'info', icon, action, isInset }: NoticeProps) {
   const { color, icon: toneIcon } = TONES[tone];
   const backgroundColor = useColors()[color] + TINT_ALPHA;
+  const { hasLargeText } = useLayout();
+  const button = action && (
+    <Button
+      variant="plain"
+      size="small"
+      style={hasLargeText ? styles.stackedAction : styles.action}
+      {...action}
+    />
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -41,8 +51,9 @@ export function Notice({ message, title, tone = 'info', icon, action, isInset }:
       <View style={styles.text}>
         {title ? <Text variant="bodyStrong">{title}</Text> : null}
         <Text variant="detail">{message}</Text>
+        {hasLargeText && button}
       </View>
-      {action && <Button variant="plain" size="small" style={styles.action} {...action} />}
+      {!hasLargeText && button}
     </View>
   );
 }
@@ -58,4 +69,5 @@ const styles = StyleSheet.create({
   inset: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
   text: { flex: 1, padding: spacing.md },
   action: { maxWidth: '45%' },
+  stackedAction: { alignSelf: 'flex-start', marginStart: -spacing.gutter },
 });

@@ -57,7 +57,7 @@ export function Screen({
       {layout === 'fill' ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollingContent layout={layout} onRefresh={onRefresh}>
+        <ScrollingContent layout={layout} hasFooter={Boolean(footer)} onRefresh={onRefresh}>
           {children}
         </ScrollingContent>
       )}
@@ -68,12 +68,16 @@ export function Screen({
 
 interface ScrollingContentProps extends Pick<ScreenProps, 'onRefresh' | 'children'> {
   layout: ScrollLayout;
+  hasFooter: boolean;
 }
 
-function ScrollingContent({ layout, onRefresh, children }: ScrollingContentProps) {
+function ScrollingContent({ layout, hasFooter, onRefresh, children }: ScrollingContentProps) {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
+  const [frameHeight, setFrameHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isClippedByFooter = hasFooter && contentHeight > frameHeight;
   const refreshControl = onRefresh && (
     <RefreshControl
       refreshing={isRefreshing}
@@ -84,12 +88,22 @@ function ScrollingContent({ layout, onRefresh, children }: ScrollingContentProps
     />
   );
   return (
-    <View style={[styles.scrollFrame, isScrolled && { borderColor: colors.hairline }]}>
+    <View
+      onLayout={(event) => setFrameHeight(event.nativeEvent.layout.height)}
+      style={[
+        styles.scrollFrame,
+        isScrolled && { borderTopColor: colors.hairline },
+        isClippedByFooter && { borderBottomColor: colors.hairline },
+      ]}
+    >
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        // The footer may hold the screen's only controls, and a keyboard must still scroll the rest.
+        tabIndex={isClippedByFooter ? 0 : undefined}
         scrollEventThrottle={16}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={[
           styles.scrollContent,
@@ -108,7 +122,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   columnWidth: { alignSelf: 'center', width: '100%', maxWidth: sizes.columnWidth },
   formWidth: { alignSelf: 'center', width: '100%', maxWidth: sizes.formWidth },
-  scrollFrame: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth, borderColor: 'transparent' },
+  scrollFrame: {
+    flex: 1,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: 'transparent',
+  },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.group },
   column: { gap: spacing.group, paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
   form: { gap: spacing.gutter },

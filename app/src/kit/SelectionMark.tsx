@@ -18,6 +18,7 @@ export function SelectionMark({ isSelected, isOverlay }: SelectionMarkProps) {
       style={[
         styles.mark,
         { borderColor: colors.muted },
+        isOverlay && { backgroundColor: lightColors.pressed },
         isSelected && { backgroundColor: colors.accent, borderColor: colors.accent },
         isOverlay && styles.overlay,
       ]}
@@ -42,6 +43,6 @@ const styles = StyleSheet.create({
     top: 6,
     right: 6,
     borderColor: lightColors.page,
-    boxShadow: `0 0 3px ${lightColors.scrim}`,
+    boxShadow: `0 0 3px 1px ${lightColors.scrim}`,
   },
 });

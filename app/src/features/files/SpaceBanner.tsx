@@ -6,12 +6,21 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Notice } from '../../kit/Notice';
 import { formatPresence } from '../devices/node-summary';
 
+interface SpaceBannerProps {
+  node: StorageNode;
+  /** What being offline means on this screen. */
+  offlineDetail?: string;
+}
+
 /** Says why the listing may be out of date or incomplete. */
-export function SpaceBanner({ node }: { node: StorageNode }) {
+export function SpaceBanner({
+  node,
+  offlineDetail = 'Changes wait in Transfers.',
+}: SpaceBannerProps) {
   const nowMs = useNow();
   const { disk, indexing } = node.health;
 
-  if (useIsOffline()) return <OfflineBanner detail="Changes wait in Transfers." />;
+  if (useIsOffline()) return <OfflineBanner detail={offlineDetail} />;
   if (node.status !== 'online') {
     const presence = formatPresence(node, { nowMs, isStale: false });
     return (

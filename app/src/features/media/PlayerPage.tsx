@@ -37,6 +37,7 @@ function Player({ item, url, onRetry }: PlayerPageProps & { url: string }) {
     <View
       style={[
         styles.stage,
+        item.category === 'music' && styles.musicStage,
         { top: insets.top + BAR_CLEARANCE, bottom: insets.bottom + BAR_CLEARANCE },
       ]}
     >
@@ -63,6 +64,7 @@ function Player({ item, url, onRetry }: PlayerPageProps & { url: string }) {
 
 const styles = StyleSheet.create({
   stage: { position: 'absolute', left: 0, right: 0 },
+  musicStage: { marginHorizontal: spacing.gutter },
   video: { width: '100%', height: '100%' },
   // Phones draw their play button in the centre.
   artworkLayer: {

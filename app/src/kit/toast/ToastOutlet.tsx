@@ -103,6 +103,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.dialogWidth,
     paddingHorizontal: spacing.xs,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: darkColors.outline,
     borderRadius: radii.notice,
     backgroundColor: darkColors.tile,
     boxShadow: '0 6px 20px #00000040',

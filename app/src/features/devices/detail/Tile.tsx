@@ -1,14 +1,13 @@
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { Icon } from '../../../kit/Icon';
 import type { IconName } from '../../../kit/icon-names';
 import { Text } from '../../../kit/Text';
 import { radii, spacing } from '../../../theme/metrics';
 import { useColors } from '../../../theme/use-colors';
+import { useLayout } from '../../../theme/use-layout';
 
 const PRESSED_SCALE = 0.95;
-/** From this system text scale, a title no longer fits half of a phone's width. */
-const FULL_WIDTH_FONT_SCALE = 1.3;
 
 interface TileProps {
   icon: IconName;
@@ -21,13 +20,11 @@ interface TileProps {
 /** A half-width button for a wrapping row. */
 export function Tile({ icon, title, caption, isDisabled, onPress }: TileProps) {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const { hasLargeText } = useLayout();
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Animated.View
-      style={[styles.cell, fontScale >= FULL_WIDTH_FONT_SCALE && styles.fullWidth, scaleStyle]}
-    >
+    <Animated.View style={[styles.cell, hasLargeText && styles.fullWidth, scaleStyle]}>
       <Pressable
         role="button"
         disabled={isDisabled}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../kit/Text';
 import { radii, spacing } from '../../../theme/metrics';
 import { useColors } from '../../../theme/use-colors';
+import { useLayout } from '../../../theme/use-layout';
 import type { StorageShare } from './storage-breakdown';
 
 interface StorageChartProps {
@@ -13,6 +14,7 @@ interface StorageChartProps {
 /** A stacked bar with its legend. */
 export function StorageChart({ shares, totalBytes }: StorageChartProps) {
   const colors = useColors();
+  const { hasLargeText } = useLayout();
   return (
     <>
       <View style={[styles.bar, { backgroundColor: colors.pressed }]}>
@@ -29,7 +31,12 @@ export function StorageChart({ shares, totalBytes }: StorageChartProps) {
       {shares.length > 0 && (
         <View role="list" style={styles.legend}>
           {shares.map(({ label, byteCount, color }) => (
-            <View key={label} role="listitem" accessible style={styles.entry}>
+            <View
+              key={label}
+              role="listitem"
+              accessible
+              style={[styles.entry, hasLargeText && styles.fullWidth]}
+            >
               <View style={[styles.swatch, { backgroundColor: color }]} />
               <Text variant="caption" style={styles.label}>
                 {label}
@@ -55,6 +62,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: '46%' },
+  fullWidth: { width: '100%' },
   label: { flexGrow: 1 },
   swatch: { width: 8, height: 8, borderRadius: radii.capsule },
 });

@@ -35,12 +35,15 @@ export function describeBackup(state: BackupState, nodeName: string): BackupSumm
     };
   }
   if (!settings.enabled) {
+    const isCaughtUp = verified > 0 && pending + failed === 0;
     return {
       icon: 'backup',
       color: 'muted',
-      title: 'Backup is off',
+      title: isCaughtUp ? `${formatCount(verified + uploaded, 'item')} backed up` : 'Backup is off',
       shortTitle: 'Backup off',
-      detail: `Turn it on to keep your originals safe on ${nodeName}.`,
+      detail: isCaughtUp
+        ? 'Turn on automatic backup to keep new ones safe too.'
+        : `Turn it on to keep your originals safe on ${nodeName}.`,
     };
   }
   const accessProblem = describeAccessProblem(sources);

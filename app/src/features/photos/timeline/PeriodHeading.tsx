@@ -18,7 +18,7 @@ interface PeriodHeadingProps {
 
 export function PeriodHeading({ type, period, itemCount, selection }: PeriodHeadingProps) {
   const { clock } = useAccount();
-  const { hasSidebar } = useLayout();
+  const { hasSidebar, hasLargeText } = useLayout();
   const isMonth = type === 'month';
   const title = isMonth ? formatMonth(period) : formatDay(period, clock.now());
   const isSelected = selection.isPeriodSelected(period, itemCount);
@@ -45,7 +45,7 @@ export function PeriodHeading({ type, period, itemCount, selection }: PeriodHead
       >
         {title}
       </Text>
-      {isMonth && (
+      {isMonth && !hasLargeText && (
         <Text variant="detail" color="muted" style={styles.count}>
           {formatCount(itemCount, 'item')}
         </Text>
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: sizes.touchTarget,
   },
-  month: { marginTop: spacing.md, marginBottom: -spacing.sm },
+  month: { marginTop: spacing.md, marginBottom: -spacing.sm, paddingEnd: sizes.touchTarget },
   inset: { paddingStart: spacing.gutter },
   title: { flexShrink: 1 },
   count: { marginStart: spacing.sm, marginTop: spacing.xs },

@@ -3,7 +3,6 @@ import { formatNumber } from '@tuckloft/core/format/format-count';
 import type { ItemPosition } from '@tuckloft/core/timeline/timeline-layout';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Button } from '../../../kit/Button';
 import { ErrorState } from '../../../kit/ErrorState';
 import { IconButton } from '../../../kit/IconButton';
@@ -13,6 +12,7 @@ import type { ScreenHeaderProps } from '../../../kit/ScreenHeader';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/use-layout';
 import { useBackAction } from '../../files/browser/use-back-action';
+import { SpaceBanner } from '../../files/SpaceBanner';
 import { useSpaceChanges } from '../../files/use-space-changes';
 import { ViewerModal } from '../../media/ViewerModal';
 import { NoSpaceState } from '../../spaces/NoSpaceState';
@@ -55,7 +55,7 @@ function SpaceTimeline({ location, onSelectSpace }: SpaceTimelineProps) {
   });
   const [viewedPosition, setViewedPosition] = useState<ItemPosition | null>(null);
   const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
-  const { hasSidebar } = useLayout();
+  const { hasSidebar, hasLargeText } = useLayout();
   const closeViewer = () => setViewedPosition(null);
   useSpaceChanges(spaceId);
   useBackAction(selection.isActive ? selection.stopSelecting : null);
@@ -117,12 +117,14 @@ function SpaceTimeline({ location, onSelectSpace }: SpaceTimelineProps) {
   }
 
   return (
-    <Screen {...getHeaderProps()}>
-      <View style={styles.toolbar}>
+    <Screen
+      {...getHeaderProps()}
+      banner={<SpaceBanner node={location.node} offlineDetail="Showing saved thumbnails." />}
+    >
+      <View style={[styles.toolbar, hasLargeText && styles.wrapping]}>
         <SpaceCapsule selection={location} onSelect={onSelectSpace} />
         <BackupStatusButton />
       </View>
-      <OfflineBanner detail="Showing the thumbnails saved earlier." />
       <RestoreNotice task={restoreTask} />
       {renderContent()}
       {viewedPosition && days && (
@@ -148,4 +150,5 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  wrapping: { flexWrap: 'wrap' },
 });

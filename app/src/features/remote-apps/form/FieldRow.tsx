@@ -1,20 +1,12 @@
 import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import {
-  StyleSheet,
-  TextInput,
-  useWindowDimensions,
-  View,
-  type TextInputProps,
-} from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from '../../../kit/IconButton';
 import { Text } from '../../../kit/Text';
 import { sizes, spacing } from '../../../theme/metrics';
 import { fontFamilies, textStyles } from '../../../theme/typography';
 import { useColors } from '../../../theme/use-colors';
-
-/** From this text size, a label and its value no longer fit side by side. */
-const STACKED_FONT_SCALE = 1.3;
+import { useLayout } from '../../../theme/use-layout';
 
 interface FieldRowProps<Values extends FieldValues, Output> extends Omit<
   TextInputProps,
@@ -40,7 +32,7 @@ export function FieldRow<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE || inputProps.multiline;
+  const isStacked = useLayout().hasLargeText || inputProps.multiline;
 
   return (
     <View style={isFocused && { backgroundColor: colors.hovered }}>
