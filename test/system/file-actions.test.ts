@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import type { ClientParts } from '@tuckloft/core/client/client-parts';
 import type { FileOperation } from '@tuckloft/core/contract/models/file-operation';
+import { STALE_DELETION_MS } from '@tuckloft/core/transfers/queue/action-handler';
 import { describe, expect, it } from 'vitest';
 import {
   getTransfer,
@@ -92,6 +93,32 @@ describe('a file action', () => {
 
     expect(result).toMatchObject({ state: 'done', file: { name: 'a (2).txt' } });
     expect(await readdir(system.privateDirectory)).toEqual(['a (2).txt', 'a.txt']);
+  });
+});
+
+describe('the deletion of a folder that has waited offline', () => {
+  /** Another phone uploads to `uploadPath` while the deletion of `/Trips` waits. */
+  async function deleteFolderLate(uploadPath: string) {
+    const system = await startTestSystem(cleanup, hub);
+    const { device, privateSpaceId } = system;
+    const { parentId } = await uploadText(device, privateSpaceId, '/Trips/seen.txt');
+    device.switchNetwork('offline');
+    const result = await runOperation(system, { type: 'delete', fileId: parentId ?? '' });
+    await uploadText(await system.addDevice(), privateSpaceId, uploadPath);
+    device.clock.advanceTime(STALE_DELETION_MS);
+    device.switchNetwork('wifi');
+    return waitForTransfer(device, result.state === 'queued' ? result.transferId : '');
+  }
+
+  it('runs when the folder is unchanged', async () => {
+    expect(await deleteFolderLate('/unseen.txt')).toMatchObject({ state: 'done' });
+  });
+
+  it('is refused when the folder has gained a file', async () => {
+    expect(await deleteFolderLate('/Trips/unseen.txt')).toMatchObject({
+      state: 'failed',
+      error: '"Trips" has new or edited files, so it was kept',
+    });
   });
 });
 

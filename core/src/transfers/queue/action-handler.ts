@@ -3,11 +3,16 @@ import { hasErrorCode } from '../../contract/errors';
 import type { FileEntry } from '../../contract/models/file-entry';
 import type { HubClient } from '../../hub-client/hub-client';
 import type { NodeConnection } from '../../link/node-connection';
+import type { Clock } from '../../ports/clock';
 import { isConnectivityError } from '../retries';
+import { checkFolderHasNothingNew } from './folder-deletion';
 import type { ActionJob, JobAttempt, JobHandler } from './transfer-job';
 
 /** A copy answers only after the node has written and verified every byte. */
 const COPY_TIMEOUT_MS = 10 * 60_000;
+
+/** After this long in the queue, deleting a folder could take files that the user never saw. */
+export const STALE_DELETION_MS = 60_000;
 
 async function runThroughHub(hub: HubClient, { transfer, job, signal }: JobAttempt<ActionJob>) {
   const { operation } = job;
@@ -38,12 +43,20 @@ async function runThroughHub(hub: HubClient, { transfer, job, signal }: JobAttem
 export function createActionHandler(parts: {
   hub: HubClient;
   nodes: NodeDirectory;
+  clock: Clock;
   getSpaceConnection(spaceId: string): NodeConnection;
 }): JobHandler<ActionJob> {
-  const { hub, nodes, getSpaceConnection } = parts;
+  const { hub, nodes, clock, getSpaceConnection } = parts;
 
   async function runOperation(attempt: JobAttempt<ActionJob>): Promise<{ file: FileEntry } | null> {
     const { transfer, job, signal } = attempt;
+    if (job.deletedFolder && clock.now() - Date.parse(transfer.createdAt) >= STALE_DELETION_MS) {
+      await checkFolderHasNothingNew(
+        getSpaceConnection(transfer.spaceId),
+        job.deletedFolder,
+        signal,
+      );
+    }
     if (nodes.store.getState().isHubReachable) {
       try {
         return await runThroughHub(hub, attempt);

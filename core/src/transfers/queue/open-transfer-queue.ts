@@ -5,6 +5,7 @@ import type { SqlDatabase } from '../../ports/sql-database';
 import { isTransferActive, type Transfer } from '../transfer';
 import type { TransferQueue } from '../transfer-queue';
 import { createActionRunner } from './action-runner';
+import { summarizeDeletedFolder } from './folder-deletion';
 import { createRecordFactory } from './record-factory';
 import { getJobHandler, type TransferRecord } from './transfer-job';
 import { createTransferRecords, SAVE_PAGE_SIZE } from './transfer-records';
@@ -128,7 +129,8 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
 
     async runFileAction(action) {
       await loading;
-      return actionRunner.runAction(factory.buildAction(action));
+      const deletedFolder = await summarizeDeletedFolder(parts.database, action.operation);
+      return actionRunner.runAction(factory.buildAction(action, deletedFolder));
     },
 
     pauseTransfers: async (ids) => stopRecords((await findRecords(ids)).filter(isActive), 'paused'),

@@ -10,6 +10,7 @@ import { countUtf8Bytes, getBaseName, normalizePath, splitPath } from '../../rul
 import type { Transfer } from '../transfer';
 import type { FileAction, QueuedUpload, SendTarget } from '../transfer-queue';
 import { describeAction } from './describe-action';
+import type { FolderSummary } from './folder-deletion';
 import type { TransferJob, TransferRecord } from './transfer-job';
 
 type InitialFields = Pick<Transfer, 'direction' | 'name' | 'spaceId'> & Partial<Transfer>;
@@ -112,12 +113,12 @@ export function createRecordFactory(parts: {
       );
     },
 
-    buildAction(action: FileAction): TransferRecord {
+    buildAction(action: FileAction, deletedFolder?: FolderSummary): TransferRecord {
       const operation = parseInput(fileOperationSchema, action.operation);
       const fileId = 'fileId' in operation ? operation.fileId : null;
       return buildRecord(
         { direction: 'action', name: describeAction(action), spaceId: action.spaceId, fileId },
-        { type: 'action', operation },
+        { type: 'action', operation, deletedFolder },
       );
     },
   };

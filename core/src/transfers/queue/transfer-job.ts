@@ -4,6 +4,7 @@ import type { LocalFileStat } from '../../ports/local-files';
 import type { DownloadedFile } from '../download-file';
 import type { Transfer } from '../transfer';
 import type { QueuedUpload } from '../transfer-queue';
+import type { FolderSummary } from './folder-deletion';
 
 export interface UploadJob extends QueuedUpload {
   type: 'upload';
@@ -31,6 +32,7 @@ export interface SendJob {
 export interface ActionJob {
   type: 'action';
   operation: FileOperation;
+  deletedFolder?: FolderSummary;
   resultFile?: FileEntry | null;
 }
 
