@@ -48,10 +48,15 @@ export async function serveContent(
   throw isDamaged ? new TuckloftError('file_damaged') : createMissingContentError();
 }
 
-/** The last chunk on the disk may not have been flushed, so it is fetched again. */
-async function getResumeOffset({ disk }: StorageServices, path: string): Promise<number> {
-  const sizeBytes = (await disk.stat(path))?.sizeBytes ?? 0;
-  return Math.max(0, Math.ceil(sizeBytes / CHUNK_BYTES) - 1) * CHUNK_BYTES;
+/** Keeps the whole chunks at `path`. If a power cut spoiled one, the final hash shows it. */
+async function getResumeOffset(
+  { disk }: StorageServices,
+  path: string,
+  sizeBytes: number,
+): Promise<number> {
+  const writtenBytes = (await disk.stat(path))?.sizeBytes ?? 0;
+  const keptBytes = Math.max(0, Math.min(writtenBytes, sizeBytes - 1));
+  return keptBytes - (keptBytes % CHUNK_BYTES);
 }
 
 async function downloadContent(
@@ -88,7 +93,7 @@ export async function fetchContent(
   const directory = getIncomingDirectory(storage.getSpace(file.spaceId));
   const path = `${directory}/${file.id}.${file.contentHash}`;
   await disk.createDirectory(directory);
-  const offset = await getResumeOffset(services, path);
+  const offset = await getResumeOffset(services, path, file.sizeBytes);
   const volume = await disk.getVolume();
   checkFileFits(file.sizeBytes, volume);
   if (activeFetchPaths.has(path)) throw new TuckloftError('file_busy');
