@@ -9,7 +9,7 @@ import type { ChangeFeed } from './change-feed';
 import type { Replica, SnapshotPage } from './replica';
 
 const POLL_WAIT_SECONDS = 20;
-/** A snapshot comes in id order, so a commit of any size rewrites most pages of the other indexes. */
+/** A snapshot comes in id order, so a commit of any size can rewrite most pages of the other indexes. */
 const SNAPSHOT_PAGES_PER_COMMIT = 10;
 
 type EventPage = EndpointOutput<HubRoutes['GET /sync']>;

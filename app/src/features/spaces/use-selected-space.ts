@@ -24,7 +24,10 @@ export function useSelectedSpace(tab: keyof typeof PREFERENCE_KEYS): SelectedSpa
     useShallow(({ nodes }) => resolveSelection(nodes, selectedSpaceId)),
   );
   const selectSpace = useCallback(
-    (spaceId: string) => preferences.setState({ [key]: spaceId }),
+    (spaceId: string) => {
+      // Each `setState` is a flushed write, behind which the next listing would wait.
+      if (preferences.getState()[key] !== spaceId) preferences.setState({ [key]: spaceId });
+    },
     [preferences, key],
   );
 

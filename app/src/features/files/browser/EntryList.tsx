@@ -7,8 +7,8 @@ import { Text } from '../../../kit/Text';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/use-layout';
 import type { EntryCellProps } from '../entries/entry-cell';
-import { EntryRow, RowDivider } from '../entries/EntryRow';
-import { EntryTile } from '../entries/EntryTile';
+import { EntryCell } from '../entries/EntryCell';
+import { RowDivider } from '../entries/EntryRow';
 import type { BrowserEntry } from './browser-source';
 import { ColumnHeader } from './ColumnHeader';
 import type { BrowserView } from './use-browser-view';
@@ -78,13 +78,9 @@ export function EntryList<Entry extends BrowserEntry>(props: EntryListProps<Entr
         numColumns={columnCount}
         keyExtractor={(entry) => entry.id}
         getItemType={(entry) => (entry.isFolder ? 'folder' : 'file')}
-        renderItem={({ item }) =>
-          isGrid ? (
-            <EntryTile {...getCellProps(item)} />
-          ) : (
-            <EntryRow {...getCellProps(item)} hasColumns={hasColumns} />
-          )
-        }
+        renderItem={({ item }) => (
+          <EntryCell {...getCellProps(item)} isGrid={isGrid} hasColumns={hasColumns} />
+        )}
         ItemSeparatorComponent={isGrid ? null : RowDivider}
         ListFooterComponent={footer}
         contentContainerStyle={isGrid ? styles.grid : undefined}
