@@ -27,10 +27,15 @@ export function startBrowserApp(options: BrowserAppOptions): void {
 function createSingleTabApp({ createRuntime, overlay }: BrowserAppOptions): ReactNode {
   let runtime: Promise<AppRuntime> | undefined;
   const tabLock = acquireTabLock(async () => (await runtime)?.client.close());
+  const getRuntime = () => (runtime ??= createRuntime());
+  // The databases open while the fonts load. `App` shows a failure.
+  tabLock.statusStore.subscribe((status) => {
+    if (status === 'active') getRuntime().catch(() => undefined);
+  });
   return (
     <ActiveTabGate tabLock={tabLock}>
       {/* SQLite's worker does not recover from a failed start, so a retry reloads the page. */}
-      <App getRuntime={() => (runtime ??= createRuntime())} onRetry={() => location.reload()}>
+      <App getRuntime={getRuntime} onRetry={() => location.reload()}>
         {overlay}
       </App>
     </ActiveTabGate>
