@@ -2,10 +2,9 @@ import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SAMPLE_PASSWORD, SAMPLE_USERNAME } from '@tuckloft/dev/remote-apps/sample-server';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
-import { afterAll, afterEach, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import type { AppDriver } from '../support/app-driver';
-import { startBrowserStack } from '../support/browser-stack';
-import { createCleanupStack } from '../support/cleanup-stack';
+import { setUpBrowserSuite } from '../support/browser-suite';
 import { FilesDriver } from '../support/files-driver';
 import { addRemoteApp, startSshServer } from '../support/remote-servers/remote-app-fixture';
 import { openRemoteAppsScreen } from '../support/remote-servers/remote-apps-driver';
@@ -13,11 +12,7 @@ import { createTarget } from '../support/remote-servers/remote-target';
 import { expectVisible } from '../support/screen-assertions';
 import { startTestSystem } from '../support/system-fixture';
 
-const fileCleanup = createCleanupStack();
-const cleanup = createCleanupStack();
-afterEach(cleanup.runAll);
-afterAll(fileCleanup.runAll);
-const stack = await startBrowserStack(fileCleanup);
+const { stack, cleanup, fileCleanup } = await setUpBrowserSuite();
 const system = await startTestSystem(fileCleanup, stack.hub);
 
 /** Deletes the origin's data while none of its pages is open. The secure store is in IndexedDB. */

@@ -2,9 +2,8 @@ import { createHash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FrameLocator, Page } from 'playwright-core';
-import { afterAll, afterEach, describe, expect, it } from 'vitest';
-import { startBrowserStack } from '../support/browser-stack';
-import { createCleanupStack } from '../support/cleanup-stack';
+import { describe, expect, it } from 'vitest';
+import { setUpBrowserSuite } from '../support/browser-suite';
 import { addRemoteApp, startPhoneGateway } from '../support/remote-servers/remote-app-fixture';
 import {
   openRemoteAppsScreen,
@@ -16,12 +15,7 @@ import { createSampleVideo } from '../support/sample-video';
 import { startTestSystem } from '../support/system-fixture';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
-const fileCleanup = createCleanupStack();
-const cleanup = createCleanupStack();
-afterEach(cleanup.runAll);
-afterAll(fileCleanup.runAll);
-
-const stack = await startBrowserStack(fileCleanup);
+const { stack, cleanup, fileCleanup } = await setUpBrowserSuite();
 const system = await startTestSystem(fileCleanup, stack.hub);
 const mediaDirectory = await createTemporaryDirectory(fileCleanup);
 await writeFile(join(mediaDirectory, 'film.webm'), await createSampleVideo(30));

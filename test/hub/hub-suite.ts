@@ -1,7 +1,6 @@
 import type { Access } from '@tuckloft/core/contract/models/membership';
 import pg from 'pg';
-import { afterAll, afterEach } from 'vitest';
-import { createCleanupStack } from '../support/cleanup-stack';
+import { setUpCleanupStacks } from '../support/cleanup-hooks';
 import { createEntryTree } from '../support/entry-tree';
 import { startTestHub, type TestAccount, type TestHubOptions } from '../support/hub-fixture';
 import {
@@ -34,10 +33,7 @@ export async function listAllPaths({ client }: TestAccount, spaceId: string): Pr
 
 /** Starts the one hub of a test file. What a test adds to `cleanup` ends with that test. */
 export async function setUpHubSuite(options?: TestHubOptions) {
-  const fileCleanup = createCleanupStack();
-  const cleanup = createCleanupStack();
-  afterEach(cleanup.runAll);
-  afterAll(fileCleanup.runAll);
+  const { cleanup, fileCleanup } = setUpCleanupStacks();
   const hub = await startTestHub(fileCleanup, options);
   const pairNode = (owner: TestAccount, nodeOptions?: ScriptedNodeOptions) =>
     pairScriptedNode(cleanup, hub.url, owner, nodeOptions);

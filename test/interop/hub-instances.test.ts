@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { RATE_LIMITS } from '@tuckloft/hub/rate-limits/rate-limiter';
-import { afterAll, afterEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { setUpCleanupStacks } from '../support/cleanup-hooks';
 import { createCleanupStack } from '../support/cleanup-stack';
 import { enqueueRandomFile, getTransfer, waitForTransfer } from '../support/device-actions';
 import { createTestHubClient, generateEmail, signInToHub } from '../support/hub-fixture';
@@ -14,10 +15,7 @@ import { connectScriptedNode, pairScriptedNode } from '../support/scripted-node'
 import { startTestSystem } from '../support/system-fixture';
 import { createTransferGate } from '../support/transfer-gate';
 
-const fileCleanup = createCleanupStack();
-const cleanup = createCleanupStack();
-afterEach(cleanup.runAll);
-afterAll(fileCleanup.runAll);
+const { cleanup, fileCleanup } = setUpCleanupStacks();
 const programs = await buildTestPrograms(fileCleanup);
 
 /** Starts Redis and two processes of the built hub on one database. */

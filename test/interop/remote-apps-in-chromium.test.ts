@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FrameLocator, Page } from 'playwright-core';
-import { afterAll, afterEach, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { startBrowserStack } from '../support/browser-stack';
-import { createCleanupStack } from '../support/cleanup-stack';
+import { setUpCleanupStacks } from '../support/cleanup-hooks';
 import { exportDevApp } from '../support/dev-app-export';
 import { startOpenSsh } from '../support/remote-servers/openssh';
 import { addRemoteApp, startPhoneGateway } from '../support/remote-servers/remote-app-fixture';
@@ -22,10 +22,7 @@ const TORRENT = Buffer.concat([
   Buffer.from('7:privatei1eee'),
 ]);
 
-const fileCleanup = createCleanupStack();
-const cleanup = createCleanupStack();
-afterEach(cleanup.runAll);
-afterAll(fileCleanup.runAll);
+const { cleanup, fileCleanup } = setUpCleanupStacks();
 await exportDevApp();
 const stack = toSameSiteStack(await startBrowserStack(fileCleanup));
 const system = await startTestSystem(fileCleanup, stack.hub);
@@ -34,13 +31,11 @@ const system = await startTestSystem(fileCleanup, stack.hub);
 async function uploadTorrent(page: Page | FrameLocator): Promise<string | null> {
   await expect.poll(() => page.locator('#download-dir').inputValue()).not.toBe('');
   await page.locator('#toolbar-open').click();
-  await page
-    .locator('#torrent_upload_file')
-    .setInputFiles({
-      name: 'manual.torrent',
-      mimeType: 'application/x-bittorrent',
-      buffer: TORRENT,
-    });
+  await page.locator('#torrent_upload_file').setInputFiles({
+    name: 'manual.torrent',
+    mimeType: 'application/x-bittorrent',
+    buffer: TORRENT,
+  });
   await page.locator('#upload_confirm_button').click();
   return page.locator('.torrent_name').textContent();
 }
