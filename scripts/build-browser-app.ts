@@ -10,15 +10,10 @@ import {
 export async function buildBrowserApp(distDirectory: string): Promise<void> {
   const outputDirectory = join(distDirectory, 'hub/public');
   const projectDirectory = join(REPOSITORY_DIRECTORY, 'browser');
-  await runExpo([
-    'export',
-    '--platform',
-    'web',
-    '--source-maps',
-    'external',
-    '--output-dir',
-    outputDirectory,
+  // Expo resolves the favicon's path against the working directory.
+  await runExpo(
+    ['export', '--platform', 'web', '--source-maps', 'external', '--output-dir', outputDirectory],
     projectDirectory,
-  ]);
+  );
   await cp(PUBLIC_SCRIPTS_DIRECTORY, outputDirectory, { recursive: true });
 }

@@ -62,6 +62,14 @@ async function downloadPhoto(app: AppDriver): Promise<Buffer> {
   return readFile(await (await download).path());
 }
 
+/** Includes the failed requests that `openApp` tolerates, such as one for a missing asset. */
+async function listConsoleErrors({ page }: AppDriver): Promise<string[]> {
+  const messages = await page.consoleMessages({ filter: 'all' });
+  return messages
+    .filter((message) => message.type() === 'error')
+    .map((message) => `${message.text()} (${message.location().url})`);
+}
+
 async function listBundledSources(): Promise<string[]> {
   const paths = await readdir(DIST_DIRECTORY, { recursive: true });
   const mapPaths = paths.filter(
@@ -90,6 +98,7 @@ it('completes sign-in, pairing, an upload and a download in the browser build', 
   // The hub must also serve the page at a screen's own address.
   await app.page.reload();
   expect(hashContent(await downloadPhoto(app))).toBe(hashContent(photo));
+  expect(await listConsoleErrors(app)).toEqual([]);
 });
 
 it('bundles code from the shipped workspaces only', async () => {
@@ -97,4 +106,8 @@ it('bundles code from the shipped workspaces only', async () => {
   const workspaces = new Set(sources.flatMap((path) => /^[./]*([a-z]+)\//.exec(path)?.[1] ?? []));
 
   expect([...workspaces].sort()).toEqual(['agent', 'app', 'browser', 'core', 'hub', 'vault']);
+});
+
+it('gives the browser build a favicon', async () => {
+  expect(await readdir(join(DIST_DIRECTORY, 'hub/public'))).toContain('favicon.ico');
 });

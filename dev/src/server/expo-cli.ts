@@ -24,15 +24,20 @@ export interface MetroOptions {
   environment?: NodeJS.ProcessEnv;
 }
 
-function spawnExpo(args: string[], environment: NodeJS.ProcessEnv = {}): ChildProcess {
+function spawnExpo(
+  args: string[],
+  environment: NodeJS.ProcessEnv = {},
+  workingDirectory?: string,
+): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
+    cwd: workingDirectory,
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
 
-export async function runExpo(args: string[]): Promise<void> {
-  const child = spawnExpo(args);
+export async function runExpo(args: string[], workingDirectory?: string): Promise<void> {
+  const child = spawnExpo(args, {}, workingDirectory);
   await once(child, 'exit');
   if (child.exitCode !== 0)
     throw new Error(`expo ${args.join(' ')} exited with code ${child.exitCode}`);
