@@ -3,7 +3,7 @@ import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { LocalFiles } from '@tuckloft/core/ports/local-files';
 import type { Logger } from '@tuckloft/core/ports/logger';
 import { createStore, del, get, set } from 'idb-keyval';
-import { createBrowserFileSource } from './read-stream';
+import { createBrowserFileSource } from './file-source';
 
 export interface PickedFileStore extends Pick<LocalFiles, 'openSource' | 'releaseSource'> {
   retainFile(file: File, relativePath: string): PickedFile;

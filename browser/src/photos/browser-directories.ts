@@ -3,7 +3,7 @@ import type { BackupDirectories } from '@tuckloft/core/ports/backup-directories'
 import type { BackupSource, SourceAsset } from '@tuckloft/core/ports/backup-source';
 import { getBaseName, splitPath } from '@tuckloft/core/rules/paths';
 import { createStore, entries, get, set, type UseStore } from 'idb-keyval';
-import { createBrowserFileSource } from '../files/read-stream';
+import { createBrowserFileSource } from '../files/file-source';
 
 const getFileRevision = (file: File) => `${file.size}:${file.lastModified}`;
 

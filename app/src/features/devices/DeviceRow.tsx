@@ -1,6 +1,7 @@
 import type { StorageNode } from '@tuckloft/core/contract/models/storage-node';
 import { StyleSheet, View } from 'react-native';
 import { DevicePicture } from '../../artwork/DevicePicture';
+import { joinDetails } from '../../format/join-details';
 import { Divider } from '../../kit/Divider';
 import { Icon } from '../../kit/Icon';
 import { ProgressBar } from '../../kit/ProgressBar';
@@ -42,7 +43,7 @@ export function DeviceRow({ node }: DeviceRowProps) {
             />
           </View>
           <Text variant="caption" color="muted" numberOfLines={2} isTabular>
-            {captionParts.filter(Boolean).join(' · ')}
+            {joinDetails(...captionParts)}
           </Text>
           <HealthLine node={node} />
           {node.health.indexing && (

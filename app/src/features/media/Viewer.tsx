@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { usePlatform } from '../../platform/use-platform';
 import { darkColors } from '../../theme/colors';
 import { useLayout } from '../../theme/use-layout';
-import { DetailsSheet } from './DetailsSheet';
+import { MediaDetailsSheet } from './MediaDetailsSheet';
 import { useViewerGestures } from './use-viewer-gestures';
 import type { ViewerAction, ViewerItem } from './viewer-item';
 import { ViewerControls } from './ViewerControls';
@@ -117,7 +117,7 @@ export function Viewer({
         </View>
       )}
       {areDetailsOpen && item && (
-        <DetailsSheet item={item} onClose={() => setAreDetailsOpen(false)} />
+        <MediaDetailsSheet item={item} onClose={() => setAreDetailsOpen(false)} />
       )}
     </>
   );

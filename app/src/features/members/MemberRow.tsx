@@ -3,6 +3,7 @@ import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import { useNow } from '../../account/use-now';
 import { Avatar } from '../../components/Avatar';
 import { formatRelativeTime } from '../../format/format-date';
+import { joinDetails } from '../../format/join-details';
 import { Icon } from '../../kit/Icon';
 import { ListRow } from '../../kit/ListRow';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -24,7 +25,7 @@ export function MemberRow({ grant }: MemberRowProps) {
   return (
     <ListRow
       title={grant.displayName}
-      detail={detailParts.filter(Boolean).join(' · ')}
+      detail={joinDetails(...detailParts)}
       leading={<Avatar name={grant.displayName} />}
       trailing={<Icon name="chevronRight" size={20} color="muted" />}
       onPress={() => openScreen('Member', { nodeId: grant.nodeId, grantId: grant.id })}

@@ -7,7 +7,7 @@ import type {
   TransferDirection,
   TransferSummary,
 } from '@tuckloft/core/transfers/transfer';
-import { joinDetails } from '../files/entries/describe-entry';
+import { joinDetails } from '../../format/join-details';
 
 const DIRECTION_LABELS: Record<TransferDirection, { pending: string; done: string }> = {
   upload: { pending: 'Upload to', done: 'Uploaded to' },

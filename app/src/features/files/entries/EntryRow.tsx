@@ -1,6 +1,7 @@
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import { StyleSheet, View } from 'react-native';
 import { formatDateTime } from '../../../format/format-date';
+import { joinDetails } from '../../../format/join-details';
 import { Divider } from '../../../kit/Divider';
 import { IconButton } from '../../../kit/IconButton';
 import { ListRow } from '../../../kit/ListRow';
@@ -8,7 +9,7 @@ import { getPressAnchor } from '../../../kit/menu/use-menu';
 import { SelectionMark } from '../../../kit/SelectionMark';
 import { Text } from '../../../kit/Text';
 import { sizes, spacing } from '../../../theme/metrics';
-import { describeEntry, joinDetails } from './describe-entry';
+import { describeEntry } from './describe-entry';
 import { getPressableProps, type EntryCellProps } from './entry-cell';
 import { EntryPicture } from './EntryPicture';
 

@@ -2,11 +2,8 @@ import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import { formatCount } from '@tuckloft/core/format/format-count';
 import { splitPath } from '@tuckloft/core/rules/paths';
 import { formatDate } from '../../../format/format-date';
+import { joinDetails } from '../../../format/join-details';
 import type { BrowserEntry } from '../browser/browser-source';
-
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** "2.4 MB · 7 Jan 2027" */
 export function describeEntry({ isFolder, sizeBytes, modifiedAt }: BrowserEntry): string {

@@ -1,17 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { SpaceLocation } from '@tuckloft/core/client/node-directory';
-import { formatBytes } from '@tuckloft/core/format/format-bytes';
-import { getBaseName, getParentPath } from '@tuckloft/core/rules/paths';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../../account/use-now';
 import { Button } from '../../../kit/Button';
 import { EmptyState } from '../../../kit/EmptyState';
 import { ErrorState } from '../../../kit/ErrorState';
-import { IconButton } from '../../../kit/IconButton';
-import { ListRow } from '../../../kit/ListRow';
 import { LoadingState } from '../../../kit/LoadingState';
 import { Screen } from '../../../kit/Screen';
-import { SelectionMark } from '../../../kit/SelectionMark';
 import { Text } from '../../../kit/Text';
 import { useToast } from '../../../kit/toast/use-toast';
 import type { ScreenProps } from '../../../navigation/screen-params';
@@ -21,11 +16,9 @@ import { getLocationLabel } from '../../spaces/space-selection';
 import { listActions } from '../actions/browser-action';
 import { getSelectionHeader } from '../browser/selection-header';
 import { useSelection } from '../browser/use-selection';
-import { joinDetails } from '../entries/describe-entry';
-import { EntryPicture } from '../entries/EntryPicture';
-import { ROW_PICTURE_SIZE, RowDivider } from '../entries/EntryRow';
+import { RowDivider } from '../entries/EntryRow';
 import { SpaceBanner } from '../SpaceBanner';
-import { describeExpiry } from './describe-expiry';
+import { TrashRow } from './TrashRow';
 import { useTrashChanges, useTrashListing, type TrashedFile } from './use-trash';
 
 export function TrashScreen({ route }: ScreenProps<'Trash'>) {
@@ -91,34 +84,14 @@ function SpaceTrash({ location }: { location: SpaceLocation }) {
   }
 
   function renderRow(file: TrashedFile) {
-    const isSelected = selection.selectedIds.has(file.id);
-    const isSelecting = selection.selectedItems.length > 0;
-    const folderName = getBaseName(getParentPath(file.path));
-    const restoreFile = () => void restoreFiles([file]).catch(showError);
     return (
-      <ListRow
-        role="checkbox"
-        aria-checked={isSelected}
-        title={file.name}
-        detail={joinDetails(
-          formatBytes(file.totalBytes),
-          describeExpiry(file.expiresAt, nowMs),
-          folderName && `From ${folderName}`,
-        )}
-        leading={<EntryPicture entry={file} size={ROW_PICTURE_SIZE} />}
-        trailing={isSelecting && <SelectionMark isSelected={isSelected} />}
-        actions={
-          !isSelecting && (
-            <IconButton
-              icon="restore"
-              color="accent"
-              label={`Restore ${file.name}`}
-              onPress={restoreFile}
-            />
-          )
-        }
-        isSelected={isSelected}
+      <TrashRow
+        file={file}
+        nowMs={nowMs}
+        isSelected={selection.selectedIds.has(file.id)}
+        isSelecting={selection.selectedItems.length > 0}
         onPress={() => selection.toggleItem(file)}
+        onRestore={() => void restoreFiles([file]).catch(showError)}
       />
     );
   }

@@ -9,7 +9,7 @@ import { usePlatform } from '../../../platform/use-platform';
 import { FileBrowser } from '../../files/browser/FileBrowser';
 import { showFolderScreen } from '../../files/browser/show-folder-screen';
 import { SessionFailure } from '../session/SessionFailure';
-import { SessionGate } from '../session/SessionGate';
+import { RemoteSessionGate } from '../session/RemoteSessionGate';
 import { createRemoteSource } from './remote-source';
 
 export function RemoteFilesScreen({ navigation, route }: ScreenProps<'RemoteFiles'>) {
@@ -26,7 +26,7 @@ export function RemoteFilesScreen({ navigation, route }: ScreenProps<'RemoteFile
   }
 
   return (
-    <SessionGate nodeId={nodeId} remoteAppId={remoteAppId}>
+    <RemoteSessionGate nodeId={nodeId} remoteAppId={remoteAppId}>
       {(session) => <RemoteFileBrowser session={session} path={path} onNavigate={showFolder} />}
     </SessionGate>
   );

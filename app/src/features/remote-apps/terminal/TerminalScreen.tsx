@@ -2,14 +2,14 @@ import { StatusBar } from 'expo-status-bar';
 import type { ScreenProps } from '../../../navigation/screen-params';
 import { ColorSchemeOverride } from '../../../theme/use-colors';
 import { CloseButton } from '../CloseButton';
-import { SessionGate } from '../session/SessionGate';
+import { RemoteSessionGate } from '../session/RemoteSessionGate';
 import { TerminalView } from './TerminalView';
 
 export function TerminalScreen({ route }: ScreenProps<'Terminal'>) {
   return (
     <ColorSchemeOverride value="dark">
       <StatusBar style="light" />
-      <SessionGate {...route.params} leading={<CloseButton />}>
+      <RemoteSessionGate {...route.params} leading={<CloseButton />}>
         {(session) => <TerminalView session={session} />}
       </SessionGate>
     </ColorSchemeOverride>

@@ -4,7 +4,7 @@ import type { ScreenProps } from '../../../navigation/screen-params';
 import { usePlatform } from '../../../platform/use-platform';
 import { CloseButton } from '../CloseButton';
 import { useRemoteApps } from '../remote-app-queries';
-import { SessionGate } from '../session/SessionGate';
+import { RemoteSessionGate } from '../session/RemoteSessionGate';
 import { WebAppView } from './WebAppView';
 
 export function WebAppScreen({ route }: ScreenProps<'WebApp'>) {
@@ -25,7 +25,7 @@ export function WebAppScreen({ route }: ScreenProps<'WebApp'>) {
     );
   }
   return (
-    <SessionGate nodeId={nodeId} remoteAppId={remoteAppId} leading={<CloseButton />}>
+    <RemoteSessionGate nodeId={nodeId} remoteAppId={remoteAppId} leading={<CloseButton />}>
       {(session) => <WebAppView session={session} appOrigin={appOrigin} />}
     </SessionGate>
   );

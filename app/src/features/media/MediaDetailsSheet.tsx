@@ -3,6 +3,7 @@ import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import { formatPlaybackTime } from '@tuckloft/core/format/format-duration';
 import { getParentPath } from '@tuckloft/core/rules/paths';
 import { useAccount } from '../../account/use-account';
+import { joinDetails } from '../../format/join-details';
 import { FormGroup } from '../../kit/FormGroup';
 import { FormRow } from '../../kit/FormRow';
 import { Sheet } from '../../kit/Sheet';
@@ -11,12 +12,12 @@ import { getLocationLabel } from '../spaces/space-selection';
 import { formatTakenAt } from './format-taken-at';
 import type { ViewerItem } from './viewer-item';
 
-interface DetailsSheetProps {
+interface MediaDetailsSheetProps {
   item: ViewerItem;
   onClose(): void;
 }
 
-export function DetailsSheet({ item, onClose }: DetailsSheetProps) {
+export function MediaDetailsSheet({ item, onClose }: MediaDetailsSheetProps) {
   const { getSpaceConnection } = useAccount();
   const { file } = item;
   const storedAt = useSpace(file?.spaceId);
@@ -63,11 +64,9 @@ export function DetailsSheet({ item, onClose }: DetailsSheetProps) {
 }
 
 function formatSize({ sizeBytes, file }: ViewerItem): string {
-  return [
+  return joinDetails(
     formatBytes(sizeBytes),
     file?.width && file.height && `${file.width} × ${file.height}`,
     file?.durationMs && formatPlaybackTime(file.durationMs),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

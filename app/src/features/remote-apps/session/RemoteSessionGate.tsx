@@ -8,7 +8,7 @@ import { MissingEntryState } from '../MissingEntryState';
 import { useRemoteApps, useRemoteSession } from '../remote-app-queries';
 import { SessionFailure } from './SessionFailure';
 
-interface SessionGateProps {
+interface RemoteSessionGateProps {
   nodeId: string;
   remoteAppId: string;
   /** Replaces the Back button while the gate shows its own screen. */
@@ -17,7 +17,12 @@ interface SessionGateProps {
 }
 
 /** Shows each connection state until the entry is connected, and then the screen that `children` returns. */
-export function SessionGate({ nodeId, remoteAppId, leading, children }: SessionGateProps) {
+export function RemoteSessionGate({
+  nodeId,
+  remoteAppId,
+  leading,
+  children,
+}: RemoteSessionGateProps) {
   const isOffline = useIsOffline();
   const list = useRemoteApps(nodeId);
   const remoteApp = list.data?.remoteApps.find(({ id }) => id === remoteAppId);
