@@ -1,8 +1,8 @@
-import { once } from 'node:events';
 import type { Account } from '@tuckloft/core/client/account';
 import type { Client } from '@tuckloft/core/client/client';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { formatRemotePath, getRemoteEntry, resolveRemotePath } from '../cli/remote-path';
+import { waitForStopSignal } from '../cli/stop-signal';
 import { toTerminalText } from '../cli/terminal-text';
 import { withAccount } from '../cli/with-account';
 import { startMountServer } from './mount-server';
@@ -14,7 +14,7 @@ function waitForShutdown(client: Client): Promise<unknown> {
   const signOut = new Promise((_resolve, reject) => {
     client.sessionStore.subscribe(() => reject(new TuckloftError('unauthorized')));
   });
-  return Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), signOut]);
+  return Promise.race([waitForStopSignal(), signOut]);
 }
 
 function refreshUsage({ nodes, logger }: Account): void {

@@ -6,6 +6,7 @@ import { displayNameSchema } from '@tuckloft/core/contract/models/fields';
 import { systemClock } from '@tuckloft/core/ports/clock';
 import { createPrivateDirectory, getHomeDirectory } from '../cli/home-directory';
 import { isSystemError } from '../cli/local/system-errors';
+import { waitForStopSignal } from '../cli/stop-signal';
 import { createThreadedHashing } from '../hashing/threaded-hashing';
 import { createMediaWorkerClient } from '../media/media-worker-client';
 import { openAgentLog } from './agent-log';
@@ -14,25 +15,12 @@ import { printEvents } from './print-events';
 import { startAgent } from './start-agent';
 import { startStatusFile } from './status-file';
 
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
-
 export interface ServeOptions {
   hub: string;
   storage: string;
   name?: string;
   host?: string;
   port?: number;
-}
-
-/** The listeners are removed after the first signal, so a second one ends the process at once. */
-function waitForStopSignal(): Promise<void> {
-  return new Promise((resolveStop) => {
-    function handleSignal() {
-      for (const signal of STOP_SIGNALS) process.off(signal, handleSignal);
-      resolveStop();
-    }
-    for (const signal of STOP_SIGNALS) process.on(signal, handleSignal);
-  });
 }
 
 export async function runServe({

@@ -2,10 +2,10 @@ import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import { timestampSchema } from '@tuckloft/core/contract/models/fields';
 import type { RemoteFile } from '@tuckloft/core/contract/node/remote-routes';
 import { sleep, type Clock } from '@tuckloft/core/ports/clock';
+import { getAvailableName } from '@tuckloft/core/rules/available-name';
 import {
   foldCase,
   getBaseName,
-  getNumberedName,
   getParentPath,
   joinPath,
   ROOT_PATH,
@@ -86,9 +86,7 @@ export function createRemoteFiles(
 
   async function findNumberedPath(parentPath: string, name: string): Promise<string> {
     const takenNames = await listTakenNames(parentPath);
-    let number = 2;
-    while (takenNames.has(foldCase(getNumberedName(name, number)))) number += 1;
-    return joinPath(parentPath, getNumberedName(name, number));
+    return joinPath(parentPath, getAvailableName(name, takenNames.add(foldCase(name))));
   }
 
   async function writeDirectly({ parentPath, name, sizeBytes, content }: NewRemoteFile) {

@@ -1,9 +1,9 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSink } from '@tuckloft/core/ports/local-files';
+import { getAvailableName } from '@tuckloft/core/rules/available-name';
 import { foldCase, getBaseName, splitPath } from '@tuckloft/core/rules/paths';
 import { Directory, File } from 'expo-file-system';
 import type { LimitFunction } from 'p-limit';
-import { getAvailableName } from '../../features/files/available-name';
 import { getDownloadDirectory } from './download-directory';
 import { deleteIfPresent, readFileStream, truncateFile, writeFileStream } from './file-streams';
 import { getPrivateDirectory } from './private-directory';

@@ -1,8 +1,8 @@
 import type { ContentSource } from '@tuckloft/core/gateway/content-gateway';
 import type { LocalFiles } from '@tuckloft/core/ports/local-files';
+import { getAvailableName } from '@tuckloft/core/rules/available-name';
 import { foldCase } from '@tuckloft/core/rules/paths';
 import { v4 as createUuid } from 'uuid';
-import { getAvailableName } from '../available-name';
 import type { BrowserEntry, BrowserSource, ForegroundTask } from '../browser/browser-source';
 import type { ArchiveItem } from '../file-platform';
 

@@ -1,4 +1,4 @@
-import { foldCase, getNumberedName } from '@tuckloft/core/rules/paths';
+import { foldCase, getNumberedName } from './paths';
 
 /** `takenNameKeys` holds results of `foldCase`. */
 export function getAvailableName(name: string, takenNameKeys: ReadonlySet<string>): string {
