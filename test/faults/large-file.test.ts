@@ -1,10 +1,11 @@
 import { readdirSync, statSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
 import { expect, it } from 'vitest';
 import { measureProcessUsage } from '../support/process-usage';
 import { buildTestPrograms, startBuiltSystem } from '../support/program-fixture';
-import { hashLocalFile, writeRandomFile } from '../support/random-file';
+import { writeRandomFile } from '../support/random-file';
 import { setUpSystemSuite } from '../support/system-suite';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 import { waitUntil } from '../support/wait-until';

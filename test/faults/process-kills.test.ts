@@ -2,6 +2,7 @@ import { randomBytes, randomInt } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
 import { iterateFiles } from '@tuckloft/core/file-index/file-pages';
 import type { FileSource } from '@tuckloft/core/ports/local-files';
 import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
@@ -11,7 +12,6 @@ import { expect, it } from 'vitest';
 import { startTestDevice } from '../support/client-fixture';
 import { createCleanupStack, type CleanupStack } from '../support/cleanup-stack';
 import { buildTestPrograms, startBuiltAgent, startBuiltHub } from '../support/program-fixture';
-import { hashLocalFile } from '../support/random-file';
 import { hashContent } from '../support/space-client';
 import { waitUntil } from '../support/wait-until';
 

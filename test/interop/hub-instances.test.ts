@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
 import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { RATE_LIMITS } from '@tuckloft/hub/rate-limits/rate-limiter';
@@ -9,7 +10,6 @@ import { createCleanupStack } from '../support/cleanup-stack';
 import { enqueueRandomFile, getTransfer, waitForTransfer } from '../support/device-actions';
 import { createTestHubClient, generateEmail, signInToHub } from '../support/hub-fixture';
 import { buildTestPrograms, startBuiltHub } from '../support/program-fixture';
-import { hashLocalFile } from '../support/random-file';
 import { startServerProcess } from '../support/remote-servers/server-process';
 import { connectScriptedNode, pairScriptedNode } from '../support/scripted-node';
 import { startTestSystem } from '../support/system-fixture';

@@ -1,8 +1,6 @@
 import { createCipheriv, randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
-export { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
-
 const ZERO_BLOCK = Buffer.alloc(4 * 1024 * 1024);
 
 /** An AES key stream is incompressible, and faster to produce than `randomBytes`. */

@@ -1,7 +1,7 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo, Socket } from 'node:net';
+import type { Socket } from 'node:net';
 import type { Clock } from '@tuckloft/core/ports/clock';
+import { serveOnLoopback } from '@tuckloft/dev/server/loopback-server';
 import { createProxyServer } from 'httpxy';
 import type { CleanupStack } from './cleanup-stack';
 
@@ -31,10 +31,7 @@ export async function startReverseProxy(cleanup: CleanupStack, target: string, c
     closeWhenIdle(socket);
     proxy.ws(request, socket, {}, head).catch(() => socket.destroy());
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  cleanup.add(() => {
-    for (const socket of upgradedSockets) socket.destroy();
-    server.close().closeAllConnections();
-  });
-  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, upgradedSockets };
+  const { port, close } = await serveOnLoopback(server);
+  cleanup.add(close);
+  return { url: `http://127.0.0.1:${port}`, upgradedSockets };
 }

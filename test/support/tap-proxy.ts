@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { pipeline, Transform } from 'node:stream';
+import { serveOnLoopback } from '@tuckloft/dev/server/loopback-server';
 import type { CleanupStack } from './cleanup-stack';
 
 type Direction = 'toTarget' | 'fromTarget';
@@ -13,7 +13,6 @@ export interface TapProxy {
 
 /** A TCP proxy on loopback whose traffic a test can read, alter or drop. */
 export async function startTapProxy(cleanup: CleanupStack, targetPort: number): Promise<TapProxy> {
-  const sockets: Socket[] = [];
   const createTap = (direction: Direction) =>
     new Transform({
       transform: (chunk: Buffer, _encoding, callback) =>
@@ -21,17 +20,13 @@ export async function startTapProxy(cleanup: CleanupStack, targetPort: number): 
     });
   const server = createServer({ noDelay: true }, (client) => {
     const target = connect({ host: '127.0.0.1', port: targetPort, noDelay: true });
-    sockets.push(client, target);
     // Either end may reset its socket, and `pipeline` then destroys the other.
     pipeline(client, createTap('toTarget'), target, createTap('fromTarget'), client, () => {});
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  cleanup.add(() => {
-    for (const socket of sockets) socket.destroy();
-    server.close();
-  });
+  const { port, close } = await serveOnLoopback(server);
+  cleanup.add(close);
   const proxy: TapProxy = {
-    port: (server.address() as AddressInfo).port,
+    port,
     transformChunk: (chunk) => chunk,
   };
   return proxy;

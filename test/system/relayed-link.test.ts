@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
+import { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
 import { HEARTBEAT_TICK_MS } from '@tuckloft/core/link/heartbeat';
 import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
 import { sleep } from '@tuckloft/core/ports/clock';
@@ -12,7 +13,6 @@ import {
   uploadText,
   waitForTransfer,
 } from '../support/device-actions';
-import { hashLocalFile } from '../support/random-file';
 import { skipRelayDelay } from '../support/relay-shortcut';
 import { PROXY_IDLE_TIMEOUT_MS, startReverseProxy } from '../support/reverse-proxy';
 import { createSpaceClient } from '../support/space-client';

@@ -1,5 +1,6 @@
 import { appendFile, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
 import { CHUNK_BYTES, RELAY_FALLBACK_MS } from '@tuckloft/core/rules/limits';
 import { describe, expect, it } from 'vitest';
 import {
@@ -11,7 +12,7 @@ import {
   waitForStoredFile,
   waitForTransfer,
 } from '../support/device-actions';
-import { hashLocalFile, writeRandomFile } from '../support/random-file';
+import { writeRandomFile } from '../support/random-file';
 import { startTestSystem } from '../support/system-fixture';
 import { setUpSystemSuite } from '../support/system-suite';
 import { createTransferGate } from '../support/transfer-gate';

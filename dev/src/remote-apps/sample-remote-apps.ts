@@ -3,7 +3,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { RemoteAppSettingsInput } from '@tuckloft/core/contract/models/remote-app';
 import type { HubClient } from '@tuckloft/core/hub-client/hub-client';
-import { SAMPLE_PASSWORD, SAMPLE_USERNAME } from './sample-server';
+import { SAMPLE_PASSWORD, SAMPLE_USERNAME } from './sample-credentials';
 import { generateHostKey, startSampleSshServer } from './sample-ssh-server';
 import { startSampleWebApp } from './sample-web-app';
 import { startSampleWebdavServer } from './sample-webdav-server';

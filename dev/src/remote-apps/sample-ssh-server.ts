@@ -1,12 +1,8 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { createServer } from 'node:net';
 import ssh2, { type AuthContext, type Session } from 'ssh2';
-import {
-  SAMPLE_PASSWORD,
-  SAMPLE_USERNAME,
-  serveOnLoopback,
-  type SampleServer,
-} from './sample-server';
+import { serveOnLoopback, type LoopbackServer } from '../server/loopback-server';
+import { SAMPLE_PASSWORD, SAMPLE_USERNAME } from './sample-credentials';
 import { serveSampleSftp } from './sample-sftp';
 import { runSampleShell } from './sample-shell';
 
@@ -17,7 +13,7 @@ interface SampleSshOptions {
   port?: number;
 }
 
-export interface SampleSshServer extends SampleServer {
+export interface SampleSshServer extends LoopbackServer {
   /** Every password that a client has sent, in order. */
   receivedPasswords: string[];
 }

@@ -1,5 +1,5 @@
 import { createServer } from 'node:http';
-import { serveOnLoopback, type SampleServer } from './sample-server';
+import { serveOnLoopback, type LoopbackServer } from '../server/loopback-server';
 
 const ROOM_NAMES = ['Kitchen', 'Living room', 'Hall', 'Bedroom', 'Study', 'Garden'];
 const STYLE = `
@@ -12,7 +12,7 @@ const STYLE = `
   button b { display: block; }`;
 
 /** A small home dashboard: a form post switches a light, and redirects back to the page. */
-export function startSampleWebApp(): Promise<SampleServer> {
+export function startSampleWebApp(): Promise<LoopbackServer> {
   const litRoomIndexes = new Set([0, 1]);
 
   function renderRoom(name: string, index: number): string {

@@ -1,6 +1,6 @@
 import { KeyObject, X509Certificate } from 'node:crypto';
 import { createServer } from 'node:https';
-import { serveOnLoopback } from '@tuckloft/dev/remote-apps/sample-server';
+import { serveOnLoopback } from '@tuckloft/dev/server/loopback-server';
 import { issueCertificate } from '@tuckloft/dev/stand-ins/test-store-certificates';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../../support/cleanup-stack';

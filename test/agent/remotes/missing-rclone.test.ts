@@ -1,6 +1,6 @@
 import { createServer } from 'node:net';
 import { isRcloneInstalled } from '@tuckloft/agent/remotes/smb/rclone-daemon';
-import { serveOnLoopback } from '@tuckloft/dev/remote-apps/sample-server';
+import { serveOnLoopback } from '@tuckloft/dev/server/loopback-server';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { createCleanupStack } from '../../support/cleanup-stack';
 import { createTarget, verifyTarget } from '../../support/remote-servers/remote-target';

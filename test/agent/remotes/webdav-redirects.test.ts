@@ -1,5 +1,5 @@
 import { createServer } from 'node:http';
-import { serveOnLoopback } from '@tuckloft/dev/remote-apps/sample-server';
+import { serveOnLoopback } from '@tuckloft/dev/server/loopback-server';
 import { afterEach, expect, it } from 'vitest';
 import { createCleanupStack } from '../../support/cleanup-stack';
 import {

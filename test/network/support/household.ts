@@ -1,8 +1,9 @@
 import { join } from 'node:path';
+import { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
 import type { CleanupStack } from '../../support/cleanup-stack';
 import { signInToHub } from '../../support/hub-fixture';
 import { createCommandLine, startBuiltAgent } from '../../support/program-fixture';
-import { hashLocalFile, writeRandomFile } from '../../support/random-file';
+import { writeRandomFile } from '../../support/random-file';
 import { startProgram } from '../../support/running-program';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
 import { getScriptCommand, HUB_URL, type Internet } from './internet';

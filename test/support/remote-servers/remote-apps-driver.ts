@@ -1,4 +1,4 @@
-import { SAMPLE_PASSWORD } from '@tuckloft/dev/remote-apps/sample-server';
+import { SAMPLE_PASSWORD } from '@tuckloft/dev/remote-apps/sample-credentials';
 import type { FrameLocator, Locator } from 'playwright-core';
 import { openApp, type AppDriver, type OpenAppOptions } from '../app-driver';
 import type { BrowserStack } from '../browser-stack';

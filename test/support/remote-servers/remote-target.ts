@@ -3,7 +3,7 @@ import { createRemoteConnector } from '@tuckloft/agent/remotes/remote-connector'
 import { remoteTargetSchema, type RemoteTarget } from '@tuckloft/core/contract/node/remote-routes';
 import { systemClock } from '@tuckloft/core/ports/clock';
 import { getUnconfirmedFingerprint } from '@tuckloft/core/remote-apps/remote-app-service';
-import { SAMPLE_PASSWORD, SAMPLE_USERNAME } from '@tuckloft/dev/remote-apps/sample-server';
+import { SAMPLE_PASSWORD, SAMPLE_USERNAME } from '@tuckloft/dev/remote-apps/sample-credentials';
 import type { RemoteClient } from '@tuckloft/vault/remotes/remote-connector';
 import { createRemoteFiles, type RemoteFiles } from '@tuckloft/vault/remotes/remote-files';
 import { requireService } from '@tuckloft/vault/remotes/remote-request-guards';

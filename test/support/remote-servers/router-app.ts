@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createServer, type IncomingMessage } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
-import { serveOnLoopback } from '@tuckloft/dev/remote-apps/sample-server';
+import { serveOnLoopback } from '@tuckloft/dev/server/loopback-server';
 import express from 'express';
 import { WebSocketServer } from 'ws';
 import type { CleanupStack } from '../cleanup-stack';

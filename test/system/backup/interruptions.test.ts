@@ -1,10 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { join } from 'node:path';
+import { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
 import { READ_TIMEOUT_MS } from '@tuckloft/core/backup/asset-reader';
 import { CHUNK_BYTES, RETRY_DELAYS_MS } from '@tuckloft/core/rules/limits';
 import { describe, expect, it } from 'vitest';
 import { openBackupPhone, PHOTO_DIRECTORY, type BackupPhone } from '../../support/backup-fixture';
-import { hashLocalFile } from '../../support/random-file';
 import { waitUntil } from '../../support/wait-until';
 import { setUpBackupSuite } from './backup-suite';
 

@@ -3,7 +3,7 @@ import { readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createRemoteAppService } from '@tuckloft/core/remote-apps/remote-app-service';
 import { createRemoteStorageClient } from '@tuckloft/core/remote-apps/remote-storage-client';
-import { SAMPLE_USERNAME } from '@tuckloft/dev/remote-apps/sample-server';
+import { SAMPLE_USERNAME } from '@tuckloft/dev/remote-apps/sample-credentials';
 import pg from 'pg';
 import { expect, it } from 'vitest';
 import {

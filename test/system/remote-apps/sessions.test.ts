@@ -5,8 +5,8 @@ import {
   getUnconfirmedFingerprint,
 } from '@tuckloft/core/remote-apps/remote-app-service';
 import { createRemoteStorageClient } from '@tuckloft/core/remote-apps/remote-storage-client';
-import { serveOnLoopback } from '@tuckloft/dev/remote-apps/sample-server';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
+import { serveOnLoopback } from '@tuckloft/dev/server/loopback-server';
 import { IDLE_TIMEOUT_MS } from '@tuckloft/vault/remotes/remote-sessions';
 import { describe, expect, it } from 'vitest';
 import type { TestDevice } from '../../support/client-fixture';

@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
 import type { RemoteTarget } from '@tuckloft/core/contract/node/remote-routes';
-import { SAMPLE_PASSWORD, SAMPLE_USERNAME } from '@tuckloft/dev/remote-apps/sample-server';
+import { SAMPLE_PASSWORD, SAMPLE_USERNAME } from '@tuckloft/dev/remote-apps/sample-credentials';
 import { describe, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
 import { startPhoneGateway } from '../../support/remote-servers/remote-app-fixture';

@@ -1,17 +1,14 @@
 import { once } from 'node:events';
 import type { AddressInfo, Server, Socket } from 'node:net';
 
-export const SAMPLE_USERNAME = 'family';
-export const SAMPLE_PASSWORD = 'sample-password';
-
-export interface SampleServer {
+export interface LoopbackServer {
   port: number;
-  /** Cuts every open connection, and keeps listening. */
+  /** Destroys every open connection, and keeps listening. */
   dropConnections(): void;
   close(): Promise<void>;
 }
 
-export async function serveOnLoopback(server: Server, port = 0): Promise<SampleServer> {
+export async function serveOnLoopback(server: Server, port = 0): Promise<LoopbackServer> {
   const sockets = new Set<Socket>();
   const dropConnections = () => sockets.forEach((socket) => socket.destroy());
   server.on('connection', (socket) => {
