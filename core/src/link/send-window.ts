@@ -68,7 +68,7 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
     if (writtenBytes - pingedBytes >= windowBytes / PINGS_PER_WINDOW) sendPing();
   }
 
-  function hasRoomFor(byteCount: number): boolean {
+  function hasCapacityFor(byteCount: number): boolean {
     const inFlightBytes = writtenBytes - acknowledgedBytes;
     if (byteCount <= SMALL_WRITE_BYTES)
       return inFlightBytes < windowBytes + SMALL_WRITE_MARGIN_BYTES;
@@ -78,7 +78,7 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
   function runPendingWrites(): void {
     pingIfDue();
     let nextWrite = pendingWrites.at(-1);
-    while (nextWrite && hasRoomFor(nextWrite.byteCount)) {
+    while (nextWrite && hasCapacityFor(nextWrite.byteCount)) {
       pendingWrites.pop();
       virtualTime = Math.max(virtualTime, nextWrite.finishTime);
       nextWrite.write();

@@ -52,7 +52,7 @@ export function createWriter(parts: WriterParts): Writer {
       await journal.finishRollback();
       const result = await operation();
       // The change is durable, so a failure to announce it must not be reported as its failure.
-      await publishChanges().catch((err: unknown) =>
+      await notifyChangeListeners().catch((err: unknown) =>
         logger.error({ err }, 'changes not announced'),
       );
       return result;
@@ -62,7 +62,7 @@ export function createWriter(parts: WriterParts): Writer {
     }
   }
 
-  async function publishChanges(): Promise<void> {
+  async function notifyChangeListeners(): Promise<void> {
     await usage.refresh();
     await outbox.deliverNewChanges();
   }

@@ -22,7 +22,7 @@ export function describeDirection({ direction, state }: Transfer, nodeName: stri
 }
 
 /** "12 MB/s · 40 s left", or nothing until a speed has been measured. */
-function describePace(remainingBytes: number, bytesPerSecond: number): string {
+function describeSpeed(remainingBytes: number, bytesPerSecond: number): string {
   if (bytesPerSecond <= 0) return '';
   const remainingMs = (remainingBytes / bytesPerSecond) * 1000;
   return joinDetails(formatSpeed(bytesPerSecond), `${formatDuration(remainingMs)} left`);
@@ -55,7 +55,9 @@ export function describeStatus(transfer: Transfer): string {
   const size = describeSize(transfer);
   const wait = describeWait(transfer);
   if (state === 'running' && !wait) {
-    return joinDetails(size, describePace(totalBytes - doneBytes, bytesPerSecond)) || 'In progress';
+    return (
+      joinDetails(size, describeSpeed(totalBytes - doneBytes, bytesPerSecond)) || 'In progress'
+    );
   }
   const labels = {
     queued: wait ?? 'Queued',
@@ -78,6 +80,6 @@ export function describeActivity({
   if (activeCount === 0) return '';
   return joinDetails(
     formatCount(activeCount, 'transfer'),
-    countByState.running > 0 && describePace(remainingBytes, bytesPerSecond),
+    countByState.running > 0 && describeSpeed(remainingBytes, bytesPerSecond),
   );
 }

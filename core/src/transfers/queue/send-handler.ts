@@ -63,7 +63,7 @@ export function createSendHandler(parts: {
       await getSpaceConnection(spaceId).call(route, { sendIds });
       return sendIds;
     });
-  const stoppers = {
+  const stopBatchers = {
     paused: createStopBatcher('POST /sends/pause'),
     cancelled: createStopBatcher('POST /sends/cancel'),
   };
@@ -123,7 +123,7 @@ export function createSendHandler(parts: {
       if (!job.isSubmitted || !nodes.findSpace(job.sourceSpaceId)) return;
       // A stop that overtook its submission would leave the send running. `runJob` reports a failure.
       await Promise.allSettled([pendingSubmissions.get(transfer.id) ?? Promise.resolve()]);
-      await stoppers[state](job.sourceSpaceId, transfer.id);
+      await stopBatchers[state](job.sourceSpaceId, transfer.id);
     },
   };
 }

@@ -30,7 +30,7 @@ export interface BrowserView {
   sortBy(field: SortField): void;
 }
 
-export function useBrowserView(path: string, canSearchRecursively: boolean): BrowserView {
+export function useBrowserView(path: string, canSearchFromRoot: boolean): BrowserView {
   const { clock } = useAccount();
   const preferences = usePreferencesStore();
   const { filesLayout: layout, filesSort: sort, filesOrder: order } = useStore(preferences);
@@ -50,13 +50,13 @@ export function useBrowserView(path: string, canSearchRecursively: boolean): Bro
 
   const query = useMemo(
     () => ({
-      path: search && canSearchRecursively ? ROOT_PATH : path,
+      path: search && canSearchFromRoot ? ROOT_PATH : path,
       category,
       search,
       sort,
       order,
     }),
-    [path, canSearchRecursively, category, search, sort, order],
+    [path, canSearchFromRoot, category, search, sort, order],
   );
 
   function sortBy(field: SortField) {

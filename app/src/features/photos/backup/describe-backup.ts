@@ -91,13 +91,13 @@ function isConnectivityWait(reason: WaitReason): boolean {
 }
 
 function describeProgress({ doneCount, totalCount, remainingMs }: PassProgress): BackupSummary {
-  const timeLeft = remainingMs === null ? '' : ` · about ${formatDuration(remainingMs)} left`;
+  const remainingTime = remainingMs === null ? '' : ` · about ${formatDuration(remainingMs)} left`;
   return {
     icon: 'backup',
     color: 'accent',
     title: 'Backing up',
     shortTitle: `${formatNumber(totalCount - doneCount)} left`,
-    detail: `${formatNumber(doneCount)} of ${formatNumber(totalCount)}${timeLeft}`,
+    detail: `${formatNumber(doneCount)} of ${formatNumber(totalCount)}${remainingTime}`,
   };
 }
 

@@ -35,7 +35,7 @@ export function useTimelineSelection(spaceId: string): TimelineSelection {
 
   return useMemo(() => {
     const items = [...(selected?.values() ?? [])];
-    const toggle = (toggledItems: TimelineItem[]) =>
+    const toggleSelection = (toggledItems: TimelineItem[]) =>
       setSelected((current) => toggleItems(current, toggledItems));
     return {
       isActive: selected !== null,
@@ -43,8 +43,9 @@ export function useTimelineSelection(spaceId: string): TimelineSelection {
       isSelected: ({ file }) => selected?.has(file.id) ?? false,
       isPeriodSelected: (period, itemCount) =>
         items.filter(({ localTime }) => localTime.startsWith(period)).length >= itemCount,
-      toggleItem: (item) => toggle([item]),
-      togglePeriod: (period) => void loadPeriod(database, spaceId, period).then(toggle, showError),
+      toggleItem: (item) => toggleSelection([item]),
+      togglePeriod: (period) =>
+        void loadPeriod(database, spaceId, period).then(toggleSelection, showError),
       startSelecting: () => setSelected(new Map()),
       stopSelecting: () => setSelected(null),
     };
