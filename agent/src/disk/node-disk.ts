@@ -14,7 +14,7 @@ import { openNodeFile, toDiskStat } from './node-file';
 import { toDiskVolume } from './volume';
 
 const MAX_BLOCKING_MS = 10;
-/** Virus scanners and search indexers hold a new file for a moment. */
+/** Virus scanners and search indexers briefly lock a new file. */
 const BUSY_RETRY_DELAYS_MS = [20, 100, 500];
 
 /** Synchronous, because a cached lstat takes microseconds and a worker thread costs far more. */

@@ -4,7 +4,7 @@ import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
 import { createNodeHasher } from '../adapters/hasher';
 import type { HashRequest, HashResponse } from './hash-protocol';
 
-/** The worker's entry lies beside this module, in the source tree and in the bundle alike. */
+/** The worker's entry is in the directory of this module, in the source tree and in the bundle alike. */
 const WORKER_URL = new URL(`./hash-worker${extname(import.meta.url)}`, import.meta.url);
 /** Below this size, the messages to the thread cost as much as the hashing. */
 export const MIN_THREADED_BYTES = 256 * 1024;

@@ -24,7 +24,7 @@ export interface Flow {
  * and still leaves only a short queue in front of a keystroke or a thumbnail.
  */
 export interface SendWindow {
-  /** Calls `write` once the window has room. Streams share the window by fair queueing. */
+  /** Calls `write` once the window has capacity. Streams share the window by fair queueing. */
   scheduleWrite(flow: Flow, byteCount: number, write: () => void): Promise<void>;
   /** The largest write that suits the current window. */
   getWriteBytes(): number;

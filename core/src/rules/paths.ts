@@ -70,7 +70,7 @@ export function foldCase(nameOrPath: string): string {
   return nameOrPath.normalize('NFC').toLowerCase().replaceAll('ς', 'σ');
 }
 
-/** True when `path` is `ancestorPath` or lies below it. */
+/** True when `path` is `ancestorPath` or its descendant. */
 export function isWithinPath(path: string, ancestorPath: string): boolean {
   return (
     ancestorPath === ROOT_PATH || `${foldCase(path)}/`.startsWith(`${foldCase(ancestorPath)}/`)

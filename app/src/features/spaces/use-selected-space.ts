@@ -31,7 +31,7 @@ export function useSelectedSpace(tab: keyof typeof PREFERENCE_KEYS): SelectedSpa
     [preferences, key],
   );
 
-  // The default is remembered too, so that a node added later does not silently take its place.
+  // The default is remembered too, so that a node added later does not silently replace it.
   const defaultSpaceId = selectedSpaceId === null ? selection?.space.id : undefined;
   useEffect(() => {
     if (defaultSpaceId && preferences.getState()[key] === null) selectSpace(defaultSpaceId);
