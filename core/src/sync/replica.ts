@@ -21,7 +21,6 @@ const replicaSpaceSchema = z.object({
   /** The next snapshot page to fetch. Null once the space is complete. */
   snapshotCursor: z.string().nullable(),
 });
-export type ReplicaSpace = z.infer<typeof replicaSpaceSchema>;
 
 const positionSchema = z.object({ seq: z.int(), spaces: z.array(replicaSpaceSchema) });
 type Position = z.infer<typeof positionSchema>;
