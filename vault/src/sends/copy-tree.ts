@@ -8,6 +8,7 @@ import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import { iterateFiles } from '@tuckloft/core/file-index/file-pages';
 import type { NodeConnection } from '@tuckloft/core/link/node-connection';
 import { getBaseName, joinPath } from '@tuckloft/core/rules/paths';
+import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
 import { throwIfAborted } from '@tuckloft/core/transfers/abort';
 import { runConcurrently } from '@tuckloft/core/transfers/run-concurrently';
 import { UPLOAD_WINDOW_SIZE, type Uploader } from '@tuckloft/core/transfers/upload';
@@ -104,7 +105,7 @@ async function copyFile(
 export async function copyTree(context: VaultContext, attempt: SendAttempt): Promise<void> {
   const { send, connection, signal } = attempt;
   const items = await listTreeItems(context, send);
-  send.status.totalBytes = items.reduce((sum, item) => sum + item.sizeBytes, 0);
+  send.status.totalBytes = sumSizeBytes(items);
   send.status.doneBytes = 0;
   const fileErrors: TuckloftError[] = [];
   await runConcurrently(items, UPLOAD_WINDOW_SIZE, async (item) => {
