@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { registerBackupCommand } from './backup/backup-command';
 import { registerClientCommands } from './cli/client-commands';
-import { describeError, hasSystemCode } from './cli/local/system-errors';
+import { describeError, hasSystemCode } from './disk/system-errors';
 import { toTerminalText } from './cli/terminal-text';
 import { AGENT_VERSION } from './cli/version';
 import { registerServeCommand, registerStatusCommand } from './serve/serve-commands';

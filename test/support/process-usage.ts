@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { hasSystemCode } from '@tuckloft/agent/cli/local/system-errors';
+import { hasSystemCode } from '@tuckloft/agent/disk/system-errors';
 
 const SAMPLE_INTERVAL_MS = 100;
 const CLOCK_TICKS_PER_SECOND = 100;

@@ -6,7 +6,7 @@ import { getCategory } from '@tuckloft/core/rules/categories';
 import { ROOT_PATH } from '@tuckloft/core/rules/paths';
 import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
 import { createFileSource } from '../cli/local/file-source';
-import { ignoreMissingPath } from '../cli/local/system-errors';
+import { ignoreMissingPath } from '../disk/system-errors';
 import { walkSource } from '../cli/local/walk-source';
 
 const PAGE_SIZE = 1_000;

@@ -10,7 +10,7 @@ import {
 } from '@tuckloft/core/transfers/retries';
 import { runConcurrently } from '@tuckloft/core/transfers/run-concurrently';
 import { UPLOAD_WINDOW_SIZE } from '@tuckloft/core/transfers/upload';
-import { describeError } from './local/system-errors';
+import { describeError } from '../disk/system-errors';
 import { startProgressBar } from './progress-bar';
 import { toTerminalText } from './terminal-text';
 

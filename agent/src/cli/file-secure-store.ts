@@ -3,8 +3,8 @@ import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { SecureStore } from '@tuckloft/core/ports/secure-store';
 import { createPrivateDirectory } from './home-directory';
-import { flushDirectory } from './local/flush-directory';
-import { ignoreMissingPath } from './local/system-errors';
+import { flushDirectory } from '../disk/flush-directory';
+import { ignoreMissingPath } from '../disk/system-errors';
 
 /** Keeps each item in a file that only the current user can read. Writes are atomic and durable. */
 export function createFileSecureStore(directory: string): SecureStore {

@@ -1,5 +1,5 @@
 import { TuckloftError, type ErrorCode } from '@tuckloft/core/contract/errors';
-import { hasSystemCode, isSystemError } from '../cli/local/system-errors';
+import { hasSystemCode, isSystemError } from './system-errors';
 
 const ERROR_CODES_BY_SYSTEM_CODE: Record<string, ErrorCode> = {
   ENOENT: 'not_found',

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import express, { type RequestHandler, type Response } from 'express';
 import createWebDavApp from 'nephele';
-import { describeError, hasSystemCode } from '../cli/local/system-errors';
+import { describeError, hasSystemCode } from '../disk/system-errors';
 import { createDriveAdapter } from './drive-adapter';
 import type { MountState } from './drive-resource';
 import { parseDrivePath } from './drive-url';

@@ -3,7 +3,7 @@ import type { Logger } from '@tuckloft/core/ports/logger';
 import { redactPaths, serializeError } from '@tuckloft/core/rules/log-redaction';
 import { pino } from 'pino';
 import { createStream } from 'rotating-file-stream';
-import { describeError } from '../cli/local/system-errors';
+import { describeError } from '../disk/system-errors';
 
 const ROTATED_FILE_COUNT = 4;
 

@@ -5,7 +5,7 @@ import { parseInput, TuckloftError } from '@tuckloft/core/contract/errors';
 import { displayNameSchema } from '@tuckloft/core/contract/models/fields';
 import { systemClock } from '@tuckloft/core/ports/clock';
 import { createPrivateDirectory, getHomeDirectory } from '../cli/home-directory';
-import { isSystemError } from '../cli/local/system-errors';
+import { isSystemError } from '../disk/system-errors';
 import { waitForStopSignal } from '../cli/stop-signal';
 import { createThreadedHashing } from '../hashing/threaded-hashing';
 import { createMediaWorkerClient } from '../media/media-worker-client';

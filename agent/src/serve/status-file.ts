@@ -5,7 +5,7 @@ import { createBackgroundTask } from '@tuckloft/vault/background-task';
 import type { Vault } from '@tuckloft/vault/create-vault';
 import { parseJson } from '@tuckloft/vault/disk/disk-files';
 import { z } from 'zod';
-import { hasSystemCode, ignoreMissingPath } from '../cli/local/system-errors';
+import { hasSystemCode, ignoreMissingPath } from '../disk/system-errors';
 
 const RETRY_DELAY_MS = 60_000;
 

@@ -3,7 +3,7 @@ import type { Account } from '@tuckloft/core/client/account';
 import type { Client } from '@tuckloft/core/client/client';
 import { normalizeHubUrl } from '@tuckloft/core/client/hub-url';
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
-import { describeError } from '../local/system-errors';
+import { describeError } from '../../disk/system-errors';
 import { withAccount, withClient } from '../with-account';
 
 export interface LoginOptions {

@@ -14,8 +14,8 @@ import {
 import { createBatcher } from '@tuckloft/core/transfers/batcher';
 import { toDiskName } from '@tuckloft/vault/disk/disk-names';
 import { createFileSource, readLocalFile } from './file-source';
-import { flushDirectory } from './flush-directory';
-import { hasSystemCode, ignoreMissingPath } from './system-errors';
+import { flushDirectory } from '../../disk/flush-directory';
+import { hasSystemCode, ignoreMissingPath } from '../../disk/system-errors';
 import { writeContent } from './write-content';
 
 const NAME_RULES = process.platform === 'win32' ? 'windows' : 'posix';

@@ -5,7 +5,7 @@ import type { FileSource } from '@tuckloft/core/ports/local-files';
 import { hashStream, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { readAhead } from '@tuckloft/core/streams/read-ahead';
 import { createNodeHasher } from '../../adapters/hasher';
-import { describeError } from './system-errors';
+import { describeError } from '../../disk/system-errors';
 
 const BLOCK_BYTES = 1024 * 1024;
 // Only content goes through the thread pool. For metadata, the handoff costs more than the call.
