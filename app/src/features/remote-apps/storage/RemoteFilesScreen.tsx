@@ -28,7 +28,7 @@ export function RemoteFilesScreen({ navigation, route }: ScreenProps<'RemoteFile
   return (
     <RemoteSessionGate nodeId={nodeId} remoteAppId={remoteAppId}>
       {(session) => <RemoteFileBrowser session={session} path={path} onNavigate={showFolder} />}
-    </SessionGate>
+    </RemoteSessionGate>
   );
 }
 

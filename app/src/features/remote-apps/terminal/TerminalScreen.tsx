@@ -11,7 +11,7 @@ export function TerminalScreen({ route }: ScreenProps<'Terminal'>) {
       <StatusBar style="light" />
       <RemoteSessionGate {...route.params} leading={<CloseButton />}>
         {(session) => <TerminalView session={session} />}
-      </SessionGate>
+      </RemoteSessionGate>
     </ColorSchemeOverride>
   );
 }

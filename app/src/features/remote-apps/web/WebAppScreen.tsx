@@ -27,6 +27,6 @@ export function WebAppScreen({ route }: ScreenProps<'WebApp'>) {
   return (
     <RemoteSessionGate nodeId={nodeId} remoteAppId={remoteAppId} leading={<CloseButton />}>
       {(session) => <WebAppView session={session} appOrigin={appOrigin} />}
-    </SessionGate>
+    </RemoteSessionGate>
   );
 }
