@@ -45,6 +45,8 @@ async function hashChange(
   const [movedFile] = change.fileId
     ? []
     : await listFilesWithSameInode(services, folder.spaceId, change.entry);
+  // The listing saw one of the node's own files before its commit.
+  if (movedFile?.parentId === folder.id && movedFile.diskName === change.entry.name) return null;
   // A copied or remounted disk has new inodes, so a file that is still in place has not moved.
   if (movedFile && !(await statEntry(services, movedFile))) {
     return { ...change, contentHash: movedFile.contentHash };
@@ -119,6 +121,8 @@ export async function indexFiles(
   signal: AbortSignal,
 ): Promise<void> {
   const { disk, index, writer } = services;
+  // Waits for a running commit, so that its files are not hashed as another program's.
+  await writer.runExclusive(async () => {});
   const limit = pLimit(HASH_CONCURRENCY);
   const hashedChanges = await awaitAll(
     changes.map((change) => limit(() => hashChange(services, listedFolder, change, signal))),
