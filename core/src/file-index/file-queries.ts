@@ -27,7 +27,7 @@ export async function findFileById(
   return row ? fromFileRow(row) : null;
 }
 
-export async function findFileByPath(
+async function findFileByPath(
   database: SqlDatabase,
   spaceId: string,
   path: string,

@@ -15,8 +15,6 @@ export interface PreviewRecord {
   sizeBytes: number;
 }
 
-export type PreviewIndex = Awaited<ReturnType<typeof openPreviewIndex>>;
-
 /** Records the size and last use of each cached preview. */
 export async function openPreviewIndex(database: SqlDatabase) {
   await migrateDatabase(database, 'previews', MIGRATIONS);
