@@ -1,6 +1,6 @@
+import { createBatcher } from '../async/batcher';
 import type { HashLookup } from '../contract/node/catalog-routes';
 import { MAX_BATCH_SIZE } from '../rules/limits';
-import { createBatcher } from '../transfers/batcher';
 import type { LedgerAsset } from './asset-ledger';
 import type { BackupContext } from './backup-context';
 import type { ItemOutcome } from './item-ledger';

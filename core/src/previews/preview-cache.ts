@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createBatcher } from '../async/batcher';
 import type { Account } from '../client/account';
 import type { FileEntry } from '../contract/models/file-entry';
 import { MAX_PREVIEW_BYTES, type PreviewSize } from '../contract/node/media-routes';
@@ -8,7 +9,6 @@ import { openSavedValue } from '../database/saved-value';
 import type { PreviewHandle, PreviewStore } from '../ports/preview-store';
 import { MAX_BATCH_SIZE } from '../rules/limits';
 import { collectBytes } from '../streams/byte-stream';
-import { createBatcher } from '../transfers/batcher';
 import { openPreviewIndex } from './preview-index';
 
 const DEFAULT_LIMIT_BYTES = 500_000_000;

@@ -1,5 +1,6 @@
 import { fromString } from 'uint8arrays';
 import { v4 as formatUuid } from 'uuid';
+import { createBatcher } from '../async/batcher';
 import { fromErrorBody, hasErrorCode, TuckloftError } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
 import {
@@ -15,7 +16,6 @@ import { MAX_BATCH_SIZE } from '../rules/limits';
 import { normalizePath } from '../rules/paths';
 import { decodeJsonLines } from '../streams/json-lines';
 import { rejectOnAbort } from '../link/cancellation';
-import { createBatcher } from './batcher';
 import { createStreamLimiter } from './stream-limiter';
 import type { Upload, Uploader, UploadOptions, UploadResult } from './upload';
 import { createUploadBody, hashPinnedSource, type PinnedSource } from './upload-body';

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { lstatSync, renameSync, utimesSync } from 'node:fs';
 import { lstat, mkdir, rm } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
+import { createBatcher } from '@tuckloft/core/async/batcher';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSink, LocalFiles } from '@tuckloft/core/ports/local-files';
 import {
@@ -11,7 +12,6 @@ import {
   normalizePath,
   ROOT_PATH,
 } from '@tuckloft/core/rules/paths';
-import { createBatcher } from '@tuckloft/core/transfers/batcher';
 import { toDiskName } from '@tuckloft/vault/disk/disk-names';
 import { createFileSource, readLocalFile } from './file-source';
 import { flushDirectory } from '../../disk/flush-directory';

@@ -1,3 +1,4 @@
+import { createBatcher } from '../../async/batcher';
 import type { NodeDirectory } from '../../client/node-directory';
 import { fromErrorBody, TuckloftError } from '../../contract/errors';
 import type { SendStatus } from '../../contract/node/send-routes';
@@ -7,7 +8,6 @@ import { MAX_BATCH_SIZE } from '../../rules/limits';
 import { rejectOnAbort } from '../../link/cancellation';
 import type { ConnectionManager } from '../../routing/connection-manager';
 import { throwIfAborted } from '../abort';
-import { createBatcher } from '../batcher';
 import { canReachNode, PROBE_INTERVAL_MS } from './outage-tracker';
 import type { JobAttempt, JobHandler, SendJob, TransferRecord } from './transfer-job';
 
