@@ -1,10 +1,7 @@
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
-import { runExpo } from '@tuckloft/dev/server/expo-cli';
-import {
-  PUBLIC_SCRIPTS_DIRECTORY,
-  REPOSITORY_DIRECTORY,
-} from '@tuckloft/dev/server/repository-paths';
+import { runExpo } from './expo-cli';
+import { PUBLIC_SCRIPTS_DIRECTORY, REPOSITORY_DIRECTORY } from './repository-paths';
 
 /** Builds the browser app into `hub/public` below `distDirectory`, where the hub serves it from. */
 export async function buildBrowserApp(distDirectory: string): Promise<void> {

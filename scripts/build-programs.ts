@@ -1,8 +1,8 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { REPOSITORY_DIRECTORY } from '@tuckloft/dev/server/repository-paths';
 import { build } from 'esbuild';
 import { copyPackages } from './copy-packages';
+import { REPOSITORY_DIRECTORY } from './repository-paths';
 
 /** These load a native, WebAssembly or JSON file from their own directory, so they cannot be bundled. */
 const AGENT_EXTERNAL_PACKAGES = [

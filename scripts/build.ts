@@ -1,6 +1,6 @@
-import { DIST_DIRECTORY } from '@tuckloft/dev/server/repository-paths';
 import { buildBrowserApp } from './build-browser-app';
 import { buildPrograms } from './build-programs';
+import { DIST_DIRECTORY } from './repository-paths';
 
 await buildPrograms(DIST_DIRECTORY);
 await buildBrowserApp(DIST_DIRECTORY);

@@ -2,13 +2,9 @@
 import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { runExpo } from '@tuckloft/dev/server/expo-cli';
-import {
-  CACHE_DIRECTORY,
-  DIST_DIRECTORY,
-  REPOSITORY_DIRECTORY,
-} from '@tuckloft/dev/server/repository-paths';
 import { TEST_LOGIN_EMAIL } from '@tuckloft/dev/server/test-login';
+import { runExpo } from './expo-cli';
+import { CACHE_DIRECTORY, DIST_DIRECTORY, REPOSITORY_DIRECTORY } from './repository-paths';
 
 const UNSHIPPED_SOURCE_PATTERN = /^(dev|test|bench)\//;
 

@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { cp, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { runExpo } from '@tuckloft/dev/server/expo-cli';
-import { CACHE_DIRECTORY, REPOSITORY_DIRECTORY } from '@tuckloft/dev/server/repository-paths';
+import { runExpo } from './expo-cli';
+import { CACHE_DIRECTORY, REPOSITORY_DIRECTORY } from './repository-paths';
 
 const PROJECT_DIRECTORY = join(CACHE_DIRECTORY, 'phone-projects');
 

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { cp, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
-import { REPOSITORY_DIRECTORY } from '@tuckloft/dev/server/repository-paths';
+import { REPOSITORY_DIRECTORY } from './repository-paths';
 
 /** Needed only while a package installs. */
 const INSTALL_TIME_PACKAGES = ['prebuild-install', 'nan', 'buildcheck'];

@@ -2,11 +2,8 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import {
-  PUBLIC_SCRIPTS_DIRECTORY,
-  REPOSITORY_DIRECTORY,
-} from '@tuckloft/dev/server/repository-paths';
 import { build } from 'esbuild';
+import { PUBLIC_SCRIPTS_DIRECTORY, REPOSITORY_DIRECTORY } from './repository-paths';
 
 /** Entry point, and the name under which the browser app loads its bundle. */
 const PUBLIC_SCRIPTS = {

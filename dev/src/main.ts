@@ -1,6 +1,7 @@
 // Entry of `npm run dev`.
 import { join } from 'node:path';
 import { pino } from 'pino';
+import { DEV_APP_DIRECTORY, REPOSITORY_DIRECTORY } from '../../scripts/repository-paths';
 import { startSampleRemoteApps } from './remote-apps/sample-remote-apps';
 import { DEV_DATA_DIRECTORY, prepareDevDatabase, prepareSampleGallery } from './server/dev-data';
 import { startDevHub } from './server/dev-hub';
@@ -8,9 +9,8 @@ import { startDevNodes } from './server/dev-nodes';
 import { parseDevOptions, type DevOptions } from './server/dev-options';
 import { startDevServer } from './server/dev-server';
 import { findLatestSignInCode } from './server/dev-state';
-import { buildWebBundle, startMetro } from './server/expo-cli';
 import { choosePort, findFreePort } from './server/free-port';
-import { DEV_APP_DIRECTORY, REPOSITORY_DIRECTORY } from './server/repository-paths';
+import { buildWebBundle, startMetro } from './server/metro';
 import { prepareSampleAccount } from './server/sample-account';
 import { TEST_LOGIN_EMAIL } from './server/test-login';
 

@@ -6,9 +6,9 @@ import {
   MIN_THREADED_BYTES,
 } from '@tuckloft/agent/hashing/threaded-hashing';
 import type { CreateHasher } from '@tuckloft/core/ports/hashing';
-import { REPOSITORY_DIRECTORY } from '@tuckloft/dev/server/repository-paths';
 import { build } from 'esbuild';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { REPOSITORY_DIRECTORY } from '../../scripts/repository-paths';
 import { createCleanupStack } from '../support/cleanup-stack';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 

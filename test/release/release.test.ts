@@ -1,8 +1,8 @@
 import { cp, readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { renderSamplePhoto } from '@tuckloft/dev/samples/sample-photo';
-import { DIST_DIRECTORY } from '@tuckloft/dev/server/repository-paths';
 import { afterEach, expect, it } from 'vitest';
+import { DIST_DIRECTORY } from '../../scripts/repository-paths';
 import { openApp, type AppDriver } from '../support/app-driver';
 import { launchChromium } from '../support/chromium';
 import { createCleanupStack } from '../support/cleanup-stack';

@@ -4,9 +4,9 @@ import { mkdir, rm } from 'node:fs/promises';
 import { userInfo } from 'node:os';
 import { join } from 'node:path';
 import dayjs from 'dayjs';
+import { REPOSITORY_DIRECTORY } from '../../../scripts/repository-paths';
 import { writeSampleGallery } from '../samples/sample-gallery';
 import { dropDatabase, ensureDatabase } from './postgres';
-import { REPOSITORY_DIRECTORY } from './repository-paths';
 
 export const DEV_DATA_DIRECTORY = join(REPOSITORY_DIRECTORY, '.dev-data');
 

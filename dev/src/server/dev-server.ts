@@ -3,11 +3,11 @@ import { createServer, type Server } from 'node:http';
 import type { Socket } from 'node:net';
 import express, { type Express, type RequestHandler } from 'express';
 import { createProxyServer } from 'httpxy';
+import { PUBLIC_SCRIPTS_DIRECTORY } from '../../../scripts/repository-paths';
 import type { TestStore } from '../stand-ins/test-store';
 import { devPurchaseSchema, type DevState } from './dev-api-contract';
 import { DEV_HOSTNAMES } from './dev-origins';
 import { createGalleryRouter } from './gallery-routes';
-import { PUBLIC_SCRIPTS_DIRECTORY } from './repository-paths';
 
 export interface DevServerOptions {
   port: number;
