@@ -1,3 +1,4 @@
+import { deferRejection } from '@tuckloft/core/async/defer-rejection';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 import type { ByteRange } from '@tuckloft/vault/remotes/remote-connector';
 import type { Stats } from 'ssh2';
@@ -56,9 +57,7 @@ export async function writeSftpFile(
 
 /** Appends `request`. When the queue is full, removes and returns its oldest request. */
 function enqueueRequest<Result>(queue: Promise<Result>[], request: Promise<Result>) {
-  // The failure surfaces when the request is awaited in its turn.
-  request.catch(() => undefined);
-  queue.push(request);
+  queue.push(deferRejection(request));
   return queue.length >= MAX_PENDING_REQUEST_COUNT ? queue.shift() : undefined;
 }
 
