@@ -16,6 +16,7 @@ import {
   takeDiskSnapshot,
   uploadAlbum,
 } from '../../support/mirror-fixture';
+import { createSpaceClient } from '../../support/space-client';
 import { setUpSystemSuite } from '../../support/system-suite';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
 
@@ -66,6 +67,15 @@ describe('a mass deletion', () => {
 
     await expect.poll(getHeldCount).toBe(0);
     expect(await readSpaceTree(source, space.spaceId)).toEqual(albumTree);
+  });
+
+  it('keeps a file whose content another space gains', async () => {
+    const { source, space, syncCopy, readCopy, albumTree } = await startWithDeletedAlbum();
+
+    await createSpaceClient(space.connection, source.sharedSpaceId).uploadFile('/0.txt', '0.txt');
+    await syncCopy();
+
+    expect(await readCopy()).toEqual(albumTree);
   });
 
   it('is no longer held once it is restored from the trash', async () => {

@@ -9,6 +9,7 @@ import {
 } from '../../catalog/stored-file';
 import { fetchContent } from '../peer-content';
 import type { CopySync } from './copy-sync';
+import { listLostHashes } from './deletion-policy';
 import {
   planFetchedContent,
   planFolder,
@@ -44,13 +45,17 @@ async function claimFileId(sync: CopySync, entry: MirroredFile): Promise<StoredF
 }
 
 /** Finds the content under an id that the source dropped, as in a move to another space. */
-async function findUnlistedHolder(sync: CopySync, contentHash: string): Promise<StoredFile | null> {
+async function findUnlistedHolder(sync: CopySync, entry: MirroredFile): Promise<StoredFile | null> {
   const [row] = await sync.database.queryRows<StoredFileRow>(
-    `SELECT * FROM files WHERE contentHash = ? AND ${IN_SPACES_SQL} AND ${UNLISTED_SQL} LIMIT 1`,
-    [contentHash, JSON.stringify(sync.spaceIds)],
+    `SELECT * FROM files WHERE contentHash = ? AND ${IN_SPACES_SQL} AND ${UNLISTED_SQL}
+       AND (spaceId = ? OR id NOT IN (SELECT id FROM held_deletions)) LIMIT 1`,
+    [entry.contentHash, JSON.stringify(sync.spaceIds), entry.spaceId],
   );
   const file = row && fromStoredFileRow(row);
-  return file && (await isIntact(sync, file)) ? file : null;
+  if (!file || !(await isIntact(sync, file))) return null;
+  if (file.spaceId === entry.spaceId) return file;
+  // Content that another space lost is about to be held for that space.
+  return (await listLostHashes(sync, file.spaceId, [file])).size === 0 ? file : null;
 }
 
 /** Runs `commit`, and once more after freeing the name of `entry` if that was taken. */
@@ -80,7 +85,7 @@ export async function applyEntry(sync: CopySync, entry: MirroredFile): Promise<v
       runTransaction((transaction) => planFolder(transaction, entry)),
     );
   }
-  const unlistedHolder = current ? null : await findUnlistedHolder(sync, entry.contentHash);
+  const unlistedHolder = current ? null : await findUnlistedHolder(sync, entry);
   const holder = hasContent ? current : unlistedHolder;
   if (holder) {
     return commitAtName(sync, entry, () =>

@@ -18,7 +18,7 @@ export interface DeletionPolicy {
   resetWindow(spaceId: string): void;
 }
 
-async function listLostHashes(
+export async function listLostHashes(
   { getPeerConnection, source, signal }: CopySync,
   spaceId: string,
   files: UnlistedFile[],
