@@ -40,13 +40,25 @@ export const FILE_COLUMNS = [
   'isCompanion',
 ] as const satisfies readonly (keyof FileRow)[];
 
+/** Names each field, because adding fields to a spread object is several times slower. */
 export function toFileRow(file: FileEntry): FileRow {
   return {
-    ...file,
+    id: file.id,
+    spaceId: file.spaceId,
+    parentId: file.parentId,
+    path: file.path,
     pathKey: foldCase(file.path),
+    name: file.name,
     nameKey: foldCase(file.name),
     sortKey: getNameSortKey(file.name),
     isFolder: file.isFolder ? 1 : 0,
+    sizeBytes: file.sizeBytes,
+    mimeType: file.mimeType,
+    category: file.category,
+    contentHash: file.contentHash,
+    version: file.version,
+    modifiedAt: file.modifiedAt,
+    modifiedByDevice: file.modifiedByDevice,
     takenAt: file.takenAt ?? null,
     width: file.width ?? null,
     height: file.height ?? null,
