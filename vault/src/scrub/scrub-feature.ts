@@ -2,6 +2,7 @@ import { timestampSchema } from '@tuckloft/core/contract/models/fields';
 import type { scrubRoutes } from '@tuckloft/core/contract/node/scrub-routes';
 import { openSavedValue } from '@tuckloft/core/database/saved-value';
 import { getTimestamp } from '@tuckloft/core/ports/clock';
+import { DAY_MS, HOUR_MS } from '@tuckloft/core/rules/durations';
 import { z } from 'zod';
 import { createBackgroundTask } from '../background-task';
 import type { NodeReporter } from '../hub/node-report';
@@ -11,9 +12,9 @@ import { listDamagedFiles } from './damaged-files';
 import { repairDamagedFiles } from './repair-files';
 import { runScrubPass } from './scrub-pass';
 
-export const SCRUB_INTERVAL_MS = 30 * 24 * 60 * 60_000;
+export const SCRUB_INTERVAL_MS = 30 * DAY_MS;
 /** A timer stands still while a computer sleeps, so the due time is compared at this interval. */
-const DUE_CHECK_INTERVAL_MS = 60 * 60_000;
+const DUE_CHECK_INTERVAL_MS = HOUR_MS;
 const RETRY_DELAY_MS = 5 * 60_000;
 
 const scrubStateSchema = z.object({

@@ -1,9 +1,10 @@
 import type { StorageNode } from '@tuckloft/core/contract/models/storage-node';
 import { formatCount } from '@tuckloft/core/format/format-count';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { formatRelativeTime } from '../../format/format-date';
 
 /** A mirror that sleeps overnight is normal, so a shorter lag raises no warning. */
-const MAX_COPY_LAG_MS = 24 * 60 * 60_000;
+const MAX_COPY_LAG_MS = DAY_MS;
 
 type NodeCondition = Pick<StorageNode, 'name' | 'health' | 'isReadOnly' | 'mirrorNodeId'>;
 

@@ -1,4 +1,5 @@
 import { splitIntoBatches } from '@tuckloft/core/async/split-into-batches';
+import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { MAX_BATCH_SIZE } from '@tuckloft/core/rules/limits';
 import type { StoredFile } from '../../catalog/stored-file';
 import type { CopySync } from './copy-sync';
@@ -8,7 +9,7 @@ const MIN_MASS_DELETION_COUNT = 10;
 /** From this count, a deletion is a mass deletion in a space of any size. */
 const MAX_FOLLOWED_DELETION_COUNT = 200;
 /** Deletions within this time count as one, so that a slow mass deletion is held too. */
-const DELETION_WINDOW_MS = 24 * 60 * 60_000;
+const DELETION_WINDOW_MS = DAY_MS;
 
 export type UnlistedFile = Pick<StoredFile, 'id' | 'contentHash' | 'userId'>;
 
