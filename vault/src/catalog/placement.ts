@@ -42,12 +42,13 @@ export async function chooseLocation(
       name,
       toDiskName(name, fileId, transaction.nameRules),
     );
-    const occupant = await findPlannedFile(transaction, folder.spaceId, location.path);
-    if (occupant && occupant.id !== fileId) continue;
+    const existingEntry = await findPlannedFile(transaction, folder.spaceId, location.path);
+    if (existingEntry && existingEntry.id !== fileId) continue;
     const aliasedFile = await transaction.index.findAliasedFile(folder, location.diskName);
     if (aliasedFile && aliasedFile.id !== fileId) continue;
     // On a case-insensitive disk, a change of letter case finds the file itself at its new path.
-    if (occupant && foldCase(occupant.diskName) === foldCase(location.diskName)) return location;
+    if (existingEntry && foldCase(existingEntry.diskName) === foldCase(location.diskName))
+      return location;
     if (!(await transaction.disk.stat(joinPath(folder.diskPath, location.diskName))))
       return location;
   }

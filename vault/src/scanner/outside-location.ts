@@ -28,8 +28,9 @@ export async function chooseOutsideLocation(
         getMaxNameBytes(folder.path),
       );
       const location = toLocation(folder, fileId, name, entry.name);
-      const occupant = await findPlannedFile(transaction, folder.spaceId, location.path);
-      if (!occupant || occupant.id === fileId || occupant.id === replacedFile?.id) return location;
+      const existingEntry = await findPlannedFile(transaction, folder.spaceId, location.path);
+      if (!existingEntry || existingEntry.id === fileId || existingEntry.id === replacedFile?.id)
+        return location;
     }
   } catch (error) {
     if (hasErrorCode(error, 'invalid_name', 'invalid_path')) return null;

@@ -7,7 +7,7 @@ import { COPIES_DIRECTORY } from './layout';
 import { createMarkerSpace, type Marker, type MarkerSpace } from './marker';
 import { updateMarker } from './update-marker';
 
-async function isVacant(disk: Disk, path: string): Promise<boolean> {
+async function isPathUnused(disk: Disk, path: string): Promise<boolean> {
   const stat = await disk.stat(path);
   return !stat || (stat.kind === 'directory' && (await disk.listDirectory(path)).length === 0);
 }
@@ -15,7 +15,7 @@ async function isVacant(disk: Disk, path: string): Promise<boolean> {
 /** Removes `contentPath` and its ancestors below and including `Copies`, as far as they are empty. */
 export async function removeEmptyCopyDirectories(disk: Disk, contentPath: string): Promise<void> {
   let path = contentPath;
-  while (isWithinPath(path, COPIES_DIRECTORY) && (await isVacant(disk, path))) {
+  while (isWithinPath(path, COPIES_DIRECTORY) && (await isPathUnused(disk, path))) {
     await disk.remove(path);
     path = getParentPath(path);
   }
@@ -34,7 +34,7 @@ async function dropUnusedSpace(
   const { disk, storage } = services;
   for (const space of storage.getMarker().spaces) {
     if (space.source || listedIds.has(space.id) || space.ownerEmail !== copy.ownerEmail) continue;
-    if (!(await isJournalEmpty(disk, space)) || !(await isVacant(disk, space.contentPath)))
+    if (!(await isJournalEmpty(disk, space)) || !(await isPathUnused(disk, space.contentPath)))
       continue;
     await updateMarker(services, (marker) => ({
       ...marker,
@@ -48,7 +48,9 @@ async function dropUnusedSpace(
 async function reserveAdoptedPath(services: StorageServices, copy: MarkerSpace): Promise<string> {
   const otherSpaces = services.storage.getMarker().spaces.filter(({ id }) => id !== copy.id);
   const { contentPath } = createMarkerSpace(copy, otherSpaces);
-  const adoptedPath = (await isVacant(services.disk, contentPath)) ? contentPath : copy.contentPath;
+  const adoptedPath = (await isPathUnused(services.disk, contentPath))
+    ? contentPath
+    : copy.contentPath;
   await updateMarker(services, (marker) => replaceSpace(marker, { ...copy, adoptedPath }));
   return adoptedPath;
 }
@@ -56,7 +58,7 @@ async function reserveAdoptedPath(services: StorageServices, copy: MarkerSpace):
 async function moveDirectory(disk: Disk, fromPath: string, toPath: string): Promise<void> {
   if (fromPath === toPath || !(await disk.stat(fromPath))) return;
   await createDirectories(disk, getParentPath(toPath));
-  if (await isVacant(disk, toPath)) await disk.remove(toPath);
+  if (await isPathUnused(disk, toPath)) await disk.remove(toPath);
   await disk.rename(fromPath, toPath);
   await disk.flushDirectory(getParentPath(toPath));
   await disk.flushDirectory(getParentPath(fromPath));

@@ -114,14 +114,13 @@ export function createMarkerSpace(
   basePath = '',
 ): MarkerSpace {
   // Windows rules apply everywhere, so that the disk can move between systems.
-  const personName = toDiskName(
+  const userName = toDiskName(
     (space.ownerEmail ?? space.id).replaceAll('/', '_'),
     space.id,
     'windows',
   );
   const path =
-    basePath +
-    (space.kind === 'shared' ? SHARED_DIRECTORY : joinPath(PRIVATE_DIRECTORY, personName));
+    basePath + (space.kind === 'shared' ? SHARED_DIRECTORY : joinPath(PRIVATE_DIRECTORY, userName));
   const isTaken = otherSpaces.some(({ contentPath }) => contentPath === path);
   // A space that was given a new id keeps the metadata directory of its old one.
   const metadataPath = joinPath(SPACES_DIRECTORY, space.id);

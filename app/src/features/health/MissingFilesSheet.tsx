@@ -30,7 +30,7 @@ export function MissingFilesSheet({ node, onClose }: MissingFilesSheetProps) {
     );
   }
 
-  async function confirmForgetting() {
+  async function confirmRemoval() {
     const secondCopyNote =
       countCopies(node) === 2 ? ' You can then put back what the second copy has.' : '';
     const isConfirmed = await dialogs.confirm({
@@ -55,7 +55,7 @@ export function MissingFilesSheet({ node, onClose }: MissingFilesSheetProps) {
         label="Forget missing files"
         isLoading={pendingDecision === 'forget'}
         isDisabled={request.isPending}
-        onPress={() => void confirmForgetting()}
+        onPress={() => void confirmRemoval()}
       />
     </>
   );

@@ -15,7 +15,7 @@ import {
   planFolder,
   planKnownContent,
   planNewIds,
-  planVacate,
+  planPathRelease,
 } from './entry-plans';
 import { IN_SPACES_SQL, UNLISTED_SQL } from './source-listing';
 
@@ -45,7 +45,10 @@ async function claimFileId(sync: CopySync, entry: MirroredFile): Promise<StoredF
 }
 
 /** Finds the content under an id that the source dropped, as in a move to another space. */
-async function findUnlistedHolder(sync: CopySync, entry: MirroredFile): Promise<StoredFile | null> {
+async function findUnlistedEntryAtPath(
+  sync: CopySync,
+  entry: MirroredFile,
+): Promise<StoredFile | null> {
   const [row] = await sync.database.queryRows<StoredFileRow>(
     `SELECT * FROM files WHERE contentHash = ? AND ${IN_SPACES_SQL} AND ${UNLISTED_SQL}
        AND (spaceId = ? OR id NOT IN (SELECT id FROM held_deletions)) LIMIT 1`,
@@ -68,7 +71,7 @@ async function commitAtName(
     await commit();
   } catch (error) {
     if (!hasErrorCode(error, 'conflict')) throw error;
-    await writer.runTransaction((transaction) => planVacate(transaction, entry));
+    await writer.runTransaction((transaction) => planPathRelease(transaction, entry));
     await commit();
   }
 }
@@ -85,7 +88,7 @@ export async function applyEntry(sync: CopySync, entry: MirroredFile): Promise<v
       runTransaction((transaction) => planFolder(transaction, entry)),
     );
   }
-  const unlistedHolder = current ? null : await findUnlistedHolder(sync, entry);
+  const unlistedHolder = current ? null : await findUnlistedEntryAtPath(sync, entry);
   const holder = hasContent ? current : unlistedHolder;
   if (holder) {
     return commitAtName(sync, entry, () =>

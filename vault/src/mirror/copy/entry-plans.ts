@@ -37,20 +37,30 @@ export function toStoredFile(
 }
 
 /** Gives a numbered name to whatever has the name of `entry`, in the index or only on the disk. */
-export async function planVacate(transaction: Transaction, entry: MirroredFile): Promise<void> {
+export async function planPathRelease(
+  transaction: Transaction,
+  entry: MirroredFile,
+): Promise<void> {
   const { index, disk, nameRules } = transaction;
   const folder = await prepareParent(transaction, entry);
-  const occupant = await index.findFileByPath(entry.spaceId, joinPath(folder.path, entry.name));
-  if (occupant?.id === entry.id) return;
-  const diskName = occupant?.diskName ?? toDiskName(entry.name, entry.id, nameRules);
+  const existingEntry = await index.findFileByPath(
+    entry.spaceId,
+    joinPath(folder.path, entry.name),
+  );
+  if (existingEntry?.id === entry.id) return;
+  const diskName = existingEntry?.diskName ?? toDiskName(entry.name, entry.id, nameRules);
   const fromPath = joinPath(folder.diskPath, diskName);
   const location = await chooseLocation(transaction, folder, entry.name, createFileId());
   if (await disk.stat(fromPath)) {
     const toPath = joinPath(folder.diskPath, location.diskName);
     transaction.steps.push({ type: 'rename', fromPath, toPath });
   }
-  if (!occupant) return;
-  addMoveRecord(transaction, { ...occupant, ...location, id: occupant.id }, occupant.path);
+  if (!existingEntry) return;
+  addMoveRecord(
+    transaction,
+    { ...existingEntry, ...location, id: existingEntry.id },
+    existingEntry.path,
+  );
 }
 
 /** Gives new ids to an entry and its descendants, so that the source's entry can take its id. */

@@ -59,9 +59,9 @@ export async function loadMirrorStatus(
     status: INITIAL_STATUS,
   };
 
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   const saveStatus = () =>
-    runSerially(() => stateStore.setItem(STATUS_STORE_KEY, JSON.stringify(state)));
+    runExclusive(() => stateStore.setItem(STATUS_STORE_KEY, JSON.stringify(state)));
 
   function publishStatus(): void {
     const targetNodeId = access.getState().accessList?.mirrorTarget?.nodeId ?? null;

@@ -28,13 +28,13 @@ export function MirrorChoiceGroup({ node }: MirrorChoiceGroupProps) {
   const candidates = useNodes().nodes.filter((each) => each.id !== node.id && canKeepCopy(each));
 
   async function confirmChoice(mirror: StorageNode) {
-    const roomWarning =
+    const capacityWarning =
       getFreeBytes(mirror) < node.usedBytes
         ? ` It has only ${formatBytes(getFreeBytes(mirror))} free, so the copy may not finish.`
         : '';
     const isConfirmed = await dialogs.confirm({
       title: `Keep a second copy on ${mirror.name}?`,
-      message: `It receives everyone’s files from ${node.name}, about ${formatBytes(node.usedBytes)}.${roomWarning}`,
+      message: `It receives everyone’s files from ${node.name}, about ${formatBytes(node.usedBytes)}.${capacityWarning}`,
       confirmLabel: 'Start copying',
     });
     if (isConfirmed) await updateNode.mutateAsync({ mirrorNodeId: mirror.id });
