@@ -5,7 +5,7 @@ import type { StorageServices } from '../storage-services';
 
 export interface MirrorServices extends StorageServices {
   getPeerConnection(peer: PeerNode): Promise<NodeConnection>;
-  /** A repair and a sync may want the same content, and must not write one file together. */
+  /** A repair and a sync may request the same content, and must not write one file together. */
   activeFetchPaths: Set<string>;
 }
 
