@@ -120,8 +120,6 @@ export async function startMirroredSystem(
   };
 }
 
-export type MirroredSystem = Awaited<ReturnType<typeof startMirroredSystem>>;
-
 /** Uploads `fileCount` different files into `/Album`. */
 export async function uploadAlbum(space: SpaceClient, fileCount: number): Promise<FileEntry> {
   const names = Array.from({ length: fileCount }, (_value, index) => `${index}.txt`);
