@@ -1,7 +1,7 @@
 import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createBackgroundTask } from '@tuckloft/core/async/background-task';
 import { nodeReportSchema } from '@tuckloft/core/contract/models/node-status';
-import { createBackgroundTask } from '@tuckloft/vault/background-task';
 import type { Vault } from '@tuckloft/vault/create-vault';
 import { parseJson } from '@tuckloft/vault/disk/disk-files';
 import { z } from 'zod';

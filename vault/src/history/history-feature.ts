@@ -1,8 +1,8 @@
+import { createBackgroundTask } from '@tuckloft/core/async/background-task';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { historyRoutes } from '@tuckloft/core/contract/node/history-routes';
 import { getTimestamp } from '@tuckloft/core/ports/clock';
 import { HOUR_MS } from '@tuckloft/core/rules/durations';
-import { createBackgroundTask } from '../background-task';
 import { toFileEntry } from '../catalog/stored-file';
 import { createReserve } from '../storage/reserve';
 import type { StorageServices } from '../storage-services';

@@ -1,3 +1,4 @@
+import { createBackgroundTask } from '@tuckloft/core/async/background-task';
 import type { HubMethods } from '@tuckloft/core/contract/control/hub-methods';
 import type { NodeMethods } from '@tuckloft/core/contract/control/node-methods';
 import { toErrorBody, TuckloftError } from '@tuckloft/core/contract/errors';
@@ -11,7 +12,6 @@ import { formatPairingLink } from '@tuckloft/core/rules/pairing-link';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccessStore } from '../access/access-store';
-import { createBackgroundTask } from '../background-task';
 import type { VaultContext } from '../vault-context';
 import { authenticateNode, type AuthenticationParts } from './authenticate-node';
 import { openControlSocket } from './control-socket';

@@ -1,8 +1,8 @@
+import { createBackgroundTask, type BackgroundTask } from '@tuckloft/core/async/background-task';
 import { hasErrorCode } from '@tuckloft/core/contract/errors';
 import type { AccessList } from '@tuckloft/core/contract/models/access-list';
 import { ACCESS_LEASE_MS, CODE_LIFETIME_MS } from '@tuckloft/core/rules/limits';
 import type { AccessStore } from '../access/access-store';
-import { createBackgroundTask, type BackgroundTask } from '../background-task';
 import type { StorageServices } from '../storage-services';
 import type { VaultContext } from '../vault-context';
 import type { NodeReporter } from './node-report';

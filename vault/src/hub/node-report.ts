@@ -1,7 +1,7 @@
+import { createBackgroundTask } from '@tuckloft/core/async/background-task';
 import type { AccessList } from '@tuckloft/core/contract/models/access-list';
 import type { NodeHealth, NodeReport } from '@tuckloft/core/contract/models/node-status';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createBackgroundTask } from '../background-task';
 import type { ScannerState } from '../scanner/scanner';
 import { countDamagedFiles } from '../scrub/damaged-files';
 import { FREE_SPACE_MARGIN_BYTES } from '../storage/reserve';

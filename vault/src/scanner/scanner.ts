@@ -1,8 +1,8 @@
+import { createBackgroundTask } from '@tuckloft/core/async/background-task';
 import type { NodeHealth } from '@tuckloft/core/contract/models/node-status';
 import type { FileChange } from '@tuckloft/core/contract/models/sync-event';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createBackgroundTask } from '../background-task';
 import type { StorageServices } from '../storage-services';
 import type { StorageFeature } from '../vault-context';
 import type { FolderReference } from './folder-diff';

@@ -1,5 +1,5 @@
+import { createBackgroundTask } from '@tuckloft/core/async/background-task';
 import pLimit from 'p-limit';
-import { createBackgroundTask } from '../background-task';
 import { deleteUnknownSpaces, migrateIndex } from '../catalog/index-schema';
 import { createDirectories } from '../disk/disk-files';
 import type { StorageServices } from '../storage-services';

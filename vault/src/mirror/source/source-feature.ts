@@ -1,10 +1,10 @@
+import { createBackgroundTask } from '@tuckloft/core/async/background-task';
 import { toErrorBody, TuckloftError } from '@tuckloft/core/contract/errors';
 import type { PeerNode } from '@tuckloft/core/contract/models/access-list';
 import type { mirrorSourceRoutes } from '@tuckloft/core/contract/node/mirror-routes';
 import { getTimestamp } from '@tuckloft/core/ports/clock';
 import type { NetworkMonitor } from '@tuckloft/core/ports/network-monitor';
 import type { StoreApi } from 'zustand/vanilla';
-import { createBackgroundTask } from '../../background-task';
 import type { ScannerState } from '../../scanner/scanner';
 import type { StorageFeature } from '../../vault-context';
 import { authorizeSpacePeer, type MirrorServices } from '../mirror-peers';

@@ -1,5 +1,5 @@
-import type { CancelTimer, Clock } from '@tuckloft/core/ports/clock';
-import type { Logger } from '@tuckloft/core/ports/logger';
+import type { CancelTimer, Clock } from '../ports/clock';
+import type { Logger } from '../ports/logger';
 
 /** Work that runs on request, never twice at once, and again after a failure. */
 export interface BackgroundTask {
