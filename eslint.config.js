@@ -20,7 +20,8 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.recommendedTypeChecked],
-    languageOptions: { parserOptions: { projectService: true } },
+    // One program per workspace would load the shared packages many times and exhaust the heap.
+    languageOptions: { parserOptions: { project: '.eslint/tsconfig.node.json' } },
     rules: {
       eqeqeq: 'error',
       // Ports are asynchronous, and some of their implementations have nothing to await.
@@ -34,7 +35,8 @@ export default defineConfig(
     },
   },
   {
-    files: ['{app,browser,dev/app}/**/*.{ts,tsx}'],
+    files: ['{app,browser,dev/app,test/phone}/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { project: '.eslint/tsconfig.expo.json' } },
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
