@@ -88,11 +88,11 @@ export async function applyEntry(sync: CopySync, entry: MirroredFile): Promise<v
       runTransaction((transaction) => planFolder(transaction, entry)),
     );
   }
-  const unlistedHolder = current ? null : await findUnlistedEntryAtPath(sync, entry);
-  const holder = hasContent ? current : unlistedHolder;
-  if (holder) {
+  const unlistedEntry = current ? null : await findUnlistedEntryAtPath(sync, entry);
+  const contentEntry = hasContent ? current : unlistedEntry;
+  if (contentEntry) {
     return commitAtName(sync, entry, () =>
-      runTransaction((transaction) => planKnownContent(transaction, entry, holder.id)),
+      runTransaction((transaction) => planKnownContent(transaction, entry, contentEntry.id)),
     );
   }
   const runPlan = current ? runTransaction : runGrouped;

@@ -31,8 +31,10 @@ function checkNotServed({ access }: StorageServices, spaceId: string): void {
 /** A source may continue the copy of a node that it replaced, but never take a space that is in use. */
 function checkSpaceIsFree(services: StorageServices, source: PeerNode, spaceId: string): void {
   checkNotServed(services, spaceId);
-  const holder = services.storage.listCopiedSpaces().find(({ id }) => id === spaceId)?.source;
-  if (holder?.nodeId !== source.nodeId && isActiveSource(services, holder?.nodeId)) {
+  const currentSource = services.storage
+    .listCopiedSpaces()
+    .find(({ id }) => id === spaceId)?.source;
+  if (currentSource?.nodeId !== source.nodeId && isActiveSource(services, currentSource?.nodeId)) {
     throw new TuckloftError('forbidden');
   }
 }

@@ -105,21 +105,21 @@ export async function planFolder(transaction: Transaction, entry: MirroredFile):
   else addRecord(transaction, 'create', placedFolder);
 }
 
-/** Gives `entry` the bytes that the copy already has as `holderId`, which may be its own id. */
+/** Gives `entry` the bytes that the copy already has as `contentEntryId`, which may be its own id. */
 export async function planKnownContent(
   transaction: Transaction,
   entry: MirroredFile,
-  holderId: string,
+  contentEntryId: string,
 ): Promise<void> {
-  const holder = await transaction.index.findFile(holderId);
-  if (holder?.contentHash !== entry.contentHash || holder.damagedHash !== null) {
+  const contentEntry = await transaction.index.findFile(contentEntryId);
+  if (contentEntry?.contentHash !== entry.contentHash || contentEntry.damagedHash !== null) {
     throw new TuckloftError('conflict');
   }
   const { location, diskPath: toPath } = await prepareDestination(transaction, entry);
-  const fromPath = await transaction.index.getDiskPath(holder);
+  const fromPath = await transaction.index.getDiskPath(contentEntry);
   if (fromPath !== toPath) transaction.steps.push({ type: 'rename', fromPath, toPath });
-  const stat = { modifiedAtMs: holder.diskModifiedAtMs, inode: holder.inode };
-  if (holder.id !== entry.id) addRecord(transaction, 'lose', holder);
+  const stat = { modifiedAtMs: contentEntry.diskModifiedAtMs, inode: contentEntry.inode };
+  if (contentEntry.id !== entry.id) addRecord(transaction, 'lose', contentEntry);
   addRecord(transaction, 'update', toStoredFile({ ...entry, ...location }, stat));
 }
 
