@@ -35,7 +35,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{app,browser,dev/app,test/phone}/**/*.{ts,tsx}'],
+    files: ['{app,browser,dev/app,test/app,test/phone}/**/*.{ts,tsx}'],
     languageOptions: { parserOptions: { project: '.eslint/tsconfig.expo.json' } },
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },

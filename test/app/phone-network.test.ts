@@ -57,8 +57,8 @@ it('refuses to decrypt an altered record', () => {
 it('hashes content that arrives in parts', async () => {
   const hasher = await createPhoneHasher();
 
-  hasher.update(CONTENT.subarray(0, 1000));
-  hasher.update(CONTENT.subarray(1000));
+  await hasher.update(CONTENT.subarray(0, 1000));
+  await hasher.update(CONTENT.subarray(1000));
 
   expect(hasher.digestHex()).toBe(createHash('sha256').update(CONTENT).digest('hex'));
 });
