@@ -7,6 +7,9 @@ import { nodeBase64 } from './base64';
 
 /** Only a peer that acknowledges bytes without reading them can make this much queue up. */
 export const MAX_QUEUED_BYTES = 8 * MAX_WINDOW_BYTES;
+/** Large messages reuse their buffers, because V8 runs a full collection per 32 MB of new ones. */
+const MIN_POOLED_BYTES = 256 * 1024;
+const MAX_FREE_BUFFERS = 8;
 
 function forwardEvents(socket: WebSocket, events: SocketEvents<Buffer | string>): void {
   socket.on('open', () => events.onOpen());
@@ -24,10 +27,26 @@ export function createWebSocketPipe(socket: WebSocket, events: PipeEvents): Byte
     onMessage: (message) => events.onMessage(codec.decodeMessage(message)),
   });
   if (socket.readyState === WebSocket.OPEN) queueMicrotask(() => events.onOpen());
+  const freeBuffers: Buffer[] = [];
+
+  function sendMessage(bytes: Uint8Array, onSent?: () => void): void {
+    if (socket.bufferedAmount > MAX_QUEUED_BYTES) socket.terminate();
+    else socket.send(codec.encodeMessage(bytes), onSent);
+  }
+
   return {
-    send(bytes) {
-      if (socket.bufferedAmount > MAX_QUEUED_BYTES) socket.terminate();
-      else socket.send(codec.encodeMessage(bytes));
+    send: sendMessage,
+    sendParts(parts) {
+      if (parts.byteLength < MIN_POOLED_BYTES) return sendMessage(parts.subarray());
+      const buffer = freeBuffers.pop() ?? Buffer.allocUnsafeSlow(MAX_PIPE_MESSAGE_BYTES);
+      let byteCount = 0;
+      for (const part of parts) {
+        buffer.set(part, byteCount);
+        byteCount += part.byteLength;
+      }
+      sendMessage(buffer.subarray(0, byteCount), () => {
+        if (freeBuffers.length < MAX_FREE_BUFFERS) freeBuffers.push(buffer);
+      });
     },
     close: () => socket.terminate(),
   };

@@ -1,4 +1,5 @@
 import type { ICryptoInterface } from '@libp2p/noise';
+import type { Uint8ArrayList } from 'uint8arraylist';
 
 /** An adapter never fires an event during the call that creates its socket. */
 export interface SocketEvents<Message> {
@@ -21,7 +22,10 @@ export interface Socket<Message> {
  * The transport under a link. Message boundaries carry no meaning. The link bounds the bytes in
  * flight by itself, so a pipe needs no backpressure signal.
  */
-export type BytePipe = Socket<Uint8Array>;
+export interface BytePipe extends Socket<Uint8Array> {
+  /** Like `send`, for a pipe that can join the parts without allocating a buffer. */
+  sendParts?(parts: Uint8ArrayList): void;
+}
 export type PipeEvents = SocketEvents<Uint8Array>;
 export type OpenPipe = (events: PipeEvents) => BytePipe;
 

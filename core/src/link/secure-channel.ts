@@ -2,6 +2,7 @@ import { publicKeyFromRaw } from '@libp2p/crypto/keys';
 import { UnexpectedPeerError, type MessageStream, type Upgrader } from '@libp2p/interface';
 import { noise } from '@libp2p/noise';
 import { peerIdFromPrivateKey, peerIdFromPublicKey } from '@libp2p/peer-id';
+import { Uint8ArrayList } from 'uint8arraylist';
 import { fromString, toString } from 'uint8arrays';
 import { TuckloftError } from '../contract/errors';
 import { CallbackStream, silentLogger } from './callback-stream';
@@ -55,7 +56,8 @@ function openTransport({ openPipe, expectedPublicKey }: SecureChannelOptions) {
     },
   });
   const transport = new CallbackStream(expectedPublicKey ? 'outbound' : 'inbound', {
-    onWrite: (bytes) => pipe.send(bytes.subarray()),
+    onWrite: (bytes) =>
+      pipe.sendParts ? pipe.sendParts(new Uint8ArrayList(bytes)) : pipe.send(bytes.subarray()),
     onClose: () => pipe.close(),
   });
   const failed = new Promise<never>((_resolve, reject) => {
