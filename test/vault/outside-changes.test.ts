@@ -3,9 +3,10 @@ import { join } from 'node:path';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { createMemoryDisk } from '@tuckloft/dev/stand-ins/memory-disk';
 import { createMemoryDirectory } from '@tuckloft/dev/stand-ins/memory-tree';
-import { removeTree } from '@tuckloft/vault/disk/disk-files';
+import { removeTree, withOpenFile } from '@tuckloft/vault/disk/disk-files';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
+import { createCrashDisk } from '../support/crash-disk';
 import { readDiskText, writeOutsideFile } from '../support/disk-tree';
 import {
   SHARED_SPACE_ID,
@@ -39,6 +40,24 @@ describe('watching a real disk', () => {
     await rm(join(directory, 'Shared/New/a.txt'));
 
     await expect.poll(shared.listPaths).toEqual(['/New']);
+  });
+});
+
+describe('a file that another program has not flushed', () => {
+  it('survives a power cut once a phone was told that it is present', async () => {
+    const { disk, getTreeAfterCrash } = createCrashDisk();
+    const { shared } = await startTestFileStore(cleanup, { disk });
+    await disk.createDirectory('/Shared/Import');
+    await withOpenFile(disk, '/Shared/Import/a.jpg', 'write', (file) =>
+      file.write([Buffer.from('photo')], 0),
+    );
+    await expect.poll(() => shared.lookUpContent('photo')).toBe('present');
+
+    const restarted = createCrashDisk(
+      getTreeAfterCrash({ keepsNames: false, keepsContent: false }),
+    );
+
+    expect(await readDiskText(restarted.disk, '/Shared/Import/a.jpg')).toBe('photo');
   });
 });
 

@@ -59,9 +59,16 @@ async function writeFully(
   );
 }
 
+async function flushByPath(systemPath: string): Promise<void> {
+  const handle = await fs.promises.open(systemPath, 'r+');
+  await handle.sync().finally(() => handle.close());
+}
+
 /** Calls that only touch an open file's cached inode are synchronous: a worker thread costs more. */
 export async function openNodeFile(systemPath: string, mode: 'read' | 'write'): Promise<DiskFile> {
   const descriptor = await openDescriptor(systemPath, OPEN_FLAGS[mode]);
+  // Windows flushes only through a handle that may write.
+  const canFlush = mode === 'write' || process.platform !== 'win32';
   return {
     read: (buffer, offset) => withDiskErrors(() => readFully(descriptor, buffer, offset)),
     write: (buffers, offset) => withDiskErrors(() => writeFully(descriptor, buffers, offset)),
@@ -71,7 +78,8 @@ export async function openNodeFile(systemPath: string, mode: 'read' | 'write'): 
         fs.futimesSync(descriptor, new Date(modifiedAtMs), new Date(modifiedAtMs)),
       ),
     stat: () => withDiskErrors(() => toDiskStat(fs.fstatSync(descriptor, { bigint: true }))),
-    flush: () => withDiskErrors(() => flushDescriptor(descriptor)),
+    flush: () =>
+      withDiskErrors(() => (canFlush ? flushDescriptor(descriptor) : flushByPath(systemPath))),
     close: () => withDiskErrors(() => fs.closeSync(descriptor)),
   };
 }

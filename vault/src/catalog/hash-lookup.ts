@@ -2,6 +2,7 @@ import { hasErrorCode } from '@tuckloft/core/contract/errors';
 import type { HashLookup } from '@tuckloft/core/contract/node/catalog-routes';
 import type { StorageServices } from '../storage-services';
 import { checkContent } from './content';
+import { flushOutsideFile } from './flush-outside-file';
 import { statEntry } from './outside-edit';
 import { matchesDisk, type StoredFile } from './stored-file';
 
@@ -24,10 +25,12 @@ async function isPresent(
     ) {
       return true;
     }
-    return (await checkContent(services, file, signal)).state === 'intact';
+    if ((await checkContent(services, file, signal)).state !== 'intact') return false;
+    await flushOutsideFile(services, file);
+    return true;
   } catch (error) {
     // One unreadable file must not fail the batch, which would stop a phone's whole backup.
-    if (hasErrorCode(error, 'disk_error', 'file_busy')) return false;
+    if (hasErrorCode(error, 'disk_error', 'file_busy', 'not_found')) return false;
     throw error;
   }
 }
