@@ -6,8 +6,8 @@ import { systemClock } from '@tuckloft/core/ports/clock';
 import Bowser from 'bowser';
 import { version } from '../package.json';
 import { createBrowserFilePlatform } from './files/browser-file-platform';
+import { startHashWorker } from './hash-worker/start-hash-worker';
 import { createBrowserNetwork } from './network/browser-network';
-import { createBrowserHasher } from './network/hasher';
 import { createBrowserNetworkMonitor } from './network/network-monitor';
 import { createBrowserPhotoPlatform } from './photos/browser-photo-platform';
 import { browserRemoteAppsPlatform } from './remote-apps/browser-remote-apps-platform';
@@ -29,7 +29,7 @@ export async function createBrowserParts(): Promise<AppParts> {
     fetch: (url, init) => fetch(url, init),
     network: await createBrowserNetwork(),
     networkMonitor: createBrowserNetworkMonitor(),
-    createHasher: createBrowserHasher,
+    createHasher: startHashWorker(),
     clock: systemClock,
     platform: {
       appVersion: version,
