@@ -125,6 +125,20 @@ describe('pulling events', () => {
     );
     expect(lastPage.nextCursor).toBeNull();
   });
+
+  it('gives a snapshot only the live entries of its own space', async () => {
+    const { owner, node } = await createHousehold();
+    const spaceIds = [node.privateSpaceId, node.sharedSpaceId];
+    for (const id of spaceIds) {
+      const tree = await publishFiles(node, id, [`/${id}`, '/deleted']);
+      await node.publishChanges([buildChange('delete', tree.getEntry('/deleted'))]);
+    }
+
+    for (const id of spaceIds) {
+      const { files } = await owner.client.call('GET /spaces/:id/snapshot', { id });
+      expect(files.map(({ name }) => name)).toEqual([id]);
+    }
+  });
 });
 
 describe('long polling', () => {

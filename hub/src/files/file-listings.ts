@@ -113,17 +113,23 @@ export async function listFiles(
   return { files, nextCursor: lastFile ? encodeListingCursor(lastFile, query.sort) : null };
 }
 
-/** Returns the entries of a space that follow `afterId` in id order. */
+/** Returns the entries of a space that follow `afterId` in id order. Deleted ones shorten the page. */
 export async function listSnapshotPage(
   database: HubDatabase,
   spaceId: string,
   afterId: string = NIL,
 ): Promise<FilePage> {
+  // Only the ordered index serves the inner query. Given `space_id =` and outdated statistics, as
+  // after a large import, the planner sorts the whole space for every page.
   const rows = await database.queryRows<FileRow>(
-    `SELECT ${FILE_ROW_COLUMNS} FROM ${LIVE_ENTRIES} AND id > $afterId ORDER BY id LIMIT ${MAX_PAGE_SIZE}`,
+    `SELECT ${FILE_ROW_COLUMNS} FROM (
+       SELECT * FROM file_entries WHERE (space_id, id) > ($spaceId, $afterId)
+       ORDER BY space_id, id LIMIT ${MAX_PAGE_SIZE}
+     ) AS page WHERE space_id = $spaceId ORDER BY id`,
     { spaceId, afterId },
   );
-  return { files: rows.map(fromFileRow), nextCursor: rows[MAX_PAGE_SIZE - 1]?.id ?? null };
+  const files = rows.filter(({ deleted }) => !deleted).map(fromFileRow);
+  return { files, nextCursor: rows[MAX_PAGE_SIZE - 1]?.id ?? null };
 }
 
 export async function getFile(
