@@ -17,7 +17,7 @@ export const MAX_CONCURRENT_REQUESTS = 512;
 export const MAX_UNREAD_BYTES = 160 * 1024 * 1024;
 const UNREAD_CHECK_INTERVAL_BYTES = 8 * 1024 * 1024;
 /** yamux does not negotiate the first window, so both ends must use this value. */
-const STREAM_WINDOW_BYTES = 2 * 1024 * 1024;
+const STREAM_WINDOW_BYTES = 3 * 1024 * 1024;
 const MAX_CONTROL_BYTES = 64 * 1024;
 /** Time that a refused peer has to read the reason and close the pipe. */
 const REFUSAL_TIMEOUT_MS = 5_000;

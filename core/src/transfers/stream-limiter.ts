@@ -8,7 +8,7 @@ const MAX_SMALL_STREAMS = 192;
 /** Large files are bound by bandwidth, and each of their streams buffers a few megabytes. */
 const MAX_LARGE_BODIES = 8;
 /** Includes the files that are being flushed and committed, so that the link does not wait for them. */
-const MAX_LARGE_STREAMS = 24;
+const MAX_LARGE_STREAMS = 20;
 
 /** Calls `onBodyEnd` once its last byte has passed the link. */
 type StreamTask<Result> = (onBodyEnd: () => void) => Promise<Result>;

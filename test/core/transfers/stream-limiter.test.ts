@@ -20,6 +20,6 @@ it('sends 8 large bodies at once', async () => {
   expect(await countStartedTasks({ endsBody: false })).toBe(8);
 });
 
-it('starts more large files while sent ones wait for their commit, up to 24', async () => {
-  expect(await countStartedTasks({ endsBody: true })).toBe(24);
+it('starts more large files while sent ones wait for their commit, up to 20', async () => {
+  expect(await countStartedTasks({ endsBody: true })).toBe(20);
 });
