@@ -61,7 +61,7 @@ describe.each([
 
     await body.getByRole('link', { name: 'About' }).click();
 
-    await expect.poll(() => body.textContent()).toBe('Firmware');
+    await expect.poll(() => body.innerText()).toBe('Firmware');
   });
 
   it('lets scripts read only the cookies without HttpOnly', async () => {
