@@ -1,6 +1,6 @@
 import type { ClientParts } from '@tuckloft/core/client/client-parts';
 import { SLOW_RESPONSE_MS } from '@tuckloft/core/client/observed-hub-client';
-import { rejectOnAbort } from '@tuckloft/core/link/cancellation';
+import { rejectOnAbort } from '@tuckloft/core/async/cancellation';
 import { describe, expect, it } from 'vitest';
 import { startTestDevice } from '../support/client-fixture';
 import {

@@ -1,3 +1,4 @@
+import { runConcurrently } from '@tuckloft/core/async/run-concurrently';
 import { hasErrorCode } from '@tuckloft/core/contract/errors';
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import { formatCount, formatNumber } from '@tuckloft/core/format/format-count';
@@ -8,7 +9,6 @@ import {
   isRetryableError,
   runWithRetries,
 } from '@tuckloft/core/transfers/retries';
-import { runConcurrently } from '@tuckloft/core/transfers/run-concurrently';
 import { UPLOAD_WINDOW_SIZE } from '@tuckloft/core/transfers/upload';
 import { describeError } from '../disk/system-errors';
 import { startProgressBar } from './progress-bar';

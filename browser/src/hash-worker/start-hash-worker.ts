@@ -1,4 +1,4 @@
-import { subscribeToAbort } from '@tuckloft/core/link/cancellation';
+import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
 import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
 import { createBrowserHasher } from '../network/hasher';
 

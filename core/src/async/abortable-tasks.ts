@@ -1,4 +1,4 @@
-import { runConcurrently } from '../transfers/run-concurrently';
+import { runConcurrently } from './run-concurrently';
 
 /**
  * Runs `runTask` on `items`, each with a signal of its own. The first failure aborts the other

@@ -1,4 +1,5 @@
 import type { Clock } from '../ports/clock';
+import { subscribeToAbort } from './cancellation';
 
 export interface TimeoutOptions {
   clock: Clock;
@@ -17,11 +18,10 @@ export function withTimeout<Result>(
   const interruption = new Promise<never>((_resolve, reject) => {
     const rejectAsAborted = () => reject(new Error('operation was aborted'));
     const cancelTimer = clock.setTimeout(() => reject(createTimeoutError()), timeoutMs);
-    signal?.addEventListener('abort', rejectAsAborted);
-    if (signal?.aborted) rejectAsAborted();
+    const unsubscribe = subscribeToAbort(signal, rejectAsAborted);
     removeListeners = () => {
       cancelTimer();
-      signal?.removeEventListener('abort', rejectAsAborted);
+      unsubscribe();
     };
   });
   return Promise.race([interruption, promise]).finally(removeListeners);

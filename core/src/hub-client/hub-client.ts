@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { subscribeToAbort } from '../async/cancellation';
 import type { EndpointInput, EndpointOutput } from '../contract/endpoint';
 import { errorBodySchema, fromErrorBody, TuckloftError } from '../contract/errors';
 import { hubRoutes, type HubRouteName, type HubRoutes } from '../contract/hub-routes';
@@ -44,8 +45,7 @@ export function createHubClient({
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
     const cancelTimer = clock.setTimeout(abortRequest, options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
-    options.signal?.addEventListener('abort', abortRequest);
-    if (options.signal?.aborted) abortRequest();
+    const unsubscribe = subscribeToAbort(options.signal, abortRequest);
     try {
       const response = await fetch(hubUrl + target, {
         method,
@@ -59,7 +59,7 @@ export function createHubClient({
       throw new TuckloftError('hub_unreachable', undefined, { cause });
     } finally {
       cancelTimer();
-      options.signal?.removeEventListener('abort', abortRequest);
+      unsubscribe();
     }
   }
 

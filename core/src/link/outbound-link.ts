@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type { TuckloftError } from '../contract/errors';
 import type { Clock } from '../ports/clock';
 import type { ByteStream } from '../streams/byte-stream';
-import { createCancelledError, rejectOnAbort, subscribeToAbort } from './cancellation';
+import { createCancelledError, rejectOnAbort, subscribeToAbort } from '../async/cancellation';
 import type { Identity } from './identity';
 import { createLink, MAX_CONCURRENT_REQUESTS, type Link } from './link';
 import type { NetworkParts, OpenPipe } from './network-parts';

@@ -6,7 +6,7 @@ import { Uint8ArrayList } from 'uint8arraylist';
 import { fromString, toString } from 'uint8arrays';
 import { TuckloftError } from '../contract/errors';
 import { CallbackStream, silentLogger } from './callback-stream';
-import { subscribeToAbort } from './cancellation';
+import { subscribeToAbort } from '../async/cancellation';
 import type { Identity } from './identity';
 import type { LinkCipher, OpenPipe } from './network-parts';
 

@@ -1,6 +1,6 @@
 import { hasErrorCode, TuckloftError } from '../contract/errors';
 import type { Route } from '../contract/hub/session-routes';
-import { subscribeToAbort } from '../link/cancellation';
+import { subscribeToAbort } from '../async/cancellation';
 import type { OpenPipe } from '../link/network-parts';
 import { openOutboundLink, type LinkParts, type OutboundLink } from '../link/outbound-link';
 import { startWebRtcNegotiation } from '../link/webrtc-negotiation';

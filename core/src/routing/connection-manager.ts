@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { TuckloftError } from '../contract/errors';
 import { nodeRoutes, type NodeRouteName } from '../contract/node-routes';
-import { rejectOnAbort } from '../link/cancellation';
+import { rejectOnAbort } from '../async/cancellation';
 import type {
   LinkMode,
   NodeCallOptions,

@@ -1,6 +1,6 @@
 import { hasErrorCode, TuckloftError } from '../contract/errors';
 import type { Route, RouteKind, Session } from '../contract/hub/session-routes';
-import { subscribeToAbort } from '../link/cancellation';
+import { subscribeToAbort } from '../async/cancellation';
 import type { OutboundLink } from '../link/outbound-link';
 import { sleep } from '../ports/clock';
 import { attemptRoute, type AttemptParts } from './attempt-route';

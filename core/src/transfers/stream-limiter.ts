@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
-import { createCancelledError, subscribeToAbort } from '../link/cancellation';
-import { throwIfAborted } from './abort';
+import { createCancelledError, subscribeToAbort, throwIfAborted } from '../async/cancellation';
 
 const SMALL_FILE_BYTES = 128 * 1024;
 /** Small files are bound by round trips and flushes, which many concurrent files share. */

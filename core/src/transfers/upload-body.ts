@@ -1,10 +1,10 @@
 import { fromString } from 'uint8arrays';
+import { throwIfAborted } from '../async/cancellation';
 import { TuckloftError } from '../contract/errors';
 import type { CreateHasher } from '../ports/hashing';
 import type { FileSource, LocalFileStat } from '../ports/local-files';
 import { CHUNK_BYTES } from '../rules/limits';
 import { hashStream, type ByteStream } from '../streams/byte-stream';
-import { throwIfAborted } from './abort';
 
 /** A source as it was when its upload began. */
 export interface PinnedSource {

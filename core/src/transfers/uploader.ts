@@ -15,7 +15,7 @@ import type { Logger } from '../ports/logger';
 import { MAX_BATCH_SIZE } from '../rules/limits';
 import { normalizePath } from '../rules/paths';
 import { decodeJsonLines } from '../streams/json-lines';
-import { rejectOnAbort } from '../link/cancellation';
+import { rejectOnAbort } from '../async/cancellation';
 import { createStreamLimiter } from './stream-limiter';
 import type { Upload, Uploader, UploadOptions, UploadResult } from './upload';
 import { createUploadBody, hashPinnedSource, type PinnedSource } from './upload-body';

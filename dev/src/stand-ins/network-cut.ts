@@ -1,5 +1,5 @@
 import type { HubClientOptions } from '@tuckloft/core/hub-client/hub-client';
-import { subscribeToAbort } from '@tuckloft/core/link/cancellation';
+import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
 import type { NetworkParts } from '@tuckloft/core/link/network-parts';
 import type { NetworkMonitor, NetworkState } from '@tuckloft/core/ports/network-monitor';
 import { createSocketGate } from './socket-gate';

@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { createBatcher } from '@tuckloft/core/async/batcher';
-import { runConcurrently } from '@tuckloft/core/transfers/run-concurrently';
+import { runConcurrently } from '@tuckloft/core/async/run-concurrently';
 import { createStreamLimiter } from '@tuckloft/core/transfers/stream-limiter';
 import { describe, expect, it } from 'vitest';
 

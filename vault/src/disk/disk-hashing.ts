@@ -1,4 +1,4 @@
-import { createCancelledError } from '@tuckloft/core/link/cancellation';
+import { createCancelledError } from '@tuckloft/core/async/cancellation';
 import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
 import { allocUnsafe } from 'uint8arrays/alloc';
 import type { Disk, DiskFile } from './disk';

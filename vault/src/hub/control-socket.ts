@@ -10,7 +10,7 @@ import {
   type ControlChannel,
   type MethodHandlers,
 } from '@tuckloft/core/control-channel/control-channel';
-import { subscribeToAbort } from '@tuckloft/core/link/cancellation';
+import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
 import type { VaultParts } from '../vault-context';
 
 const CONNECT_TIMEOUT_MS = 15_000;

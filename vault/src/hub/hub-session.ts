@@ -7,7 +7,7 @@ import type {
   ControlChannel,
   MethodHandlers,
 } from '@tuckloft/core/control-channel/control-channel';
-import { subscribeToAbort } from '@tuckloft/core/link/cancellation';
+import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
 import { formatPairingLink } from '@tuckloft/core/rules/pairing-link';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';

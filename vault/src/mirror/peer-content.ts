@@ -1,7 +1,7 @@
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import type { NodeRequest, NodeResponse } from '@tuckloft/core/link/node-connection';
-import { subscribeToAbort } from '@tuckloft/core/link/cancellation';
+import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
 import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
 import { createMissingContentError, readVerifiedContent } from '../catalog/content';
 import { statEntry } from '../catalog/outside-edit';

@@ -1,4 +1,4 @@
-import { throwIfAborted } from '@tuckloft/core/transfers/abort';
+import { throwIfAborted } from '@tuckloft/core/async/cancellation';
 import { OUTSIDE_AUTHOR } from '../catalog/new-entries';
 import { planRefresh } from '../catalog/outside-edit';
 import type { StoredFile } from '../catalog/stored-file';

@@ -1,5 +1,5 @@
+import { throwIfAborted } from '@tuckloft/core/async/cancellation';
 import { sleep } from '@tuckloft/core/ports/clock';
-import { throwIfAborted } from '@tuckloft/core/transfers/abort';
 import { fromStoredFileRow, type StoredFileRow } from '../catalog/stored-file';
 import type { StorageServices } from '../storage-services';
 import { checkFile } from './check-file';

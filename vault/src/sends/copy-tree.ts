@@ -1,3 +1,5 @@
+import { throwIfAborted } from '@tuckloft/core/async/cancellation';
+import { runConcurrently } from '@tuckloft/core/async/run-concurrently';
 import {
   hasErrorCode,
   toErrorBody,
@@ -9,8 +11,6 @@ import { iterateFiles } from '@tuckloft/core/file-index/file-pages';
 import type { NodeConnection } from '@tuckloft/core/link/node-connection';
 import { getBaseName, joinPath } from '@tuckloft/core/rules/paths';
 import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
-import { throwIfAborted } from '@tuckloft/core/transfers/abort';
-import { runConcurrently } from '@tuckloft/core/transfers/run-concurrently';
 import { UPLOAD_WINDOW_SIZE, type Uploader } from '@tuckloft/core/transfers/upload';
 import type { VaultContext } from '../vault-context';
 import { createCatalogSource } from './catalog-source';

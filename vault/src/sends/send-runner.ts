@@ -1,6 +1,6 @@
 import { hasErrorCode, toErrorBody } from '@tuckloft/core/contract/errors';
 import type { SendDestination } from '@tuckloft/core/contract/node/send-routes';
-import { rejectOnAbort } from '@tuckloft/core/link/cancellation';
+import { rejectOnAbort } from '@tuckloft/core/async/cancellation';
 import { sleep } from '@tuckloft/core/ports/clock';
 import { isConnectivityError, runWithRetries } from '@tuckloft/core/transfers/retries';
 import { deriveNodeId } from '@tuckloft/core/rules/node-id';

@@ -1,6 +1,6 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { UPLOAD_TRAILER_BYTES } from '@tuckloft/core/contract/node/upload-routes';
-import { createCancelledError, subscribeToAbort } from '@tuckloft/core/link/cancellation';
+import { createCancelledError, subscribeToAbort } from '@tuckloft/core/async/cancellation';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 
 export interface UploadBody {

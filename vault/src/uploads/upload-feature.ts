@@ -4,7 +4,7 @@ import type {
   UploadProgress,
   uploadRoutes,
 } from '@tuckloft/core/contract/node/upload-routes';
-import { subscribeToAbort } from '@tuckloft/core/link/cancellation';
+import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
 import type { NodeRequest } from '@tuckloft/core/link/node-connection';
 import { normalizePath, ROOT_PATH } from '@tuckloft/core/rules/paths';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';

@@ -4,7 +4,7 @@ import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import type { FilePage, FileQueryInput } from '@tuckloft/core/contract/models/file-query';
 import { iterateFiles } from '@tuckloft/core/file-index/file-pages';
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
-import { rejectOnAbort } from '@tuckloft/core/link/cancellation';
+import { rejectOnAbort } from '@tuckloft/core/async/cancellation';
 import { foldCase, getBaseName, ROOT_PATH, splitPath } from '@tuckloft/core/rules/paths';
 import { isConnectivityError } from '@tuckloft/core/transfers/retries';
 import dayjs from 'dayjs';

@@ -5,9 +5,8 @@ import type { SendStatus } from '../../contract/node/send-routes';
 import type { NodeConnection } from '../../link/node-connection';
 import { sleep, type Clock } from '../../ports/clock';
 import { MAX_BATCH_SIZE } from '../../rules/limits';
-import { rejectOnAbort } from '../../link/cancellation';
+import { rejectOnAbort, throwIfAborted } from '../../async/cancellation';
 import type { ConnectionManager } from '../../routing/connection-manager';
-import { throwIfAborted } from '../abort';
 import { canReachNode, PROBE_INTERVAL_MS } from './outage-tracker';
 import type { JobAttempt, JobHandler, SendJob, TransferRecord } from './transfer-job';
 

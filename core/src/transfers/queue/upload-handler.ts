@@ -1,7 +1,7 @@
 import { fromString } from 'uint8arrays';
 import type { FileSource, LocalFiles } from '../../ports/local-files';
 import { streamBytes } from '../../streams/byte-stream';
-import { rejectOnAbort } from '../../link/cancellation';
+import { rejectOnAbort } from '../../async/cancellation';
 import type { Uploader } from '../upload';
 import type { JobHandler, TransferRecord, UploadJob } from './transfer-job';
 

@@ -1,8 +1,8 @@
+import { throwIfAborted } from '@tuckloft/core/async/cancellation';
+import { runConcurrently } from '@tuckloft/core/async/run-concurrently';
 import type { ErrorCode } from '@tuckloft/core/contract/errors';
 import type { MirroredFile } from '@tuckloft/core/contract/node/mirror-routes';
 import { sleep } from '@tuckloft/core/ports/clock';
-import { throwIfAborted } from '@tuckloft/core/transfers/abort';
-import { runConcurrently } from '@tuckloft/core/transfers/run-concurrently';
 import { queryPages } from '../../catalog/query-pages';
 import { FETCH_CONCURRENCY, isSingleFileError } from '../peer-content';
 import { applyEntry } from './apply-entry';

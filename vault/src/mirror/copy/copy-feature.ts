@@ -1,7 +1,7 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { PeerNode } from '@tuckloft/core/contract/models/access-list';
 import type { copyRoutes } from '@tuckloft/core/contract/node/mirror-routes';
-import { subscribeToAbort } from '@tuckloft/core/link/cancellation';
+import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
 import type { NodeRequest } from '@tuckloft/core/link/node-connection';
 import { toError } from '@tuckloft/core/link/request-stream';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';

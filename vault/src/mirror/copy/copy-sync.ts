@@ -1,5 +1,5 @@
+import { throwIfAborted } from '@tuckloft/core/async/cancellation';
 import type { PeerNode } from '@tuckloft/core/contract/models/access-list';
-import { throwIfAborted } from '@tuckloft/core/transfers/abort';
 import type { Transaction } from '../../catalog/transaction';
 import { authorizeSource, type MirrorServices } from '../mirror-peers';
 

@@ -1,8 +1,8 @@
+import { runConcurrently } from '@tuckloft/core/async/run-concurrently';
 import type { PeerNode } from '@tuckloft/core/contract/models/access-list';
 import { mirroredFileSchema, type MirroredFile } from '@tuckloft/core/contract/node/mirror-routes';
 import { getParentPath, joinPath, normalizePath } from '@tuckloft/core/rules/paths';
 import { decodeJsonLines } from '@tuckloft/core/streams/json-lines';
-import { runConcurrently } from '@tuckloft/core/transfers/run-concurrently';
 import { createFileId, OUTSIDE_AUTHOR } from '../../catalog/new-entries';
 import { chooseLocation, prepareFolder } from '../../catalog/placement';
 import { addRecord, type Transaction } from '../../catalog/transaction';

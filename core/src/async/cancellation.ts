@@ -4,6 +4,10 @@ export function createCancelledError(): TuckloftError {
   return new TuckloftError('connection_lost', 'The request was cancelled');
 }
 
+export function throwIfAborted(signal?: AbortSignal): void {
+  if (signal?.aborted) throw createCancelledError();
+}
+
 /** Calls `listener` when `signal` aborts, or now if it has. Returns the unsubscribe function. */
 export function subscribeToAbort(signal: AbortSignal | undefined, listener: () => void) {
   if (signal?.aborted) listener();

@@ -1,5 +1,0 @@
-import { createCancelledError } from '../link/cancellation';
-
-export function throwIfAborted(signal?: AbortSignal): void {
-  if (signal?.aborted) throw createCancelledError();
-}
