@@ -29,7 +29,9 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
       defineSuite('unit', ['core', 'vault', 'hub', 'agent', 'app', 'system'], 60_000),
-      defineSuite('acceptance', ['acceptance'], 180_000, ['test/support/dev-app-export.ts']),
+      defineSuite('acceptance', ['acceptance'], 180_000, [
+        'test/support/browser/dev-app-export.ts',
+      ]),
       defineSuite('release', ['release'], 180_000),
       defineSuite('interop', ['interop'], 240_000),
       defineSuite('network', ['network'], 120_000),

@@ -1,10 +1,10 @@
 import { writeSampleGallery } from '@tuckloft/dev/samples/sample-gallery';
 import { test } from 'vitest';
-import { openApp } from '../support/app-driver';
-import { setUpBrowserSuite } from '../support/browser-suite';
-import { FilesDriver, storeFiles } from '../support/files-driver';
-import { expectAccessible } from '../support/screen-assertions';
-import { startTestSystem } from '../support/system-fixture';
+import { openApp } from '../support/browser/app-driver';
+import { setUpBrowserSuite } from '../support/browser/browser-suite';
+import { FilesDriver, storeFiles } from '../support/browser/files-driver';
+import { expectAccessible } from '../support/browser/screen-assertions';
+import { startTestSystem } from '../support/system/system-fixture';
 import { PhotosDriver } from './photos-driver';
 
 // Covers the screens whose own tests run no axe check. The tests run in order on one installation.

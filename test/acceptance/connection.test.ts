@@ -1,8 +1,8 @@
 import { it } from 'vitest';
-import { startTestAgent } from '../support/agent-fixture';
-import { openApp } from '../support/app-driver';
-import { setUpBrowserSuite } from '../support/browser-suite';
-import { expectAccessible, expectVisible } from '../support/screen-assertions';
+import { startTestAgent } from '../support/system/agent-fixture';
+import { openApp } from '../support/browser/app-driver';
+import { setUpBrowserSuite } from '../support/browser/browser-suite';
+import { expectAccessible, expectVisible } from '../support/browser/screen-assertions';
 
 const { stack, cleanup } = await setUpBrowserSuite();
 

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { AppDriver, openApp } from '../support/app-driver';
-import { setUpBrowserSuite } from '../support/browser-suite';
-import { storeFiles } from '../support/files-driver';
-import { expectAccessible, expectVisible } from '../support/screen-assertions';
-import { pairScriptedNode } from '../support/scripted-node';
-import { startTestSystem } from '../support/system-fixture';
+import { AppDriver, openApp } from '../support/browser/app-driver';
+import { setUpBrowserSuite } from '../support/browser/browser-suite';
+import { storeFiles } from '../support/browser/files-driver';
+import { expectAccessible, expectVisible } from '../support/browser/screen-assertions';
+import { pairScriptedNode } from '../support/system/scripted-node';
+import { startTestSystem } from '../support/system/system-fixture';
 
 const { stack, cleanup, fileCleanup } = await setUpBrowserSuite();
 const system = await startTestSystem(fileCleanup, stack.hub);

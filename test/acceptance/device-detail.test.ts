@@ -1,12 +1,16 @@
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import { beforeEach, expect, test } from 'vitest';
-import { pairTestAgent, startTestAgent } from '../support/agent-fixture';
-import { openApp } from '../support/app-driver';
-import { setUpBrowserSuite } from '../support/browser-suite';
-import { storeFiles } from '../support/files-driver';
-import { expectAccessible, expectHidden, expectVisible } from '../support/screen-assertions';
-import { buildNodeReport, pairScriptedNode } from '../support/scripted-node';
-import { startTestSystem } from '../support/system-fixture';
+import { pairTestAgent, startTestAgent } from '../support/system/agent-fixture';
+import { openApp } from '../support/browser/app-driver';
+import { setUpBrowserSuite } from '../support/browser/browser-suite';
+import { storeFiles } from '../support/browser/files-driver';
+import {
+  expectAccessible,
+  expectHidden,
+  expectVisible,
+} from '../support/browser/screen-assertions';
+import { buildNodeReport, pairScriptedNode } from '../support/system/scripted-node';
+import { startTestSystem } from '../support/system/system-fixture';
 
 const { stack, cleanup, fileCleanup } = await setUpBrowserSuite();
 const system = await startTestSystem(fileCleanup, stack.hub);

@@ -2,11 +2,11 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { openApp, type AppDriver } from '../support/app-driver';
-import { startBrowserStack } from '../support/browser-stack';
+import { openApp, type AppDriver } from '../support/browser/app-driver';
+import { startBrowserStack } from '../support/browser/browser-stack';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { FilesDriver } from '../support/files-driver';
-import { startTestSystem } from '../support/system-fixture';
+import { FilesDriver } from '../support/browser/files-driver';
+import { startTestSystem } from '../support/system/system-fixture';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const cleanup = createCleanupStack();

@@ -4,11 +4,11 @@ import { join } from 'node:path';
 import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
 import type { Disk } from '@tuckloft/vault/disk/disk';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { openApp, type AppDriver } from '../support/app-driver';
-import { startBrowserStack, type BrowserStack } from '../support/browser-stack';
+import { openApp, type AppDriver } from '../support/browser/app-driver';
+import { startBrowserStack, type BrowserStack } from '../support/browser/browser-stack';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { FilesDriver } from '../support/files-driver';
-import { startTestSystem, type TestSystem } from '../support/system-fixture';
+import { FilesDriver } from '../support/browser/files-driver';
+import { startTestSystem, type TestSystem } from '../support/system/system-fixture';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 /** Blocks the node's writes past an offset, so that a test can act in the middle of an upload. */

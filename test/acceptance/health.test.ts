@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { openApp } from '../support/app-driver';
-import { setUpBrowserSuite } from '../support/browser-suite';
-import { damageFile, openPrivateSpace } from '../support/mirror-fixture';
-import { expectAccessible, expectVisible } from '../support/screen-assertions';
-import { startTestSystem } from '../support/system-fixture';
+import { openApp } from '../support/browser/app-driver';
+import { setUpBrowserSuite } from '../support/browser/browser-suite';
+import { damageFile, openPrivateSpace } from '../support/system/mirror-fixture';
+import { expectAccessible, expectVisible } from '../support/browser/screen-assertions';
+import { startTestSystem } from '../support/system/system-fixture';
 
 const { stack, fileCleanup } = await setUpBrowserSuite();
 const system = await startTestSystem(fileCleanup, stack.hub);

@@ -2,13 +2,17 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { RETENTION_MS } from '@tuckloft/core/rules/limits';
 import { expect, test } from 'vitest';
-import { openApp, type AppDriver } from '../support/app-driver';
-import { setUpBrowserSuite } from '../support/browser-suite';
-import { uploadText } from '../support/device-actions';
-import { storeFiles } from '../support/files-driver';
-import { generateEmail } from '../support/hub-fixture';
-import { expectAccessible, expectHidden, expectVisible } from '../support/screen-assertions';
-import { startTestSystem } from '../support/system-fixture';
+import { openApp, type AppDriver } from '../support/browser/app-driver';
+import { setUpBrowserSuite } from '../support/browser/browser-suite';
+import { uploadText } from '../support/system/device-actions';
+import { storeFiles } from '../support/browser/files-driver';
+import { generateEmail } from '../support/system/hub-fixture';
+import {
+  expectAccessible,
+  expectHidden,
+  expectVisible,
+} from '../support/browser/screen-assertions';
+import { startTestSystem } from '../support/system/system-fixture';
 
 const { stack, cleanup, fileCleanup } = await setUpBrowserSuite();
 const system = await startTestSystem(fileCleanup, stack.hub);

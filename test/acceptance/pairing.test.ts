@@ -1,10 +1,10 @@
 import { CODE_LIFETIME_MS } from '@tuckloft/core/rules/limits';
 import { formatPairingLink } from '@tuckloft/core/rules/pairing-link';
 import { beforeEach, expect, test } from 'vitest';
-import { startTestAgent } from '../support/agent-fixture';
-import { openApp } from '../support/app-driver';
-import { setUpBrowserSuite } from '../support/browser-suite';
-import { expectHidden, expectVisible } from '../support/screen-assertions';
+import { startTestAgent } from '../support/system/agent-fixture';
+import { openApp } from '../support/browser/app-driver';
+import { setUpBrowserSuite } from '../support/browser/browser-suite';
+import { expectHidden, expectVisible } from '../support/browser/screen-assertions';
 
 const { stack, cleanup, fileCleanup } = await setUpBrowserSuite();
 const app = await openApp(fileCleanup, stack);

@@ -1,6 +1,6 @@
 import type { Locator } from 'playwright-core';
-import type { AppDriver } from '../support/app-driver';
-import { mapBytesByName } from '../support/backup-fixture';
+import type { AppDriver } from '../support/browser/app-driver';
+import { mapBytesByName } from '../support/system/backup-fixture';
 
 /** The Photos tab, and the simulated gallery behind it. */
 export class PhotosDriver {

@@ -3,12 +3,12 @@ import { join } from 'node:path';
 import { writeSampleGallery } from '@tuckloft/dev/samples/sample-gallery';
 import { SAMPLE_CAMERA } from '@tuckloft/dev/samples/sample-photo';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
-import { openApp, type AppDriver } from '../support/app-driver';
-import { readStoredPhotos } from '../support/backup-fixture';
-import { startBrowserStack } from '../support/browser-stack';
+import { openApp, type AppDriver } from '../support/browser/app-driver';
+import { readStoredPhotos } from '../support/system/backup-fixture';
+import { startBrowserStack } from '../support/browser/browser-stack';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { expectHidden, expectVisible } from '../support/screen-assertions';
-import { startTestSystem, type TestSystem } from '../support/system-fixture';
+import { expectHidden, expectVisible } from '../support/browser/screen-assertions';
+import { startTestSystem, type TestSystem } from '../support/system/system-fixture';
 import { PhotosDriver } from './photos-driver';
 
 const NEWEST_DAY = 'Sat 20 Jun';

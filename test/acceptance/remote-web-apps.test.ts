@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FrameLocator, Page } from 'playwright-core';
 import { describe, expect, it } from 'vitest';
-import { setUpBrowserSuite } from '../support/browser-suite';
+import { setUpBrowserSuite } from '../support/browser/browser-suite';
 import { addRemoteApp, startPhoneGateway } from '../support/remote-servers/remote-app-fixture';
 import {
   openRemoteAppsScreen,
@@ -11,8 +11,8 @@ import {
 } from '../support/remote-servers/remote-apps-driver';
 import { createTarget } from '../support/remote-servers/remote-target';
 import { startRouterApp } from '../support/remote-servers/router-app';
-import { createSampleVideo } from '../support/sample-video';
-import { startTestSystem } from '../support/system-fixture';
+import { createSampleVideo } from '../support/data/sample-video';
+import { startTestSystem } from '../support/system/system-fixture';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const { stack, cleanup, fileCleanup } = await setUpBrowserSuite();

@@ -1,10 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { beforeEach, expect, test } from 'vitest';
-import { openApp, type AppDriver } from '../support/app-driver';
-import { setUpBrowserSuite } from '../support/browser-suite';
-import { storeFiles } from '../support/files-driver';
-import { expectAccessible, expectHidden, expectVisible } from '../support/screen-assertions';
-import { startTestSystem } from '../support/system-fixture';
+import { openApp, type AppDriver } from '../support/browser/app-driver';
+import { setUpBrowserSuite } from '../support/browser/browser-suite';
+import { storeFiles } from '../support/browser/files-driver';
+import {
+  expectAccessible,
+  expectHidden,
+  expectVisible,
+} from '../support/browser/screen-assertions';
+import { startTestSystem } from '../support/system/system-fixture';
 
 const { stack, cleanup, fileCleanup } = await setUpBrowserSuite();
 const system = await startTestSystem(fileCleanup, stack.hub);

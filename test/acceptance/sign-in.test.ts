@@ -1,9 +1,9 @@
 import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { expect, test } from 'vitest';
-import { openApp } from '../support/app-driver';
-import { setUpBrowserSuite } from '../support/browser-suite';
-import { generateEmail } from '../support/hub-fixture';
-import { expectAccessible, expectVisible } from '../support/screen-assertions';
+import { openApp } from '../support/browser/app-driver';
+import { setUpBrowserSuite } from '../support/browser/browser-suite';
+import { generateEmail } from '../support/system/hub-fixture';
+import { expectAccessible, expectVisible } from '../support/browser/screen-assertions';
 
 const { stack, cleanup } = await setUpBrowserSuite();
 

@@ -2,11 +2,15 @@ import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { openApp } from '../support/app-driver';
-import { setUpBrowserSuite } from '../support/browser-suite';
-import { FilesDriver } from '../support/files-driver';
-import { expectAccessible, expectHidden, expectVisible } from '../support/screen-assertions';
-import { startTestSystem } from '../support/system-fixture';
+import { openApp } from '../support/browser/app-driver';
+import { setUpBrowserSuite } from '../support/browser/browser-suite';
+import { FilesDriver } from '../support/browser/files-driver';
+import {
+  expectAccessible,
+  expectHidden,
+  expectVisible,
+} from '../support/browser/screen-assertions';
+import { startTestSystem } from '../support/system/system-fixture';
 
 const { stack, fileCleanup } = await setUpBrowserSuite();
 const computer = await startTestSystem(fileCleanup, stack.hub);

@@ -7,7 +7,7 @@ import { FAT_MAX_FILE_BYTES, LINUX_FILE_SYSTEMS, toDiskVolume } from '@tuckloft/
 import { getNodePlatform } from '@tuckloft/agent/serve/node-platform';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { readDiskTree } from '../support/disk-tree';
+import { readDiskTree } from '../support/vault/disk-tree';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const cleanup = createCleanupStack();

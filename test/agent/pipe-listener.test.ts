@@ -4,7 +4,7 @@ import { startWebRtcNegotiation } from '@tuckloft/core/link/webrtc-negotiation';
 import { systemClock } from '@tuckloft/core/ports/clock';
 import { afterEach, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { createLoopbackNetwork } from '../support/link-pair';
+import { createLoopbackNetwork } from '../support/network/link-pair';
 
 const cleanup = createCleanupStack();
 afterEach(() => cleanup.runAll());

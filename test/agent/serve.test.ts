@@ -4,14 +4,14 @@ import { createNodeDisk } from '@tuckloft/agent/disk/node-disk';
 import { openAgentLog } from '@tuckloft/agent/serve/agent-log';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
-import { startTestAgent } from '../support/agent-fixture';
+import { startTestAgent } from '../support/system/agent-fixture';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { startTestHub, type TestHub } from '../support/hub-fixture';
+import { startTestHub, type TestHub } from '../support/system/hub-fixture';
 import {
   buildTestPrograms,
   createCommandLine,
   type BuiltPrograms,
-} from '../support/program-fixture';
+} from '../support/programs/program-fixture';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const fileCleanup = createCleanupStack();

@@ -1,9 +1,9 @@
 import { claimNode } from '@tuckloft/app/src/features/pairing/claim-node';
 import { generateIdentity } from '@tuckloft/core/link/identity';
 import { expect, test } from 'vitest';
-import { startTestDevice } from '../support/client-fixture';
-import { connectScriptedNode } from '../support/scripted-node';
-import { setUpSystemSuite } from '../support/system-suite';
+import { startTestDevice } from '../support/system/client-fixture';
+import { connectScriptedNode } from '../support/system/scripted-node';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 const { hub, cleanup } = await setUpSystemSuite();
 

@@ -1,7 +1,7 @@
 import { countCopies, listHealthProblems } from '@tuckloft/app/src/features/health/node-health';
 import type { MirrorStatus, NodeHealth } from '@tuckloft/core/contract/models/node-status';
 import { describe, expect, it } from 'vitest';
-import { buildNodeReport } from '../support/scripted-node';
+import { buildNodeReport } from '../support/system/scripted-node';
 
 const NOW_MS = Date.parse('2027-01-10T12:00:00.000Z');
 const LAST_NIGHT = '2027-01-09T22:00:00.000Z';

@@ -7,8 +7,8 @@ import { toByteArray } from 'react-native-quick-base64';
 import { afterEach, expect, it, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { startLinkPair } from '../support/link-pair';
-import { echoHandlers, MEBIBYTE, sendEcho } from '../support/link-traffic';
+import { startLinkPair } from '../support/network/link-pair';
+import { echoHandlers, MEBIBYTE, sendEcho } from '../support/network/link-traffic';
 
 vi.stubGlobal('WebSocket', WebSocket);
 vi.mock('react-native-quick-crypto', async () => ({ ...(await import('node:crypto')), Buffer }));

@@ -9,7 +9,7 @@ import {
   migrateSearchIndex,
 } from '@tuckloft/core/file-index/file-table';
 import { afterAll, expect, it, vi } from 'vitest';
-import { createEntryTree } from '../support/entry-tree';
+import { createEntryTree } from '../support/data/entry-tree';
 
 const spaceId = randomUUID();
 const tree = createEntryTree(spaceId);

@@ -15,7 +15,7 @@ import {
 } from '@tuckloft/core/rules/paths';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { edgeCaseNames, edgeCasePaths } from '../support/path-arbitraries';
+import { edgeCaseNames, edgeCasePaths } from '../support/data/path-arbitraries';
 
 /** Keeps the values that `normalize` accepts. Anything but a clear refusal fails the test. */
 function selectValid(

@@ -14,7 +14,7 @@ import {
   migrateTimeline,
 } from '@tuckloft/core/timeline/timeline-queries';
 import { describe, expect, it } from 'vitest';
-import { createEntryTree } from '../support/entry-tree';
+import { createEntryTree } from '../support/data/entry-tree';
 
 /** Returns the Timeline of `files` as `[day, ...names]`, and checks each day's count. */
 async function readTimeline(files: Record<string, Partial<FileEntry>>, viewerOffsetHours = 0) {

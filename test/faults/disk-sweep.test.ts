@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { FAULT_MODES, sweepFaults } from '../support/fault-sweep';
-import { SWEEP_SCENARIOS } from '../support/sweep-scenarios';
+import { FAULT_MODES, sweepFaults } from '../support/vault/fault-sweep';
+import { SWEEP_SCENARIOS } from '../support/vault/sweep-scenarios';
 
 describe.each(Object.entries(SWEEP_SCENARIOS))('%s', (_scenarioName, scenario) => {
   it.each(Object.entries(FAULT_MODES))(

@@ -3,10 +3,10 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
 import { expect, it } from 'vitest';
-import { measureProcessUsage } from '../support/process-usage';
-import { buildTestPrograms, startBuiltSystem } from '../support/program-fixture';
-import { writeRandomFile } from '../support/random-file';
-import { setUpSystemSuite } from '../support/system-suite';
+import { measureProcessUsage } from '../support/programs/process-usage';
+import { buildTestPrograms, startBuiltSystem } from '../support/programs/program-fixture';
+import { writeRandomFile } from '../support/data/random-file';
+import { setUpSystemSuite } from '../support/system/system-suite';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 import { waitUntil } from '../support/wait-until';
 

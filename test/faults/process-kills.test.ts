@@ -9,10 +9,14 @@ import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
 import { isConnectivityError } from '@tuckloft/core/transfers/retries';
 import { STAGING_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import { expect, it } from 'vitest';
-import { startTestDevice } from '../support/client-fixture';
+import { startTestDevice } from '../support/system/client-fixture';
 import { createCleanupStack, type CleanupStack } from '../support/cleanup-stack';
-import { buildTestPrograms, startBuiltAgent, startBuiltHub } from '../support/program-fixture';
-import { hashContent } from '../support/space-client';
+import {
+  buildTestPrograms,
+  startBuiltAgent,
+  startBuiltHub,
+} from '../support/programs/program-fixture';
+import { hashContent } from '../support/vault/space-client';
 import { waitUntil } from '../support/wait-until';
 
 const ROUND_COUNT = 100;

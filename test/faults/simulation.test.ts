@@ -1,6 +1,6 @@
 import { it } from 'vitest';
 import { simulateSeed } from '../support/simulation/run-simulation';
-import { setUpSystemSuite } from '../support/system-suite';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 const SEED_TIMEOUT_MS = 180_000;
 

@@ -1,6 +1,6 @@
 import { generateIdentity } from '@tuckloft/core/link/identity';
 import { describe, expect, it } from 'vitest';
-import type { ScriptedNode } from '../support/scripted-node';
+import type { ScriptedNode } from '../support/system/scripted-node';
 import { listNodes, listSpaceIds, publishFiles, setUpHubSuite } from './hub-suite';
 
 const { hub, createHousehold, connectToDatabase } = await setUpHubSuite();

@@ -1,7 +1,7 @@
 import { createBatchedReader } from '@tuckloft/hub/database/batched-reader';
 import { afterAll, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { createHubDatabaseUrl } from '../support/hub-fixture';
+import { createHubDatabaseUrl } from '../support/system/hub-fixture';
 
 const QUERY = {
   name: 'echo-batch',

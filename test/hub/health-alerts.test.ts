@@ -2,7 +2,7 @@ import type { NodeHealth } from '@tuckloft/core/contract/models/node-status';
 import { DAY_MS, MINUTE_MS } from '@tuckloft/core/rules/durations';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { expect, it } from 'vitest';
-import { buildNodeReport } from '../support/scripted-node';
+import { buildNodeReport } from '../support/system/scripted-node';
 import { setUpHubSuite } from './hub-suite';
 
 // A restart waits for the emails in progress.

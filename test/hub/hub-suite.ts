@@ -1,15 +1,15 @@
 import type { Access } from '@tuckloft/core/contract/models/membership';
 import pg from 'pg';
 import { setUpCleanupStacks } from '../support/cleanup-hooks';
-import { createEntryTree } from '../support/entry-tree';
-import { startTestHub, type TestAccount, type TestHubOptions } from '../support/hub-fixture';
+import { createEntryTree } from '../support/data/entry-tree';
+import { startTestHub, type TestAccount, type TestHubOptions } from '../support/system/hub-fixture';
 import {
   buildChange,
   connectScriptedNode,
   pairScriptedNode,
   type ScriptedNode,
   type ScriptedNodeOptions,
-} from '../support/scripted-node';
+} from '../support/system/scripted-node';
 
 /** Publishes files at `filePaths` with their folders, and returns the tree. */
 export async function publishFiles(node: ScriptedNode, spaceId: string, filePaths: string[]) {

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { describe, expect, it } from 'vitest';
-import { createHubDatabaseUrl, startTestHub } from '../support/hub-fixture';
+import { createHubDatabaseUrl, startTestHub } from '../support/system/hub-fixture';
 import { listNodes, setUpHubSuite } from './hub-suite';
 
 const { hub, cleanup, createHousehold, connectNode, connectToDatabase } = await setUpHubSuite();

@@ -1,8 +1,8 @@
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import type { FileQueryInput } from '@tuckloft/core/contract/models/file-query';
 import { describe, expect, it } from 'vitest';
-import { createEntryTree } from '../support/entry-tree';
-import { buildChange } from '../support/scripted-node';
+import { createEntryTree } from '../support/data/entry-tree';
+import { buildChange } from '../support/system/scripted-node';
 import { listAllPaths, publishFiles, setUpHubSuite } from './hub-suite';
 
 const { createHousehold, pairNode } = await setUpHubSuite();

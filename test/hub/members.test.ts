@@ -1,8 +1,8 @@
 import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { ACCESS_LEASE_MS } from '@tuckloft/core/rules/limits';
 import { describe, expect, it } from 'vitest';
-import { generateEmail } from '../support/hub-fixture';
-import { buildNodeReport } from '../support/scripted-node';
+import { generateEmail } from '../support/system/hub-fixture';
+import { buildNodeReport } from '../support/system/scripted-node';
 import { listAllPaths, listNodes, listSpaceIds, publishFiles, setUpHubSuite } from './hub-suite';
 
 const SPACE_USAGE = {

@@ -4,7 +4,11 @@ import { CODE_LIFETIME_MS } from '@tuckloft/core/rules/limits';
 import { deriveNodeId } from '@tuckloft/core/rules/node-id';
 import { RATE_LIMITS } from '@tuckloft/hub/rate-limits/rate-limiter';
 import { describe, expect, it } from 'vitest';
-import { buildNodeReport, claimScriptedNode, openControlSocket } from '../support/scripted-node';
+import {
+  buildNodeReport,
+  claimScriptedNode,
+  openControlSocket,
+} from '../support/system/scripted-node';
 import { listAllPaths, listNodes, listSpaceIds, publishFiles, setUpHubSuite } from './hub-suite';
 
 const { hub, cleanup, connectNode, createHousehold } = await setUpHubSuite();

@@ -2,7 +2,7 @@ import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { CODE_LIFETIME_MS } from '@tuckloft/core/rules/limits';
 import { RATE_LIMITS } from '@tuckloft/hub/rate-limits/rate-limiter';
 import { describe, expect, it } from 'vitest';
-import { generateEmail } from '../support/hub-fixture';
+import { generateEmail } from '../support/system/hub-fixture';
 import { listNodes, setUpHubSuite } from './hub-suite';
 
 const { hub, connectToDatabase, createHousehold, findMails } = await setUpHubSuite({

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { StorageManifest } from '@tuckloft/core/contract/control/hub-methods';
 import { describe, expect, it } from 'vitest';
-import type { TestAccount } from '../support/hub-fixture';
-import { claimScriptedNode, type ScriptedNode } from '../support/scripted-node';
+import type { TestAccount } from '../support/system/hub-fixture';
+import { claimScriptedNode, type ScriptedNode } from '../support/system/scripted-node';
 import { listAllPaths, listNodes, listSpaceIds, publishFiles, setUpHubSuite } from './hub-suite';
 
 const { hub, createHousehold, pairNode, connectNode, connectToDatabase, findMails } =

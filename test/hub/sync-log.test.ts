@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tuckloft/core/rules/durations';
 import { describe, expect, it } from 'vitest';
-import { createEntryTree } from '../support/entry-tree';
-import type { TestAccount } from '../support/hub-fixture';
-import { buildChange } from '../support/scripted-node';
+import { createEntryTree } from '../support/data/entry-tree';
+import type { TestAccount } from '../support/system/hub-fixture';
+import { buildChange } from '../support/system/scripted-node';
 import { listAllPaths, listNodes, publishFiles, setUpHubSuite } from './hub-suite';
 
 const { hub, createHousehold, pairNode, connectToDatabase } = await setUpHubSuite();

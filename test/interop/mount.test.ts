@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
-import { buildTestPrograms, startBuiltSystem } from '../support/program-fixture';
-import { startProgram } from '../support/running-program';
-import { setUpSystemSuite } from '../support/system-suite';
+import { buildTestPrograms, startBuiltSystem } from '../support/programs/program-fixture';
+import { startProgram } from '../support/programs/running-program';
+import { setUpSystemSuite } from '../support/system/system-suite';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const FILE_COUNT = 5_000;

@@ -3,9 +3,9 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FrameLocator, Page } from 'playwright-core';
 import { expect, it } from 'vitest';
-import { startBrowserStack } from '../support/browser-stack';
+import { startBrowserStack } from '../support/browser/browser-stack';
 import { setUpCleanupStacks } from '../support/cleanup-hooks';
-import { exportDevApp } from '../support/dev-app-export';
+import { exportDevApp } from '../support/browser/dev-app-export';
 import { startOpenSsh } from '../support/remote-servers/openssh';
 import { addRemoteApp, startPhoneGateway } from '../support/remote-servers/remote-app-fixture';
 import {
@@ -13,7 +13,7 @@ import {
   toSameSiteStack,
 } from '../support/remote-servers/remote-apps-driver';
 import { startTransmission } from '../support/remote-servers/transmission';
-import { startTestSystem } from '../support/system-fixture';
+import { startTestSystem } from '../support/system/system-fixture';
 
 /** Private and without a tracker, so that Transmission has nobody to contact. */
 const TORRENT = Buffer.concat([

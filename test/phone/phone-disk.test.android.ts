@@ -5,8 +5,8 @@ import type { Disk } from '@tuckloft/vault/disk/disk';
 import { withOpenFile } from '@tuckloft/vault/disk/disk-files';
 import { MARKER_BACKUP_PATH, MARKER_PATH } from '@tuckloft/vault/storage/layout';
 import { Directory, File, Paths } from 'expo-file-system';
-import { DISK_CONFORMANCE_CASES } from '../support/disk-conformance';
-import { readDiskText, writeOutsideFile } from '../support/disk-tree';
+import { DISK_CONFORMANCE_CASES } from '../support/vault/disk-conformance';
+import { readDiskText, writeOutsideFile } from '../support/vault/disk-tree';
 
 jest.mock('expo-file-system', () => jest.requireActual<object>('./file-system-stand-in'));
 

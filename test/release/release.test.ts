@@ -3,11 +3,11 @@ import { join } from 'node:path';
 import { renderSamplePhoto } from '@tuckloft/dev/samples/sample-photo';
 import { afterEach, expect, it } from 'vitest';
 import { DIST_DIRECTORY } from '../../scripts/repository-paths';
-import { openApp, type AppDriver } from '../support/app-driver';
-import { launchChromium } from '../support/chromium';
+import { openApp, type AppDriver } from '../support/browser/app-driver';
+import { launchChromium } from '../support/browser/chromium';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { createCommandLine, startBuiltHub } from '../support/program-fixture';
-import { hashContent } from '../support/space-client';
+import { createCommandLine, startBuiltHub } from '../support/programs/program-fixture';
+import { hashContent } from '../support/vault/space-client';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const PHOTO_NAME = 'harbour.jpg';

@@ -1,10 +1,10 @@
 import { readdir, rm } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
-import { startTestDevice, type TestDevice } from '../support/client-fixture';
-import { enqueueText, waitForTransfer } from '../support/device-actions';
-import { generateEmail } from '../support/hub-fixture';
-import { startTestSystem } from '../support/system-fixture';
-import { setUpSystemSuite } from '../support/system-suite';
+import { startTestDevice, type TestDevice } from '../support/system/client-fixture';
+import { enqueueText, waitForTransfer } from '../support/system/device-actions';
+import { generateEmail } from '../support/system/hub-fixture';
+import { startTestSystem } from '../support/system/system-fixture';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 const { hub, cleanup } = await setUpSystemSuite();
 

@@ -2,16 +2,16 @@ import type { ClientParts } from '@tuckloft/core/client/client-parts';
 import { SLOW_RESPONSE_MS } from '@tuckloft/core/client/observed-hub-client';
 import { rejectOnAbort } from '@tuckloft/core/async/cancellation';
 import { describe, expect, it } from 'vitest';
-import { startTestDevice } from '../support/client-fixture';
+import { startTestDevice } from '../support/system/client-fixture';
 import {
   listEntries,
   listPaths,
   listReplicaPaths,
   renameFile,
   uploadText,
-} from '../support/device-actions';
-import { startTestSystem } from '../support/system-fixture';
-import { setUpSystemSuite } from '../support/system-suite';
+} from '../support/system/device-actions';
+import { startTestSystem } from '../support/system/system-fixture';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 const { hub, cleanup } = await setUpSystemSuite();
 

@@ -3,10 +3,14 @@ import { dirname, join } from 'node:path';
 import { createNodeDisk } from '@tuckloft/agent/disk/node-disk';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { describe, expect, it } from 'vitest';
-import { flipFirstByte } from '../support/disk-tree';
-import { generateEmail } from '../support/hub-fixture';
-import { buildTestPrograms, createCommandLine, startBuiltSystem } from '../support/program-fixture';
-import { setUpSystemSuite } from '../support/system-suite';
+import { flipFirstByte } from '../support/vault/disk-tree';
+import { generateEmail } from '../support/system/hub-fixture';
+import {
+  buildTestPrograms,
+  createCommandLine,
+  startBuiltSystem,
+} from '../support/programs/program-fixture';
+import { setUpSystemSuite } from '../support/system/system-suite';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const { hub, cleanup, fileCleanup } = await setUpSystemSuite();

@@ -4,9 +4,9 @@ import { openEditorSession } from '@tuckloft/core/text/editor-session';
 import { MAX_TEXT_BYTES } from '@tuckloft/core/text/text-file';
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import type { TestDevice } from '../support/client-fixture';
-import { startTestHub } from '../support/hub-fixture';
-import { startTestSystem, type TestSystem } from '../support/system-fixture';
+import type { TestDevice } from '../support/system/client-fixture';
+import { startTestHub } from '../support/system/hub-fixture';
+import { startTestSystem, type TestSystem } from '../support/system/system-fixture';
 
 const cleanup = createCleanupStack();
 let system: TestSystem;

@@ -9,9 +9,9 @@ import {
   renameFile,
   uploadText,
   waitForTransfer,
-} from '../support/device-actions';
-import { startTestSystem, type TestSystem } from '../support/system-fixture';
-import { setUpSystemSuite } from '../support/system-suite';
+} from '../support/system/device-actions';
+import { startTestSystem, type TestSystem } from '../support/system/system-fixture';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 const { hub, cleanup } = await setUpSystemSuite();
 

@@ -4,9 +4,9 @@ import { request as startRequest } from 'node:http';
 import { join } from 'node:path';
 import { startMountServer } from '@tuckloft/agent/mount/mount-server';
 import { expect, it } from 'vitest';
-import { listPaths, uploadText } from '../support/device-actions';
-import { startTestSystem } from '../support/system-fixture';
-import { setUpSystemSuite } from '../support/system-suite';
+import { listPaths, uploadText } from '../support/system/device-actions';
+import { startTestSystem } from '../support/system/system-fixture';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 const QUOTA_BYTES = 100_000;
 

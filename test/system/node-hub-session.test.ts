@@ -5,12 +5,12 @@ import { ACCESS_LEASE_MS, CODE_LIFETIME_MS } from '@tuckloft/core/rules/limits';
 import { parsePairingLink } from '@tuckloft/core/rules/pairing-link';
 import { collectBytes } from '@tuckloft/core/streams/byte-stream';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
-import { pairTestAgent, startTestAgent } from '../support/agent-fixture';
+import { pairTestAgent, startTestAgent } from '../support/system/agent-fixture';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { startTestDevice, type TestDevice } from '../support/client-fixture';
-import { startTestHub, type TestHub } from '../support/hub-fixture';
-import { createSpaceClient, hashContent } from '../support/space-client';
-import { startTestSystem } from '../support/system-fixture';
+import { startTestDevice, type TestDevice } from '../support/system/client-fixture';
+import { startTestHub, type TestHub } from '../support/system/hub-fixture';
+import { createSpaceClient, hashContent } from '../support/vault/space-client';
+import { startTestSystem } from '../support/system/system-fixture';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 import { waitForState } from '../support/wait-for-state';
 

@@ -9,10 +9,10 @@ import { renderSamplePhoto, SAMPLE_CAMERA } from '@tuckloft/dev/samples/sample-p
 import { getPreviewPath, prunePreviewFiles } from '@tuckloft/vault/media/preview-files';
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
-import { createSampleVideo } from '../support/sample-video';
-import { createSpaceClient } from '../support/space-client';
-import { startTestSystem } from '../support/system-fixture';
-import { setUpSystemSuite } from '../support/system-suite';
+import { createSampleVideo } from '../support/data/sample-video';
+import { createSpaceClient } from '../support/vault/space-client';
+import { startTestSystem } from '../support/system/system-fixture';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 const { hub, fileCleanup } = await setUpSystemSuite();
 // With an empty PATH the node finds no ffmpeg, whether or not this computer has it.

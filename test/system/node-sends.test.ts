@@ -16,12 +16,17 @@ import { createMemorySecureStore } from '@tuckloft/dev/stand-ins/memory-secure-s
 import { createRelaySwitch } from '@tuckloft/dev/stand-ins/relay-switch';
 import { PERMIT_LIFETIME_MS } from '@tuckloft/vault/sends/permits';
 import { describe, expect, it } from 'vitest';
-import type { TestDevice } from '../support/client-fixture';
-import { enqueueText, getTransfer, uploadText, waitForTransfer } from '../support/device-actions';
-import { flipFirstByte } from '../support/disk-tree';
-import { createSpaceClient } from '../support/space-client';
-import { startTestSystem, type TestSystem } from '../support/system-fixture';
-import { setUpSystemSuite } from '../support/system-suite';
+import type { TestDevice } from '../support/system/client-fixture';
+import {
+  enqueueText,
+  getTransfer,
+  uploadText,
+  waitForTransfer,
+} from '../support/system/device-actions';
+import { flipFirstByte } from '../support/vault/disk-tree';
+import { createSpaceClient } from '../support/vault/space-client';
+import { startTestSystem, type TestSystem } from '../support/system/system-fixture';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 const { hub, cleanup } = await setUpSystemSuite();
 

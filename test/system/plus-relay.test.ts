@@ -1,9 +1,9 @@
 import { createTestStore } from '@tuckloft/dev/stand-ins/test-store';
 import { expect, it } from 'vitest';
-import { enqueueRandomFile, getTransfer, waitForTransfer } from '../support/device-actions';
-import { skipRelayDelay } from '../support/relay-shortcut';
-import { startTestSystem } from '../support/system-fixture';
-import { setUpSystemSuite } from '../support/system-suite';
+import { enqueueRandomFile, getTransfer, waitForTransfer } from '../support/system/device-actions';
+import { skipRelayDelay } from '../support/network/relay-shortcut';
+import { startTestSystem } from '../support/system/system-fixture';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 const FREE_BYTES_PER_SECOND = 200_000;
 /** Takes 100 seconds at the free rate, which is longer than the test may run. */

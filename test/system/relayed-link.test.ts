@@ -6,21 +6,21 @@ import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
 import { sleep } from '@tuckloft/core/ports/clock';
 import pg from 'pg';
 import { describe, expect, it } from 'vitest';
-import type { TestDeviceOptions } from '../support/client-fixture';
+import type { TestDeviceOptions } from '../support/system/client-fixture';
 import {
   enqueueRandomFile,
   getTransfer,
   uploadText,
   waitForTransfer,
-} from '../support/device-actions';
-import { skipRelayDelay } from '../support/relay-shortcut';
-import { PROXY_IDLE_TIMEOUT_MS, startReverseProxy } from '../support/reverse-proxy';
-import { createSpaceClient } from '../support/space-client';
-import { startTestSystem } from '../support/system-fixture';
-import { setUpSystemSuite } from '../support/system-suite';
-import { flipLastByte, startTapProxy } from '../support/tap-proxy';
+} from '../support/system/device-actions';
+import { skipRelayDelay } from '../support/network/relay-shortcut';
+import { PROXY_IDLE_TIMEOUT_MS, startReverseProxy } from '../support/network/reverse-proxy';
+import { createSpaceClient } from '../support/vault/space-client';
+import { startTestSystem } from '../support/system/system-fixture';
+import { setUpSystemSuite } from '../support/system/system-suite';
+import { flipLastByte, startTapProxy } from '../support/network/tap-proxy';
 import { createTestClock } from '../support/test-clock';
-import { createTransferGate } from '../support/transfer-gate';
+import { createTransferGate } from '../support/system/transfer-gate';
 
 const MARKER = 'private-marker';
 const CONTENT = `${MARKER} `.repeat(10_000);

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { ClientParts } from '@tuckloft/core/client/client-parts';
 import { MAX_PAGE_SIZE } from '@tuckloft/core/rules/limits';
 import { expect, it } from 'vitest';
-import { startTestDevice } from '../support/client-fixture';
-import { listReplicaPaths } from '../support/device-actions';
-import { createEntryTree } from '../support/entry-tree';
-import { buildChange, pairScriptedNode } from '../support/scripted-node';
-import { setUpSystemSuite } from '../support/system-suite';
+import { startTestDevice } from '../support/system/client-fixture';
+import { listReplicaPaths } from '../support/system/device-actions';
+import { createEntryTree } from '../support/data/entry-tree';
+import { buildChange, pairScriptedNode } from '../support/system/scripted-node';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 const { hub, cleanup } = await setUpSystemSuite();
 

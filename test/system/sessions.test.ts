@@ -5,12 +5,12 @@ import { createNodeNetwork } from '@tuckloft/agent/network/node-network';
 import { RELAY_FALLBACK_MS } from '@tuckloft/core/rules/limits';
 import { createRelaySwitch } from '@tuckloft/dev/stand-ins/relay-switch';
 import { describe, expect, it } from 'vitest';
-import { openBackupPhone } from '../support/backup-fixture';
-import { enqueueText, uploadText, waitForTransfer } from '../support/device-actions';
-import { EXPIRED_SESSION_ID } from '../support/relay-shortcut';
-import { pairScriptedNode } from '../support/scripted-node';
-import { startTestSystem } from '../support/system-fixture';
-import { setUpSystemSuite } from '../support/system-suite';
+import { openBackupPhone } from '../support/system/backup-fixture';
+import { enqueueText, uploadText, waitForTransfer } from '../support/system/device-actions';
+import { EXPIRED_SESSION_ID } from '../support/network/relay-shortcut';
+import { pairScriptedNode } from '../support/system/scripted-node';
+import { startTestSystem } from '../support/system/system-fixture';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 const { hub, cleanup } = await setUpSystemSuite();
 

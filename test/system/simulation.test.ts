@@ -1,10 +1,10 @@
 import type { Account } from '@tuckloft/core/client/account';
 import { STAGING_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import { describe, expect, it } from 'vitest';
-import type { DiskCall } from '../support/intercepted-disk';
+import type { DiskCall } from '../support/vault/intercepted-disk';
 import { runSimulation, simulateSeed } from '../support/simulation/run-simulation';
 import type { PhotoStep, SimulationStep } from '../support/simulation/simulation-steps';
-import { setUpSystemSuite } from '../support/system-suite';
+import { setUpSystemSuite } from '../support/system/system-suite';
 
 // test/faults runs 1,000 seeds.
 const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];

@@ -14,10 +14,10 @@ import { createMemorySecureStore } from '@tuckloft/dev/stand-ins/memory-secure-s
 import { createSwitchableNetwork } from '@tuckloft/dev/stand-ins/switchable-network';
 import type { Vault } from '@tuckloft/vault/create-vault';
 import { assert, describe, expect, it } from 'vitest';
-import { startTestDevice } from '../support/client-fixture';
-import { listEntries } from '../support/device-actions';
+import { startTestDevice } from '../support/system/client-fixture';
+import { listEntries } from '../support/system/device-actions';
 import { createMemoryStorage } from '../support/memory-storage';
-import { setUpSystemSuite } from '../support/system-suite';
+import { setUpSystemSuite } from '../support/system/system-suite';
 import { createTestLogger } from '../support/test-logger';
 import { waitUntil } from '../support/wait-until';
 

@@ -11,11 +11,11 @@ import {
   uploadText,
   waitForStoredFile,
   waitForTransfer,
-} from '../support/device-actions';
-import { writeRandomFile } from '../support/random-file';
-import { startTestSystem } from '../support/system-fixture';
-import { setUpSystemSuite } from '../support/system-suite';
-import { createTransferGate } from '../support/transfer-gate';
+} from '../support/system/device-actions';
+import { writeRandomFile } from '../support/data/random-file';
+import { startTestSystem } from '../support/system/system-fixture';
+import { setUpSystemSuite } from '../support/system/system-suite';
+import { createTransferGate } from '../support/system/transfer-gate';
 
 const FILE_BYTES = CHUNK_BYTES + 4_000_000;
 const STALL_OFFSET = CHUNK_BYTES + 1_000_000;

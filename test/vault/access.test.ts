@@ -6,7 +6,7 @@ import { createMemorySecureStore } from '@tuckloft/dev/stand-ins/memory-secure-s
 import { loadAccessStore } from '@tuckloft/vault/access/access-store';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { readDiskTree } from '../support/disk-tree';
+import { readDiskTree } from '../support/vault/disk-tree';
 import {
   ACCESS_LIST,
   OWNER,
@@ -14,8 +14,12 @@ import {
   SHARED_SPACE_ID,
   startTestFileStore,
   WRITER,
-} from '../support/file-store-fixture';
-import { createUploadBody, createUploadRequest, type SpaceClient } from '../support/space-client';
+} from '../support/vault/file-store-fixture';
+import {
+  createUploadBody,
+  createUploadRequest,
+  type SpaceClient,
+} from '../support/vault/space-client';
 import { createTestClock } from '../support/test-clock';
 
 const cleanup = createCleanupStack();

@@ -4,10 +4,10 @@ import { createMemoryDisk } from '@tuckloft/dev/stand-ins/memory-disk';
 import { STAGING_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { readDiskTree } from '../support/disk-tree';
-import { startTestFileStore } from '../support/file-store-fixture';
-import { createDiskHook, type DiskCall } from '../support/intercepted-disk';
-import { hashContent } from '../support/space-client';
+import { readDiskTree } from '../support/vault/disk-tree';
+import { startTestFileStore } from '../support/vault/file-store-fixture';
+import { createDiskHook, type DiskCall } from '../support/vault/intercepted-disk';
+import { hashContent } from '../support/vault/space-client';
 
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);

@@ -1,8 +1,8 @@
 import { INTENT_PATH, STAGING_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import { describe, expect, it } from 'vitest';
-import { FAULT_MODES, sweepFaults } from '../support/fault-sweep';
-import type { DiskCall } from '../support/intercepted-disk';
-import { SWEEP_SCENARIOS } from '../support/sweep-scenarios';
+import { FAULT_MODES, sweepFaults } from '../support/vault/fault-sweep';
+import type { DiskCall } from '../support/vault/intercepted-disk';
+import { SWEEP_SCENARIOS } from '../support/vault/sweep-scenarios';
 
 // test/faults runs every scenario in every mode, and fails reads too.
 describe.each(['upload', 'edit', 'move', 'copy', 'delete', 'restore'] as const)(

@@ -3,8 +3,8 @@ import { createMemoryDisk } from '@tuckloft/dev/stand-ins/memory-disk';
 import type { Disk } from '@tuckloft/vault/disk/disk';
 import { afterEach, describe, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { createCrashDisk } from '../support/crash-disk';
-import { DISK_CONFORMANCE_CASES } from '../support/disk-conformance';
+import { createCrashDisk } from '../support/vault/crash-disk';
+import { DISK_CONFORMANCE_CASES } from '../support/vault/disk-conformance';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const cleanup = createCleanupStack();

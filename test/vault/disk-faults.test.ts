@@ -8,8 +8,8 @@ import { overwriteFile } from '@tuckloft/vault/disk/disk-files';
 import { createReserve } from '@tuckloft/vault/storage/reserve';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { startFileStoreOnRealDisk, startTestFileStore } from '../support/file-store-fixture';
-import { createUploadRequest, hashContent } from '../support/space-client';
+import { startFileStoreOnRealDisk, startTestFileStore } from '../support/vault/file-store-fixture';
+import { createUploadRequest, hashContent } from '../support/vault/space-client';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const cleanup = createCleanupStack();

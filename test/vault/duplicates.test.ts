@@ -3,10 +3,10 @@ import { createMemoryDisk } from '@tuckloft/dev/stand-ins/memory-disk';
 import type { Disk } from '@tuckloft/vault/disk/disk';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { flipFirstByte, writeOutsideFile } from '../support/disk-tree';
-import { startTestFileStore } from '../support/file-store-fixture';
-import { createDiskHook } from '../support/intercepted-disk';
-import { createUploadRequest, hashContent } from '../support/space-client';
+import { flipFirstByte, writeOutsideFile } from '../support/vault/disk-tree';
+import { startTestFileStore } from '../support/vault/file-store-fixture';
+import { createDiskHook } from '../support/vault/intercepted-disk';
+import { createUploadRequest, hashContent } from '../support/vault/space-client';
 
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);

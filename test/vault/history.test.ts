@@ -4,8 +4,8 @@ import { TRASH_PAGE_SIZE } from '@tuckloft/vault/history/list-trash';
 import { SPACES_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { readDiskTree, writeOutsideFile } from '../support/disk-tree';
-import { SHARED_SPACE_ID, startTestFileStore, WRITER } from '../support/file-store-fixture';
+import { readDiskTree, writeOutsideFile } from '../support/vault/disk-tree';
+import { SHARED_SPACE_ID, startTestFileStore, WRITER } from '../support/vault/file-store-fixture';
 
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);

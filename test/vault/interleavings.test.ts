@@ -3,10 +3,10 @@ import { createMemoryDisk } from '@tuckloft/dev/stand-ins/memory-disk';
 import { STAGING_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { createCrashDisk } from '../support/crash-disk';
-import { FAULT_MODES } from '../support/fault-sweep';
-import { SHARED_SPACE_ID, startTestFileStore, WRITER } from '../support/file-store-fixture';
-import { createDiskHook } from '../support/intercepted-disk';
+import { createCrashDisk } from '../support/vault/crash-disk';
+import { FAULT_MODES } from '../support/vault/fault-sweep';
+import { SHARED_SPACE_ID, startTestFileStore, WRITER } from '../support/vault/file-store-fixture';
+import { createDiskHook } from '../support/vault/intercepted-disk';
 
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);

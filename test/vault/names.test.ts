@@ -6,9 +6,9 @@ import { createMemoryDisk } from '@tuckloft/dev/stand-ins/memory-disk';
 import fc from 'fast-check';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { readDiskTree, writeOutsideFile } from '../support/disk-tree';
-import { startFileStoreOnRealDisk, startTestFileStore } from '../support/file-store-fixture';
-import { edgeCasePaths } from '../support/path-arbitraries';
+import { readDiskTree, writeOutsideFile } from '../support/vault/disk-tree';
+import { startFileStoreOnRealDisk, startTestFileStore } from '../support/vault/file-store-fixture';
+import { edgeCasePaths } from '../support/data/path-arbitraries';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const cleanup = createCleanupStack();

@@ -4,9 +4,9 @@ import type { FileChange } from '@tuckloft/core/contract/models/sync-event';
 import { createMemoryDisk } from '@tuckloft/dev/stand-ins/memory-disk';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { flipFirstByte, readDiskTree } from '../support/disk-tree';
-import { OWNER, SHARED_SPACE_ID, startTestFileStore } from '../support/file-store-fixture';
-import { createDiskHook } from '../support/intercepted-disk';
+import { flipFirstByte, readDiskTree } from '../support/vault/disk-tree';
+import { OWNER, SHARED_SPACE_ID, startTestFileStore } from '../support/vault/file-store-fixture';
+import { createDiskHook } from '../support/vault/intercepted-disk';
 
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);

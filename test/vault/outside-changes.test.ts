@@ -6,16 +6,16 @@ import { createMemoryDirectory } from '@tuckloft/dev/stand-ins/memory-tree';
 import { removeTree, withOpenFile } from '@tuckloft/vault/disk/disk-files';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { createCrashDisk } from '../support/crash-disk';
-import { readDiskText, writeOutsideFile } from '../support/disk-tree';
+import { createCrashDisk } from '../support/vault/crash-disk';
+import { readDiskText, writeOutsideFile } from '../support/vault/disk-tree';
 import {
   SHARED_SPACE_ID,
   startFileStoreOnRealDisk,
   startTestFileStore,
   WRITER,
-} from '../support/file-store-fixture';
-import { createDiskHook } from '../support/intercepted-disk';
-import { hashContent } from '../support/space-client';
+} from '../support/vault/file-store-fixture';
+import { createDiskHook } from '../support/vault/intercepted-disk';
+import { hashContent } from '../support/vault/space-client';
 
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);

@@ -1,7 +1,12 @@
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { OWNER, SHARED_SPACE_ID, startTestFileStore, WRITER } from '../support/file-store-fixture';
-import { createUploadRequest } from '../support/space-client';
+import {
+  OWNER,
+  SHARED_SPACE_ID,
+  startTestFileStore,
+  WRITER,
+} from '../support/vault/file-store-fixture';
+import { createUploadRequest } from '../support/vault/space-client';
 
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);

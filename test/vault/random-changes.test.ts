@@ -6,9 +6,9 @@ import { removeTree } from '@tuckloft/vault/disk/disk-files';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { readDiskTree, writeOutsideFile } from '../support/disk-tree';
-import { startTestFileStore, type TestFileStore } from '../support/file-store-fixture';
-import { hashContent } from '../support/space-client';
+import { readDiskTree, writeOutsideFile } from '../support/vault/disk-tree';
+import { startTestFileStore, type TestFileStore } from '../support/vault/file-store-fixture';
+import { hashContent } from '../support/vault/space-client';
 
 /** The seed is fixed so that a failure always repeats. Change it, or raise the count, to explore. */
 const RUN_PARAMETERS = { seed: 1, numRuns: 25 };

@@ -4,8 +4,12 @@ import { join } from 'node:path';
 import { INDEX_PATH, MARKER_PATH, SPACES_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { flipFirstByte } from '../support/disk-tree';
-import { OWNER, SHARED_SPACE_ID, startFileStoreOnRealDisk } from '../support/file-store-fixture';
+import { flipFirstByte } from '../support/vault/disk-tree';
+import {
+  OWNER,
+  SHARED_SPACE_ID,
+  startFileStoreOnRealDisk,
+} from '../support/vault/file-store-fixture';
 
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);

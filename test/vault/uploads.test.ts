@@ -7,22 +7,22 @@ import { INTENT_PATH, STAGING_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import { RESUMABLE_UPLOAD_LIFETIME_MS } from '@tuckloft/vault/uploads/upload-registry';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
-import { createCrashDisk } from '../support/crash-disk';
-import { flipFirstByte, readDiskText } from '../support/disk-tree';
+import { createCrashDisk } from '../support/vault/crash-disk';
+import { flipFirstByte, readDiskText } from '../support/vault/disk-tree';
 import {
   SHARED_SPACE_ID,
   startFileStoreOnRealDisk,
   startTestFileStore,
   WRITER,
-} from '../support/file-store-fixture';
-import { createDiskHook } from '../support/intercepted-disk';
+} from '../support/vault/file-store-fixture';
+import { createDiskHook } from '../support/vault/intercepted-disk';
 import {
   createUploadBody,
   createUploadRequest,
   hashContent,
   UPLOAD_MODIFIED_AT,
   type SpaceClient,
-} from '../support/space-client';
+} from '../support/vault/space-client';
 
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);

@@ -6,7 +6,7 @@ import type { NodeConnection, NodeHandlers } from '@tuckloft/core/link/node-conn
 import { MAX_WINDOW_BYTES } from '@tuckloft/core/link/send-window';
 import { afterEach, expect, it } from 'vitest';
 import { createCleanupStack } from '../../support/cleanup-stack';
-import { startLinkPair, startTappedLinkPair } from '../../support/link-pair';
+import { startLinkPair, startTappedLinkPair } from '../../support/network/link-pair';
 import {
   countBytes,
   createCountingSource,
@@ -14,7 +14,7 @@ import {
   MEBIBYTE,
   openDuplexStream,
   type DuplexHandlers,
-} from '../../support/link-traffic';
+} from '../../support/network/link-traffic';
 
 const cleanup = createCleanupStack();
 afterEach(() => cleanup.runAll());

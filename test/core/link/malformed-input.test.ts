@@ -24,8 +24,8 @@ import {
   createLoopbackNetwork,
   startTestLinkServer,
   type TestLinkServer,
-} from '../../support/link-pair';
-import { DUPLEX_ROUTE, echoHandlers, sendEcho } from '../../support/link-traffic';
+} from '../../support/network/link-pair';
+import { DUPLEX_ROUTE, echoHandlers, sendEcho } from '../../support/network/link-traffic';
 import { createTestClock } from '../../support/test-clock';
 
 const MAX_JSON_BYTES = 200;

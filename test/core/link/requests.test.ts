@@ -6,7 +6,7 @@ import { generateIdentity } from '@tuckloft/core/link/identity';
 import { collectBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../../support/cleanup-stack';
-import { startLinkPair } from '../../support/link-pair';
+import { startLinkPair } from '../../support/network/link-pair';
 import {
   countBytes,
   createCountingSource,
@@ -16,7 +16,7 @@ import {
   openDuplexStream,
   sendEcho,
   type DuplexHandlers,
-} from '../../support/link-traffic';
+} from '../../support/network/link-traffic';
 
 const cleanup = createCleanupStack();
 afterEach(() => cleanup.runAll());

@@ -11,15 +11,15 @@ import {
   startLinkPair,
   startTappedLinkPair,
   startTestLinkServer,
-} from '../../support/link-pair';
+} from '../../support/network/link-pair';
 import {
   countBytes,
   echoHandlers,
   infiniteStreamHandlers,
   openDuplexStream,
   sendEcho,
-} from '../../support/link-traffic';
-import { flipLastByte } from '../../support/tap-proxy';
+} from '../../support/network/link-traffic';
+import { flipLastByte } from '../../support/network/tap-proxy';
 
 const cleanup = createCleanupStack();
 afterEach(() => cleanup.runAll());

@@ -18,8 +18,13 @@ import {
   startLinkPair,
   startTappedLinkPair,
   startTestLinkServer,
-} from '../../support/link-pair';
-import { countBytes, echoHandlers, openDuplexStream, sendEcho } from '../../support/link-traffic';
+} from '../../support/network/link-pair';
+import {
+  countBytes,
+  echoHandlers,
+  openDuplexStream,
+  sendEcho,
+} from '../../support/network/link-traffic';
 import { createTestClock, type TestClock } from '../../support/test-clock';
 import { sleep } from '@tuckloft/core/ports/clock';
 

@@ -1,7 +1,7 @@
 import { createRelayMeter } from '@tuckloft/hub/relay/relay-meter';
 import { expect, it, vi } from 'vitest';
 import { createTestLogger } from '../../support/test-logger';
-import { createMemoryRelayAccounts } from '../../support/test-relay';
+import { createMemoryRelayAccounts } from '../../support/network/test-relay';
 
 /** A meter on a clock that stands still until `runSync`. */
 function createMeter(bytesPerSecond: number | null) {

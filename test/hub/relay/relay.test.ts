@@ -5,7 +5,7 @@ import { JOIN_TIMEOUT_MS } from '@tuckloft/hub/relay/relay-pair';
 import { afterEach, describe, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
 import { createCleanupStack } from '../../support/cleanup-stack';
-import { openTestSocket, startTestRelay } from '../../support/test-relay';
+import { openTestSocket, startTestRelay } from '../../support/network/test-relay';
 
 const BLOCK = Buffer.alloc(50_000);
 const cleanup = createCleanupStack();

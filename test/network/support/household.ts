@@ -1,10 +1,10 @@
 import { join } from 'node:path';
 import { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
 import type { CleanupStack } from '../../support/cleanup-stack';
-import { signInToHub } from '../../support/hub-fixture';
-import { createCommandLine, startBuiltAgent } from '../../support/program-fixture';
-import { writeRandomFile } from '../../support/random-file';
-import { startProgram } from '../../support/running-program';
+import { signInToHub } from '../../support/system/hub-fixture';
+import { createCommandLine, startBuiltAgent } from '../../support/programs/program-fixture';
+import { writeRandomFile } from '../../support/data/random-file';
+import { startProgram } from '../../support/programs/running-program';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
 import { getScriptCommand, HUB_URL, type Internet } from './internet';
 import type { NetworkNamespace } from './namespace';

@@ -1,5 +1,5 @@
 import type { CleanupStack } from '../../support/cleanup-stack';
-import { startProgram } from '../../support/running-program';
+import { startProgram } from '../../support/programs/running-program';
 
 export interface NetworkNamespace {
   /** A process inside the namespace, by which `ip` and `nsenter` refer to it. */

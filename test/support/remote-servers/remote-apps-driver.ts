@@ -1,9 +1,9 @@
 import { SAMPLE_PASSWORD } from '@tuckloft/dev/remote-apps/sample-credentials';
 import type { FrameLocator, Locator } from 'playwright-core';
-import { openApp, type AppDriver, type OpenAppOptions } from '../app-driver';
-import type { BrowserStack } from '../browser-stack';
+import { openApp, type AppDriver, type OpenAppOptions } from '../browser/app-driver';
+import type { BrowserStack } from '../browser/browser-stack';
 import type { CleanupStack } from '../cleanup-stack';
-import type { TestSystem } from '../system-fixture';
+import type { TestSystem } from '../system/system-fixture';
 
 /** Operates the remote-app screens. */
 export class RemoteAppsDriver {

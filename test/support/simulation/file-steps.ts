@@ -2,7 +2,7 @@ import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import type { FileOperation } from '@tuckloft/core/contract/models/file-operation';
 import { joinPath } from '@tuckloft/core/rules/paths';
 import type { QueuedUpload } from '@tuckloft/core/transfers/transfer-queue';
-import { hashContent } from '../space-client';
+import { hashContent } from '../vault/space-client';
 import { listIndexedFiles } from './invariants';
 import type { FileStep } from './simulation-steps';
 import type { World } from './simulation-world';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import { fromFileRow, toFileRow, type FileRow } from '@tuckloft/core/file-index/file-row';
 import type { SqlDatabase } from '@tuckloft/core/ports/sql-database';
-import { hashContent } from '../space-client';
+import { hashContent } from '../vault/space-client';
 import type { SimulatedNode } from './simulated-node';
 import type { UserHistory, World } from './simulation-world';
 

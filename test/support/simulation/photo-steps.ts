@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { getParentPath } from '@tuckloft/core/rules/paths';
 import { withOpenFile } from '@tuckloft/vault/disk/disk-files';
 import { INTENT_PATH } from '@tuckloft/vault/storage/layout';
-import { flipFirstByte } from '../disk-tree';
+import { flipFirstByte } from '../vault/disk-tree';
 import type { PhotoStep } from './simulation-steps';
 import type { World } from './simulation-world';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { isTransferActive } from '@tuckloft/core/transfers/transfer';
 import fc from 'fast-check';
 import { createCleanupStack } from '../cleanup-stack';
-import type { TestHub } from '../hub-fixture';
+import type { TestHub } from '../system/hub-fixture';
 import { runFaultStep } from './fault-steps';
 import { runFileStep } from './file-steps';
 import { assertConfirmedWritesKept, assertConverged, assertFreedPhotosKept } from './invariants';

@@ -6,18 +6,18 @@ import type { HubClient } from '@tuckloft/core/hub-client/hub-client';
 import type { Clock } from '@tuckloft/core/ports/clock';
 import { createMemorySecureStore } from '@tuckloft/dev/stand-ins/memory-secure-store';
 import { createVault, type Vault } from '@tuckloft/vault/create-vault';
-import { pairTestAgent } from '../agent-fixture';
+import { pairTestAgent } from '../system/agent-fixture';
 import type { CleanupStack } from '../cleanup-stack';
-import { createCrashDisk } from '../crash-disk';
+import { createCrashDisk } from '../vault/crash-disk';
 import {
   FAULT_MODES,
   interceptIndexFile,
   STATE_CHANGING_CALLS,
   type FaultMode,
   type SweepOptions,
-} from '../fault-sweep';
-import { createMemoryIndexFile } from '../file-store-fixture';
-import { interceptDisk, type DiskCall } from '../intercepted-disk';
+} from '../vault/fault-sweep';
+import { createMemoryIndexFile } from '../vault/file-store-fixture';
+import { interceptDisk, type DiskCall } from '../vault/intercepted-disk';
 import { createTestLogger } from '../test-logger';
 import { waitForState } from '../wait-for-state';
 import { listDiskEntries } from './disk-entries';

@@ -4,10 +4,10 @@ import type { DatabaseStore } from '@tuckloft/core/client/client-parts';
 import type { Clock } from '@tuckloft/core/ports/clock';
 import type { SqlDatabase } from '@tuckloft/core/ports/sql-database';
 import { MemoryGallery } from '@tuckloft/dev/stand-ins/memory-gallery';
-import { openBackupPhone, type BackupPhone } from '../backup-fixture';
+import { openBackupPhone, type BackupPhone } from '../system/backup-fixture';
 import type { CleanupStack } from '../cleanup-stack';
-import { startTestDevice } from '../client-fixture';
-import type { TestHub } from '../hub-fixture';
+import { startTestDevice } from '../system/client-fixture';
+import type { TestHub } from '../system/hub-fixture';
 import { blockWebRtc } from './simulated-network';
 
 export interface SimulatedPhoneOptions {

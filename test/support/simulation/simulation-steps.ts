@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { FAULT_MODES, type FaultMode } from '../fault-sweep';
+import { FAULT_MODES, type FaultMode } from '../vault/fault-sweep';
 
 const STEP_COUNT = 30;
 

@@ -3,11 +3,11 @@ import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import type { Access } from '@tuckloft/core/contract/models/membership';
 import { generateIdentity } from '@tuckloft/core/link/identity';
 import { renderSamplePhoto } from '@tuckloft/dev/samples/sample-photo';
-import { pairTestAgent, startTestAgent } from '../../support/agent-fixture';
+import { pairTestAgent, startTestAgent } from '../../support/system/agent-fixture';
 import type { CleanupStack } from '../../support/cleanup-stack';
-import type { SignInOptions, TestHub } from '../../support/hub-fixture';
-import { createFixedBroker, createTestConnectionManager } from '../../support/link-pair';
-import { createSpaceClient, type SpaceClient } from '../../support/space-client';
+import type { SignInOptions, TestHub } from '../../support/system/hub-fixture';
+import { createFixedBroker, createTestConnectionManager } from '../../support/network/link-pair';
+import { createSpaceClient, type SpaceClient } from '../../support/vault/space-client';
 import { waitUntil } from '../../support/wait-until';
 
 export type AccessFixture = Awaited<ReturnType<typeof createAccessFixture>>;

@@ -4,7 +4,7 @@ import { hubRoutes } from '@tuckloft/core/contract/hub-routes';
 import { nodeRoutes } from '@tuckloft/core/contract/node-routes';
 import { collectBytes } from '@tuckloft/core/streams/byte-stream';
 import { describe, expect, it } from 'vitest';
-import { setUpSystemSuite } from '../../support/system-suite';
+import { setUpSystemSuite } from '../../support/system/system-suite';
 import type { AccessRows, Outcome } from './access-cases';
 import { createAccessFixture, type FixtureCaller } from './access-fixture';
 import { HUB_ACCESS_ROWS } from './hub-access-rows';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { HubRoutes } from '@tuckloft/core/contract/hub-routes';
-import { generateEmail } from '../../support/hub-fixture';
+import { generateEmail } from '../../support/system/hub-fixture';
 import {
   buildFileInput,
   buildSpaceInput,

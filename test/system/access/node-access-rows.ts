@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FileOperation } from '@tuckloft/core/contract/models/file-operation';
 import type { NodeRoutes } from '@tuckloft/core/contract/node-routes';
-import { createUploadRequest, hashContent } from '../../support/space-client';
+import { createUploadRequest, hashContent } from '../../support/vault/space-client';
 import {
   buildFileInput,
   buildSpaceInput,

@@ -7,8 +7,8 @@ import {
   openBackupPhone,
   PHOTO_DIRECTORY,
   readStoredPhotos,
-} from '../../support/backup-fixture';
-import { uploadText } from '../../support/device-actions';
+} from '../../support/system/backup-fixture';
+import { uploadText } from '../../support/system/device-actions';
 import { setUpBackupSuite, trashItem } from './backup-suite';
 
 const startBackupSystem = setUpBackupSuite();

@@ -3,11 +3,15 @@ import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { createNodeDisk } from '@tuckloft/agent/disk/node-disk';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { mapBytesByName, PHOTO_DIRECTORY, readStoredPhotos } from '../../support/backup-fixture';
+import {
+  mapBytesByName,
+  PHOTO_DIRECTORY,
+  readStoredPhotos,
+} from '../../support/system/backup-fixture';
 import { createCleanupStack } from '../../support/cleanup-stack';
-import { flipFirstByte } from '../../support/disk-tree';
-import { startTestHub } from '../../support/hub-fixture';
-import { buildTestPrograms, startBuiltSystem } from '../../support/program-fixture';
+import { flipFirstByte } from '../../support/vault/disk-tree';
+import { startTestHub } from '../../support/system/hub-fixture';
+import { buildTestPrograms, startBuiltSystem } from '../../support/programs/program-fixture';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
 
 const FILE_TIME = new Date('2026-06-15');

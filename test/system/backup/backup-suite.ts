@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { createMediaWorkerClient } from '@tuckloft/agent/media/media-worker-client';
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import { afterAll, afterEach, beforeAll } from 'vitest';
-import type { TestAgentOptions } from '../../support/agent-fixture';
-import { openBackupPhone } from '../../support/backup-fixture';
+import type { TestAgentOptions } from '../../support/system/agent-fixture';
+import { openBackupPhone } from '../../support/system/backup-fixture';
 import { createCleanupStack } from '../../support/cleanup-stack';
-import type { TestDevice } from '../../support/client-fixture';
-import { listEntries } from '../../support/device-actions';
-import { startTestHub, type TestHub } from '../../support/hub-fixture';
-import { startTestSystem } from '../../support/system-fixture';
+import type { TestDevice } from '../../support/system/client-fixture';
+import { listEntries } from '../../support/system/device-actions';
+import { startTestHub, type TestHub } from '../../support/system/hub-fixture';
+import { startTestSystem } from '../../support/system/system-fixture';
 import { waitUntil } from '../../support/wait-until';
 
 /** Registers the hooks of one hub per file. Returns a function that starts a node and a phone. */

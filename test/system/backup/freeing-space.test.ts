@@ -4,7 +4,11 @@ import { join } from 'node:path';
 import { listTimelineDays } from '@tuckloft/core/timeline/timeline-queries';
 import type { MemoryPart } from '@tuckloft/dev/stand-ins/memory-gallery';
 import { describe, expect, it } from 'vitest';
-import { mapBytesByName, PHOTO_DIRECTORY, readStoredPhotos } from '../../support/backup-fixture';
+import {
+  mapBytesByName,
+  PHOTO_DIRECTORY,
+  readStoredPhotos,
+} from '../../support/system/backup-fixture';
 import { setUpBackupSuite, trashItem, waitForFiles } from './backup-suite';
 
 const startBackupSystem = setUpBackupSuite();

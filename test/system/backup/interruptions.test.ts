@@ -4,7 +4,11 @@ import { hashLocalFile } from '@tuckloft/agent/cli/local/file-source';
 import { READ_TIMEOUT_MS } from '@tuckloft/core/backup/asset-reader';
 import { CHUNK_BYTES, RETRY_DELAYS_MS } from '@tuckloft/core/rules/limits';
 import { describe, expect, it } from 'vitest';
-import { openBackupPhone, PHOTO_DIRECTORY, type BackupPhone } from '../../support/backup-fixture';
+import {
+  openBackupPhone,
+  PHOTO_DIRECTORY,
+  type BackupPhone,
+} from '../../support/system/backup-fixture';
 import { waitUntil } from '../../support/wait-until';
 import { setUpBackupSuite } from './backup-suite';
 

@@ -2,7 +2,7 @@ import { buildUpsertStatement } from '@tuckloft/core/file-index/file-table';
 import { countTimelineItems } from '@tuckloft/core/timeline/timeline-layout';
 import { listTimelineDays } from '@tuckloft/core/timeline/timeline-queries';
 import { expect, it } from 'vitest';
-import { createLargeLibrary } from '../../support/large-library';
+import { createLargeLibrary } from '../../support/data/large-library';
 import { setUpBackupSuite } from './backup-suite';
 
 const ITEM_COUNT = 60_000;

@@ -3,7 +3,11 @@ import { join } from 'node:path';
 import { restoreFiles } from '@tuckloft/core/backup/restore-files';
 import { countLastCopies } from '@tuckloft/core/timeline/other-copies';
 import { describe, expect, it } from 'vitest';
-import { mapBytesByName, openBackupPhone, PHOTO_DIRECTORY } from '../../support/backup-fixture';
+import {
+  mapBytesByName,
+  openBackupPhone,
+  PHOTO_DIRECTORY,
+} from '../../support/system/backup-fixture';
 import { setUpBackupSuite, waitForFiles } from './backup-suite';
 
 const startBackupSystem = setUpBackupSuite();

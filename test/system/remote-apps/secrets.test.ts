@@ -14,8 +14,8 @@ import {
 } from '../../support/remote-servers/remote-app-fixture';
 import { createTarget } from '../../support/remote-servers/remote-target';
 import { startRouterApp } from '../../support/remote-servers/router-app';
-import { startTestSystem } from '../../support/system-fixture';
-import { setUpSystemSuite } from '../../support/system-suite';
+import { startTestSystem } from '../../support/system/system-fixture';
+import { setUpSystemSuite } from '../../support/system/system-suite';
 import { createTestLogger } from '../../support/test-logger';
 
 const { hub, cleanup } = await setUpSystemSuite();

@@ -9,7 +9,7 @@ import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { serveOnLoopback } from '@tuckloft/dev/server/loopback-server';
 import { IDLE_TIMEOUT_MS } from '@tuckloft/vault/remotes/remote-sessions';
 import { describe, expect, it } from 'vitest';
-import type { TestDevice } from '../../support/client-fixture';
+import type { TestDevice } from '../../support/system/client-fixture';
 import {
   addRemoteApp,
   openRemoteApp,
@@ -17,8 +17,8 @@ import {
   toSubmission,
 } from '../../support/remote-servers/remote-app-fixture';
 import { createTarget, failLookup, pinTarget } from '../../support/remote-servers/remote-target';
-import { startTestSystem } from '../../support/system-fixture';
-import { setUpSystemSuite } from '../../support/system-suite';
+import { startTestSystem } from '../../support/system/system-fixture';
+import { setUpSystemSuite } from '../../support/system/system-suite';
 
 const { hub, cleanup, fileCleanup } = await setUpSystemSuite();
 const system = await startTestSystem(fileCleanup, hub, { agent: { lookup: failLookup } });

@@ -7,8 +7,8 @@ import { IDLE_TIMEOUT_MS } from '@tuckloft/vault/remotes/remote-sessions';
 import { expect, it } from 'vitest';
 import { openRemoteApp, startSshServer } from '../../support/remote-servers/remote-app-fixture';
 import { createTarget } from '../../support/remote-servers/remote-target';
-import { startTestSystem } from '../../support/system-fixture';
-import { setUpSystemSuite } from '../../support/system-suite';
+import { startTestSystem } from '../../support/system/system-fixture';
+import { setUpSystemSuite } from '../../support/system/system-suite';
 
 const { hub, cleanup, fileCleanup } = await setUpSystemSuite();
 const system = await startTestSystem(fileCleanup, hub);

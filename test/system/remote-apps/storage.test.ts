@@ -11,8 +11,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { openRemoteApp, startSshServer } from '../../support/remote-servers/remote-app-fixture';
 import { createSignal, createTarget } from '../../support/remote-servers/remote-target';
 import { listNames } from '../../support/remote-servers/remote-text-files';
-import { startTestSystem } from '../../support/system-fixture';
-import { setUpSystemSuite } from '../../support/system-suite';
+import { startTestSystem } from '../../support/system/system-fixture';
+import { setUpSystemSuite } from '../../support/system/system-suite';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
 
 const { hub, cleanup, fileCleanup } = await setUpSystemSuite();

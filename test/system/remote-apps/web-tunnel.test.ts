@@ -8,8 +8,8 @@ import { WebSocket } from 'ws';
 import { startPhoneGateway } from '../../support/remote-servers/remote-app-fixture';
 import { createTarget } from '../../support/remote-servers/remote-target';
 import { startRouterApp, type RouterAppOptions } from '../../support/remote-servers/router-app';
-import { startTestSystem } from '../../support/system-fixture';
-import { setUpSystemSuite } from '../../support/system-suite';
+import { startTestSystem } from '../../support/system/system-fixture';
+import { setUpSystemSuite } from '../../support/system/system-suite';
 
 const { hub, cleanup, fileCleanup } = await setUpSystemSuite();
 const system = await startTestSystem(fileCleanup, hub);

@@ -11,9 +11,9 @@ import {
   getLocalPath,
   openPrivateSpace,
   startMirroredSystem,
-} from '../../support/mirror-fixture';
-import { createSpaceClient, hashContent } from '../../support/space-client';
-import { setUpSystemSuite } from '../../support/system-suite';
+} from '../../support/system/mirror-fixture';
+import { createSpaceClient, hashContent } from '../../support/vault/space-client';
+import { setUpSystemSuite } from '../../support/system/system-suite';
 
 const { hub, cleanup, fileCleanup } = await setUpSystemSuite();
 

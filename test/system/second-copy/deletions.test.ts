@@ -4,7 +4,7 @@ import { createNodeDisk } from '@tuckloft/agent/disk/node-disk';
 import { RETENTION_MS } from '@tuckloft/core/rules/limits';
 import { getJournalPath } from '@tuckloft/vault/storage/layout';
 import { describe, expect, it } from 'vitest';
-import { writeOutsideFile } from '../../support/disk-tree';
+import { writeOutsideFile } from '../../support/vault/disk-tree';
 import {
   deleteIndex,
   getHealth,
@@ -15,9 +15,9 @@ import {
   startMirroredSystem,
   takeDiskSnapshot,
   uploadAlbum,
-} from '../../support/mirror-fixture';
-import { createSpaceClient } from '../../support/space-client';
-import { setUpSystemSuite } from '../../support/system-suite';
+} from '../../support/system/mirror-fixture';
+import { createSpaceClient } from '../../support/vault/space-client';
+import { setUpSystemSuite } from '../../support/system/system-suite';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
 
 const { hub, cleanup } = await setUpSystemSuite();

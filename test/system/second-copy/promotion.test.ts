@@ -2,18 +2,18 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { describe, expect, it } from 'vitest';
-import { pairTestAgent } from '../../support/agent-fixture';
-import { openBackupPhone } from '../../support/backup-fixture';
-import { listPaths } from '../../support/device-actions';
+import { pairTestAgent } from '../../support/system/agent-fixture';
+import { openBackupPhone } from '../../support/system/backup-fixture';
+import { listPaths } from '../../support/system/device-actions';
 import {
   deleteIndex,
   getHealth,
   openPrivateSpace,
   readSpaceTree,
   startMirroredSystem,
-} from '../../support/mirror-fixture';
-import { createSpaceClient } from '../../support/space-client';
-import { setUpSystemSuite } from '../../support/system-suite';
+} from '../../support/system/mirror-fixture';
+import { createSpaceClient } from '../../support/vault/space-client';
+import { setUpSystemSuite } from '../../support/system/system-suite';
 
 const { hub, cleanup, fileCleanup } = await setUpSystemSuite();
 

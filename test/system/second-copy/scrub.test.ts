@@ -2,8 +2,8 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { SCRUB_INTERVAL_MS } from '@tuckloft/vault/scrub/scrub-feature';
 import { describe, expect, it } from 'vitest';
-import { openBackupPhone, PHOTO_DIRECTORY } from '../../support/backup-fixture';
-import { createDiskHook } from '../../support/intercepted-disk';
+import { openBackupPhone, PHOTO_DIRECTORY } from '../../support/system/backup-fixture';
+import { createDiskHook } from '../../support/vault/intercepted-disk';
 import {
   damageFile,
   getHealth,
@@ -11,9 +11,9 @@ import {
   openPrivateSpace,
   scrubNode,
   startMirroredSystem,
-} from '../../support/mirror-fixture';
-import { startTestSystem } from '../../support/system-fixture';
-import { setUpSystemSuite } from '../../support/system-suite';
+} from '../../support/system/mirror-fixture';
+import { startTestSystem } from '../../support/system/system-fixture';
+import { setUpSystemSuite } from '../../support/system/system-suite';
 
 const { hub, cleanup } = await setUpSystemSuite();
 

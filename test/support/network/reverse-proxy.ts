@@ -3,7 +3,7 @@ import type { Socket } from 'node:net';
 import type { Clock } from '@tuckloft/core/ports/clock';
 import { serveOnLoopback } from '@tuckloft/dev/server/loopback-server';
 import { createProxyServer } from 'httpxy';
-import type { CleanupStack } from './cleanup-stack';
+import type { CleanupStack } from '../cleanup-stack';
 
 const MAX_BODY_BYTES = 1_000_000;
 export const PROXY_IDLE_TIMEOUT_MS = 60_000;

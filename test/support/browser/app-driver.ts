@@ -2,8 +2,8 @@ import type {} from '@tuckloft/dev-app/src/dev-controls';
 import type { DevSwitchState } from '@tuckloft/dev-app/src/dev-switches';
 import type { Locator, Page } from 'playwright-core';
 import type { BrowserStack } from './browser-stack';
-import type { CleanupStack } from './cleanup-stack';
-import { generateEmail } from './hub-fixture';
+import type { CleanupStack } from '../cleanup-stack';
+import { generateEmail } from '../system/hub-fixture';
 
 export const VIEWPORTS = {
   smallPhone: { width: 320, height: 568 },

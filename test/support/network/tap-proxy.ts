@@ -1,7 +1,7 @@
 import { connect, createServer } from 'node:net';
 import { pipeline, Transform } from 'node:stream';
 import { serveOnLoopback } from '@tuckloft/dev/server/loopback-server';
-import type { CleanupStack } from './cleanup-stack';
+import type { CleanupStack } from '../cleanup-stack';
 
 type Direction = 'toTarget' | 'fromTarget';
 

@@ -13,10 +13,10 @@ import type { SessionBroker } from '@tuckloft/core/routing/session-broker';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { createMemorySecureStore } from '@tuckloft/dev/stand-ins/memory-secure-store';
 import { createSwitchableNetwork } from '@tuckloft/dev/stand-ins/switchable-network';
-import type { CleanupStack } from './cleanup-stack';
+import type { CleanupStack } from '../cleanup-stack';
 import { startTapProxy } from './tap-proxy';
-import { createTestClock } from './test-clock';
-import { createTestLogger } from './test-logger';
+import { createTestClock } from '../test-clock';
+import { createTestLogger } from '../test-logger';
 
 const LOOPBACK_OPTIONS = { hubUrl: 'http://127.0.0.1', port: 0 };
 

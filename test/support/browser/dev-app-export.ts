@@ -1,6 +1,6 @@
 import { join } from 'node:path';
-import { runExpo } from '../../scripts/expo-cli';
-import { CACHE_DIRECTORY, DEV_APP_DIRECTORY } from '../../scripts/repository-paths';
+import { runExpo } from '../../../scripts/expo-cli';
+import { CACHE_DIRECTORY, DEV_APP_DIRECTORY } from '../../../scripts/repository-paths';
 
 export const DEV_APP_EXPORT_DIRECTORY = join(CACHE_DIRECTORY, 'dev-app');
 

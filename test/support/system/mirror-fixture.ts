@@ -6,15 +6,15 @@ import type { NodeHealth } from '@tuckloft/core/contract/models/node-status';
 import { getTimestamp } from '@tuckloft/core/ports/clock';
 import { INDEX_PATH } from '@tuckloft/vault/storage/layout';
 import type { TestAgent } from './agent-fixture';
-import type { CleanupStack } from './cleanup-stack';
+import type { CleanupStack } from '../cleanup-stack';
 import type { TestDevice } from './client-fixture';
-import { flipFirstByte, readDiskTree } from './disk-tree';
+import { flipFirstByte, readDiskTree } from '../vault/disk-tree';
 import type { TestHub } from './hub-fixture';
-import { createDiskHook } from './intercepted-disk';
-import { createSpaceClient, type SpaceClient } from './space-client';
+import { createDiskHook } from '../vault/intercepted-disk';
+import { createSpaceClient, type SpaceClient } from '../vault/space-client';
 import { startTestSystem, type TestNode } from './system-fixture';
-import { createTemporaryDirectory } from './temporary-directory';
-import { waitUntil } from './wait-until';
+import { createTemporaryDirectory } from '../temporary-directory';
+import { waitUntil } from '../wait-until';
 
 export function getHealth({ agent }: TestNode): NodeHealth {
   return agent.getVault().report.getState().health;

@@ -12,7 +12,7 @@ import type { BackupDirectories } from '@tuckloft/core/ports/backup-directories'
 import type { Uploader } from '@tuckloft/core/transfers/upload';
 import { MemoryGallery, type MemoryAssetInput } from '@tuckloft/dev/stand-ins/memory-gallery';
 import type { TestDevice } from './client-fixture';
-import { createMemoryPreviewStore } from './memory-preview-store';
+import { createMemoryPreviewStore } from '../memory-preview-store';
 
 const FIRST_PHOTO_TIME_MS = Date.UTC(2026, 5, 15);
 /** Where the photos from `addPhoto` are stored, relative to the space. */

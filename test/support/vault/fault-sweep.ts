@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { INDEX_PATH, STAGING_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import type { IndexFile } from '@tuckloft/vault/vault-context';
-import { createCleanupStack, type CleanupStack } from './cleanup-stack';
+import { createCleanupStack, type CleanupStack } from '../cleanup-stack';
 import { createCrashDisk, type CrashOutcome } from './crash-disk';
 import { createMemoryIndexFile, startTestFileStore } from './file-store-fixture';
 import { interceptDisk, type DiskCall, type DiskInterceptor } from './intercepted-disk';

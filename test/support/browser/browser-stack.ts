@@ -5,10 +5,10 @@ import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { createTestStore } from '@tuckloft/dev/stand-ins/test-store';
 import type { Browser } from 'playwright-core';
 import { launchChromium } from './chromium';
-import type { CleanupStack } from './cleanup-stack';
+import type { CleanupStack } from '../cleanup-stack';
 import { DEV_APP_EXPORT_DIRECTORY } from './dev-app-export';
-import { startTestHub, type TestHub, type TestHubOptions } from './hub-fixture';
-import { createTemporaryDirectory } from './temporary-directory';
+import { startTestHub, type TestHub, type TestHubOptions } from '../system/hub-fixture';
+import { createTemporaryDirectory } from '../temporary-directory';
 
 export interface BrowserStack {
   hub: TestHub;

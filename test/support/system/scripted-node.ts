@@ -19,9 +19,9 @@ import {
 import { generateIdentity, signText, type Identity } from '@tuckloft/core/link/identity';
 import { systemClock } from '@tuckloft/core/ports/clock';
 import { WebSocket } from 'ws';
-import type { CleanupStack } from './cleanup-stack';
+import type { CleanupStack } from '../cleanup-stack';
 import type { TestAccount } from './hub-fixture';
-import { createTestLogger } from './test-logger';
+import { createTestLogger } from '../test-logger';
 
 type Registration = EndpointInput<HubMethods['authenticateNode']>;
 type OutboxChange = FileChange & { changeId: string };

@@ -16,11 +16,11 @@ import {
   createSwitchableNetwork,
   type NetworkKind,
 } from '@tuckloft/dev/stand-ins/switchable-network';
-import type { CleanupStack } from './cleanup-stack';
+import type { CleanupStack } from '../cleanup-stack';
 import { generateEmail, type TestHub } from './hub-fixture';
-import { createTemporaryDirectory } from './temporary-directory';
-import { createTestClock, type TestClock } from './test-clock';
-import { createTestLogger } from './test-logger';
+import { createTemporaryDirectory } from '../temporary-directory';
+import { createTestClock, type TestClock } from '../test-clock';
+import { createTestLogger } from '../test-logger';
 
 export interface TestDeviceOptions {
   /** Defaults to a new account. */

@@ -2,11 +2,11 @@ import { join } from 'node:path';
 import type { HubClient } from '@tuckloft/core/hub-client/hub-client';
 import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { startMailCatcher } from '@tuckloft/dev/stand-ins/mail-catcher';
-import { buildPrograms } from '../../scripts/build-programs';
-import type { CleanupStack } from './cleanup-stack';
-import { createHubDatabaseUrl, signInToHub, type TestHub } from './hub-fixture';
+import { buildPrograms } from '../../../scripts/build-programs';
+import type { CleanupStack } from '../cleanup-stack';
+import { createHubDatabaseUrl, signInToHub, type TestHub } from '../system/hub-fixture';
 import { startProgram, type ProgramResult, type RunningProgram } from './running-program';
-import { createTemporaryDirectory } from './temporary-directory';
+import { createTemporaryDirectory } from '../temporary-directory';
 
 type HubAddress = Pick<TestHub, 'url' | 'mail'>;
 

@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import type { Transfer } from '@tuckloft/core/transfers/transfer';
-import type { CleanupStack } from './cleanup-stack';
+import type { CleanupStack } from '../cleanup-stack';
 import type { TestDevice } from './client-fixture';
-import { writeRandomFile } from './random-file';
-import { createTemporaryDirectory } from './temporary-directory';
-import { waitUntil } from './wait-until';
+import { writeRandomFile } from '../data/random-file';
+import { createTemporaryDirectory } from '../temporary-directory';
+import { waitUntil } from '../wait-until';
 
 export function getTransfer(device: TestDevice, transferId: string): Transfer {
   const transfer = device.account.transfers.store

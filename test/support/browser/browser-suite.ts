@@ -1,5 +1,5 @@
 import { startBrowserStack } from './browser-stack';
-import { setUpCleanupStacks } from './cleanup-hooks';
+import { setUpCleanupStacks } from '../cleanup-hooks';
 
 /** Starts one stack for a test file. `cleanup` runs after each test, and `fileCleanup` after the last. */
 export async function setUpBrowserSuite() {

@@ -1,4 +1,4 @@
-import { setUpCleanupStacks } from './cleanup-hooks';
+import { setUpCleanupStacks } from '../cleanup-hooks';
 import { startTestHub } from './hub-fixture';
 
 /** Starts one hub for a test file. `cleanup` runs after each test, and `fileCleanup` after the last. */

@@ -7,9 +7,9 @@ import { createRelay } from '@tuckloft/hub/relay/relay';
 import type { RelayAccounts } from '@tuckloft/hub/relay/relay-meter';
 import { Registry } from 'prom-client';
 import { WebSocket } from 'ws';
-import type { CleanupStack } from './cleanup-stack';
-import { createTestClock } from './test-clock';
-import { createTestLogger } from './test-logger';
+import type { CleanupStack } from '../cleanup-stack';
+import { createTestClock } from '../test-clock';
+import { createTestLogger } from '../test-logger';
 
 /** One account's rate and usage, which a test reads and changes. */
 export function createMemoryRelayAccounts(bytesPerSecond: number | null) {

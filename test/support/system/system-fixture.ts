@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import type { Access } from '@tuckloft/core/contract/models/membership';
 import type { StorageNode } from '@tuckloft/core/contract/models/storage-node';
 import { pairTestAgent, startTestAgent, type TestAgent } from './agent-fixture';
-import type { CleanupStack } from './cleanup-stack';
+import type { CleanupStack } from '../cleanup-stack';
 import { startTestDevice, type TestDevice, type TestDeviceOptions } from './client-fixture';
 import type { TestHub } from './hub-fixture';
 

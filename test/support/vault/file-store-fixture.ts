@@ -16,12 +16,12 @@ import { connectToHandlers } from '@tuckloft/vault/handler-connection';
 import { createStorageLifecycle } from '@tuckloft/vault/storage/storage-lifecycle';
 import type { IndexFile, UploadPermits } from '@tuckloft/vault/vault-context';
 import { createStore } from 'zustand/vanilla';
-import type { CleanupStack } from './cleanup-stack';
+import type { CleanupStack } from '../cleanup-stack';
 import { createSpaceClient } from './space-client';
-import { createTemporaryDirectory } from './temporary-directory';
-import { createTestClock } from './test-clock';
-import { createTestLogger } from './test-logger';
-import { waitForState } from './wait-for-state';
+import { createTemporaryDirectory } from '../temporary-directory';
+import { createTestClock } from '../test-clock';
+import { createTestLogger } from '../test-logger';
+import { waitForState } from '../wait-for-state';
 
 export interface TestUser extends ListedUser {
   publicKey: string;

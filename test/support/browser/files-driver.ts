@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { streamBytes } from '@tuckloft/core/streams/byte-stream';
 import type { Download, FileChooser, Locator } from 'playwright-core';
 import type { AppDriver } from './app-driver';
-import type { TestSystem } from './system-fixture';
+import type { TestSystem } from '../system/system-fixture';
 
 type FileContents = Record<string, string | Uint8Array>;
 

@@ -4,11 +4,11 @@ import { startAgent, type AgentOptions } from '@tuckloft/agent/serve/start-agent
 import type { HubClient } from '@tuckloft/core/hub-client/hub-client';
 import type { Vault } from '@tuckloft/vault/create-vault';
 import type { Disk } from '@tuckloft/vault/disk/disk';
-import type { CleanupStack } from './cleanup-stack';
-import { createTemporaryDirectory } from './temporary-directory';
-import { createTestClock, type TestClock } from './test-clock';
-import { createTestLogger } from './test-logger';
-import { waitForState } from './wait-for-state';
+import type { CleanupStack } from '../cleanup-stack';
+import { createTemporaryDirectory } from '../temporary-directory';
+import { createTestClock, type TestClock } from '../test-clock';
+import { createTestLogger } from '../test-logger';
+import { waitForState } from '../wait-for-state';
 
 /** One lazily started process serves every agent of a test file. */
 const mediaWorker = createMediaWorkerClient(['--import', 'tsx']);

@@ -8,10 +8,10 @@ import { findFreePort } from '@tuckloft/dev/server/free-port';
 import { startMailCatcher, type MailCatcher } from '@tuckloft/dev/stand-ins/mail-catcher';
 import { createHub, type Hub } from '@tuckloft/hub/create-hub';
 import { parseHubSettings, type HubEnvironment } from '@tuckloft/hub/settings/hub-settings';
-import type { CleanupStack } from './cleanup-stack';
-import { createTestClock, type TestClock } from './test-clock';
+import type { CleanupStack } from '../cleanup-stack';
+import { createTestClock, type TestClock } from '../test-clock';
 import { createTestDatabase } from './test-database';
-import { createTestLogger } from './test-logger';
+import { createTestLogger } from '../test-logger';
 
 export type SignInOptions = Partial<Omit<EndpointInput<HubRoutes['POST /auth/verify']>, 'code'>>;
 
