@@ -222,6 +222,18 @@ describe('a second copy', () => {
     await expect(listAllPaths(member, mirror.sharedSpaceId)).rejects.toMatchObject({ status: 403 });
   });
 
+  it('does not show its disabled shared space to a member of both nodes when promoted', async () => {
+    const { owner, mirror, addMember, promoteMirror } = await createMirroredHousehold();
+    const id = mirror.nodeId;
+    const member = await addMember('read');
+    await publishFiles(mirror, mirror.sharedSpaceId, ['/own.txt']);
+    await owner.client.call('PATCH /nodes/:id', { id, isSharedSpaceEnabled: false });
+    const { invite } = await owner.client.call('POST /nodes/:id/invites', { id, access: 'read' });
+    await member.client.call('POST /invites/accept', { code: invite.code });
+    await promoteMirror();
+    await expect(listAllPaths(member, mirror.sharedSpaceId)).rejects.toMatchObject({ status: 403 });
+  });
+
   it('keeps the spaces when the first node is removed and paired again with its old disk', async () => {
     const { owner, node, promoteMirror } = await createMirroredHousehold();
     const manifest = readManifest(owner, node);

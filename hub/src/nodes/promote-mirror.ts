@@ -30,10 +30,11 @@ async function dropUnusedSpaces(
 /**
  * A grant covers every shared space of its node, so merging two nodes could show one node's shared
  * files to the members of the other. Such members are revoked, and the owner can invite them again.
+ * `enablesSharing` is true when the promotion turns on the mirror's disabled shared space.
  */
 async function revokeWidenedGrants(
   { database, clock }: HubContext,
-  { sourceNodeId, mirrorNodeId }: Promotion,
+  { sourceNodeId, mirrorNodeId, enablesSharing }: Promotion & { enablesSharing: boolean },
   transaction: Transaction,
 ): Promise<string[]> {
   const grants = await database.grants.findAll({
@@ -44,9 +45,10 @@ async function revokeWidenedGrants(
     where: { nodeId: mirrorNodeId, kind: 'shared' },
     transaction,
   });
-  const widenedGrants = grants
+  const singleNodeGrants = grants
     .filter((grant) => grant.nodeId === mirrorNodeId || mirrorSharedSpace)
     .filter((grant) => !grants.some((other) => other !== grant && other.email === grant.email));
+  const widenedGrants = mirrorSharedSpace && enablesSharing ? grants : singleNodeGrants;
   await database.grants.update(
     { revokedAt: new Date(clock.now()) },
     { where: { id: widenedGrants.map(({ id }) => id) }, transaction },
@@ -61,14 +63,19 @@ export function promoteMirror(
   sourceNodeId: string,
 ): Promise<string> {
   return changeAccess(context, async (change) => {
-    const { mirrorNodeId } = await lockOwnedNode(context, change, sourceNodeId, ownerId);
+    const sourceNode = await lockOwnedNode(context, change, sourceNodeId, ownerId);
+    const { mirrorNodeId } = sourceNode;
     if (!mirrorNodeId) throw new TuckloftError('conflict', 'This device has no second copy');
     const targetNode = await lockOwnedNode(context, change, mirrorNodeId, ownerId);
     const promotion = { sourceNodeId, mirrorNodeId };
     await dropUnusedSpaces(context.database, promotion, change.transaction);
-    for (const userId of await revokeWidenedGrants(context, promotion, change.transaction)) {
-      change.removedUserIds.add(userId);
-    }
+    const enablesSharing = sourceNode.isSharedSpaceEnabled && !targetNode.isSharedSpaceEnabled;
+    const revokedUserIds = await revokeWidenedGrants(
+      context,
+      { ...promotion, enablesSharing },
+      change.transaction,
+    );
+    for (const userId of revokedUserIds) change.removedUserIds.add(userId);
     await context.database.invites.destroy({
       where: { nodeId: [sourceNodeId, mirrorNodeId], usedBy: null },
       transaction: change.transaction,
