@@ -93,7 +93,8 @@ export function createSourceRegistry(
       sources[plan.sourceId] = status;
       if (isReadable(status.permission) && !status.isUnreadable) readablePlans.push(plan);
     }
-    await refreshCounts();
+    // Screens add a running pass's progress to the counts, so the counts must not include it yet.
+    if (!store.getState().progress) await refreshCounts();
     store.setState({ sources });
     return readablePlans;
   }

@@ -41,6 +41,19 @@ describe('a backup', () => {
     expect(phone.uploads.sentBytes).toBe(bytes.byteLength);
   });
 
+  it("keeps a running pass's photos out of the counts that its progress is added to", async () => {
+    const { phone } = await startBackupSystem();
+    phone.addPhoto();
+    phone.addPhoto({ readFault: 'hang' });
+    const pass = phone.backup.backUpNow();
+    await expect.poll(() => phone.listItems('verified')).toHaveLength(1);
+    await phone.backup.sources.scanSources();
+    const countsDuringPass = phone.getCounts();
+    phone.backup.interruptPass();
+    await pass;
+    expect([countsDuringPass.verified, phone.getCounts().verified]).toEqual([0, 1]);
+  });
+
   it('starts with the newest photo', async () => {
     const { phone } = await startBackupSystem();
     const readNames = new Set<string>();
