@@ -30,6 +30,11 @@ describe('the number of copies', () => {
     expect(countCopies(buildNode({ lastSyncedAt: LAST_NIGHT }))).toBe(2);
   });
 
+  it('is 1 while the mirror has no room for some files', () => {
+    const mirror = { lastSyncedAt: LAST_NIGHT, pendingFileCount: 5, error: 'full' };
+    expect(countCopies(buildNode(mirror))).toBe(1);
+  });
+
   it('is 1 when the copy was stopped after the last report', () => {
     expect(countCopies({ ...buildNode({ lastSyncedAt: LAST_NIGHT }), mirrorNodeId: null })).toBe(1);
   });

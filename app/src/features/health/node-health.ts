@@ -98,9 +98,11 @@ export function listHealthProblems(node: NodeCondition, nowMs: number): HealthPr
   );
 }
 
-/** A second copy counts once it has been complete. */
+/** A second copy counts once it has been complete, except while an error keeps files out of it. */
 export function countCopies(node: NodeCondition): 1 | 2 {
-  return getMirrorStatus(node)?.lastSyncedAt ? 2 : 1;
+  const status = getMirrorStatus(node);
+  if (!status?.lastSyncedAt) return 1;
+  return status.error && status.pendingFileCount > 0 ? 1 : 2;
 }
 
 export function describeSecondCopy(node: NodeCondition, nowMs: number): string {
