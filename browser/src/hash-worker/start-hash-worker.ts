@@ -44,14 +44,14 @@ function createWorkerHasher(worker: Worker, failureSignal: AbortSignal): Sha256H
 
 /**
  * Hashes large content off the main thread. Call it when the app starts, because the hub serves
- * the worker's script and may be unreachable later.
+ * the worker's script and may be unreachable later. Once the worker fails, the main thread hashes.
  */
 export function startHashWorker(): CreateHasher {
   const worker = new Worker(WORKER_URL);
   const failure = new AbortController();
   worker.onerror = () => failure.abort();
   return async (expectedBytes = 0) =>
-    expectedBytes < MIN_WORKER_BYTES
+    expectedBytes < MIN_WORKER_BYTES || failure.signal.aborted
       ? createBrowserHasher()
       : createWorkerHasher(worker, failure.signal);
 }
