@@ -13,7 +13,7 @@ export interface RemotePath extends SpaceLocation {
   path: string;
 }
 
-/** Parses `NODE:private/some/path` or `NODE:shared/some/path`. */
+/** Splits `attic:shared/Trips` into node name, space kind and path. */
 export function parseRemotePath(text: string) {
   const [, nodeReference, spaceKind, path = ROOT_PATH] = REMOTE_PATH_PATTERN.exec(text) ?? [];
   if (!nodeReference || !spaceKind) {

@@ -28,7 +28,7 @@ interface NoticeProps {
   isInset?: boolean;
 }
 
-/** A tonal strip with an icon and one sentence. */
+/** An inline status message, such as the Offline banner. */
 export function Notice({ message, title, tone = 'info', icon, action, isInset }: NoticeProps) {
   const { color, icon: toneIcon } = TONES[tone];
   const backgroundColor = useColors()[color] + TINT_ALPHA;

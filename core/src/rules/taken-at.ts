@@ -27,7 +27,7 @@ export function parseMetadataDate(text: string): string | undefined {
   return validateTakenAt(`${year}-${month}-${day}T${hour}:${minute}:${second}${offset}`);
 }
 
-/** Chooses from the file's metadata, a date in its name, the gallery's date and the file's time. */
+/** Returns the first plausible of `metadataDate`, the date in `name`, `galleryDate` and `modifiedAt`. */
 export function resolveTakenAt(sources: TakenAtSources): string {
   if (sources.metadataDate) return sources.metadataDate;
   const nameDate = parseNameDate(sources.name);

@@ -99,8 +99,7 @@ function toRcloneError(description: string): Error {
   // rclone's SMB library, up to at least rclone 1.73, rejects the interim responses of slow operations
   // when signing is required, although the protocol leaves them unsigned. Encryption avoids that.
   if (description.includes('signing required')) {
-    const message =
-      'This rclone has a fault with signed SMB. Update it, or turn on encryption for the share';
+    const message = 'This rclone has a fault with signed SMB. Turn on encryption for the share';
     return new TuckloftError('remote_failed', message);
   }
   if (/not found|does not exist/i.test(description)) return new TuckloftError('not_found');
