@@ -65,13 +65,18 @@ async function listAppliedSteps(disk: Disk, steps: DiskStep[]): Promise<DiskStep
   return appliedSteps;
 }
 
+async function undoStep(disk: Disk, step: DiskStep): Promise<void> {
+  if (step.type === 'createDirectory') return disk.remove(step.toPath);
+  // Content may be staged in a temporary directory, which does not always survive a power cut.
+  if (step.stat) await disk.createDirectory(getParentPath(step.fromPath));
+  await disk.rename(step.toPath, step.fromPath);
+}
+
 /** Durably reverses those of `steps` that happened. It is safe to repeat after an interruption. */
 export async function undoSteps(disk: Disk, steps: DiskStep[]): Promise<void> {
   for (const step of (await listAppliedSteps(disk, steps)).reverse()) {
     try {
-      await (step.type === 'rename'
-        ? disk.rename(step.toPath, step.fromPath)
-        : disk.remove(step.toPath));
+      await undoStep(disk, step);
     } catch (error) {
       // Another program has used the path since, and what it put there stays.
       if (!hasErrorCode(error, 'conflict', 'not_found')) throw error;
