@@ -7,6 +7,7 @@ import { useAccount } from '../../account/use-account';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useDialogs } from '../../kit/dialogs/use-dialogs';
 import { EmptyState } from '../../kit/EmptyState';
+import { ListCell } from '../../kit/ListCell';
 import type { MenuItem } from '../../kit/menu/use-menu';
 import { Screen } from '../../kit/Screen';
 import { Text } from '../../kit/Text';
@@ -93,6 +94,7 @@ export function TransfersScreen() {
         />
       ) : (
         <FlashList
+          CellRendererComponent={ListCell}
           data={rows}
           keyExtractor={(row) => row.id}
           getItemType={(row) => ('title' in row ? 'heading' : 'transfer')}

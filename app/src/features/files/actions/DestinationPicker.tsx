@@ -8,6 +8,7 @@ import { EmptyState } from '../../../kit/EmptyState';
 import { ErrorState } from '../../../kit/ErrorState';
 import { Icon } from '../../../kit/Icon';
 import { IconButton } from '../../../kit/IconButton';
+import { ListCell } from '../../../kit/ListCell';
 import { ListRow } from '../../../kit/ListRow';
 import { LoadingState } from '../../../kit/LoadingState';
 import { Sheet } from '../../../kit/Sheet';
@@ -110,6 +111,7 @@ function FolderList({ source, path, isExcluded, onOpen }: FolderListProps) {
   }
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={folders}
       keyExtractor={(folder) => folder.id}
       ItemSeparatorComponent={RowDivider}

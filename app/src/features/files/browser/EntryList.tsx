@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { formatCount } from '@tuckloft/core/format/format-count';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListCell } from '../../../kit/ListCell';
 import { Spinner } from '../../../kit/Spinner';
 import { Text } from '../../../kit/Text';
 import { spacing } from '../../../theme/metrics';
@@ -71,6 +72,7 @@ export function EntryList<Entry extends BrowserEntry>(props: EntryListProps<Entr
     <>
       {hasColumns && <ColumnHeader view={view} />}
       <FlashList
+        CellRendererComponent={ListCell}
         // A new order or filter starts at the top.
         key={JSON.stringify([view.query, columnCount])}
         ref={list}

@@ -5,6 +5,7 @@ import { useNow } from '../../../account/use-now';
 import { Button } from '../../../kit/Button';
 import { EmptyState } from '../../../kit/EmptyState';
 import { ErrorState } from '../../../kit/ErrorState';
+import { ListCell } from '../../../kit/ListCell';
 import { LoadingState } from '../../../kit/LoadingState';
 import { Screen } from '../../../kit/Screen';
 import { Text } from '../../../kit/Text';
@@ -111,6 +112,7 @@ function SpaceTrash({ location }: { location: SpaceLocation }) {
     }
     return (
       <FlashList
+        CellRendererComponent={ListCell}
         data={files}
         keyExtractor={(file) => file.id}
         renderItem={({ item }) => renderRow(item)}

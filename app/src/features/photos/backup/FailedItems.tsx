@@ -4,6 +4,7 @@ import { formatNumber } from '@tuckloft/core/format/format-count';
 import { useState } from 'react';
 import { FormGroup } from '../../../kit/FormGroup';
 import { FormRow } from '../../../kit/FormRow';
+import { ListCell } from '../../../kit/ListCell';
 import { Sheet } from '../../../kit/Sheet';
 import { useBackupState } from '../use-photos';
 import { useBackupItems } from './use-backup-items';
@@ -38,6 +39,7 @@ export function FailedItems() {
         onClose={() => setIsSheetOpen(false)}
       >
         <FlashList
+          CellRendererComponent={ListCell}
           data={items}
           keyExtractor={({ assetKey }) => String(assetKey)}
           renderItem={({ item }) => <FailedItem item={item} />}

@@ -7,6 +7,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../kit/Icon';
+import { ListCell } from '../../../kit/ListCell';
 import { ListRow } from '../../../kit/ListRow';
 import { SelectionMark } from '../../../kit/SelectionMark';
 import { useLayout } from '../../../theme/use-layout';
@@ -65,6 +66,7 @@ export function FreeableList({ items, gallery, header, isSelected, onToggle }: F
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={items}
       numColumns={gallery ? columnCount : 1}
       keyExtractor={({ assetKey }) => String(assetKey)}

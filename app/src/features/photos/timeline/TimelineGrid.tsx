@@ -9,6 +9,7 @@ import type { TimelineDay } from '@tuckloft/core/timeline/timeline-queries';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { ListCell } from '../../../kit/ListCell';
 import { sizes, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/use-layout';
 import { getGridMetrics, TILE_GAP } from '../grid-metrics';
@@ -101,6 +102,7 @@ export function TimelineGrid(props: TimelineGridProps) {
     >
       {size.width > 0 && (
         <FlashList
+          CellRendererComponent={ListCell}
           ref={listRef}
           data={layout.rows}
           renderItem={renderRow}
