@@ -40,9 +40,10 @@ const phoneExportDirectory = join(CACHE_DIRECTORY, 'phone-app');
 await runExpo(
   [
     ['export', '--output-dir', phoneExportDirectory],
-    ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--source-maps', 'external'],
-    join(REPOSITORY_DIRECTORY, 'app'),
+    ['--platform', 'ios', '--platform', 'android', '--source-maps', 'external'],
+    ['--no-bytecode', '--no-minify'],
   ].flat(),
+  join(REPOSITORY_DIRECTORY, 'app'),
 );
 
 await checkBundle('hub', join(DIST_DIRECTORY, 'hub'));
