@@ -24,6 +24,13 @@ export default defineConfig(
     languageOptions: { parserOptions: { project: '.eslint/tsconfig.node.json' } },
     rules: {
       eqeqeq: 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[source.value='zod'] > ImportSpecifier[imported.name='z']",
+          message: "Use `import * as z from 'zod'`, so that the bundler can drop what is unused.",
+        },
+      ],
       // Ports are asynchronous, and some of their implementations have nothing to await.
       '@typescript-eslint/require-await': 'off',
       // Services are closures without `this`, so their methods can be passed around.

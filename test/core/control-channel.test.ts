@@ -4,7 +4,7 @@ import {
   type MethodHandlers,
 } from '@tuckloft/core/control-channel/control-channel';
 import { expect, it } from 'vitest';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createTestClock } from '../support/test-clock';
 import { createTestLogger } from '../support/test-logger';
 

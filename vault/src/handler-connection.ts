@@ -8,7 +8,7 @@ import type {
   NodeStream,
 } from '@tuckloft/core/link/node-connection';
 import { streamBytes } from '@tuckloft/core/streams/byte-stream';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 /** Calls a node's handlers as the peer with `peerPublicKey`, with validated input but without a link. */
 export function connectToHandlers(

@@ -8,6 +8,7 @@ import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import { systemClock } from '@tuckloft/core/ports/clock';
 import type { Logger } from '@tuckloft/core/ports/logger';
 import { createThreadedHashing } from '../hashing/threaded-hashing';
+import { fetchFromHub } from '../network/hub-fetch';
 import { createNodeNetworkMonitor } from '../network/network-monitor';
 import { createNodeNetwork } from '../network/node-network';
 import { createDatabaseStore } from './database-store';
@@ -47,7 +48,7 @@ export async function withClient<Result>(
     device: { name: hostname().slice(0, MAX_DEVICE_NAME_LENGTH) || 'Computer', platform: 'cli' },
     runsBackgroundWork: false,
     localFiles: createDownloadDirectory('.'),
-    fetch,
+    fetch: fetchFromHub,
     network: createNodeNetwork({ hubUrl }),
     networkMonitor: createNodeNetworkMonitor(systemClock),
     createHasher: createThreadedHashing(),

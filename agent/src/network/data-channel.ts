@@ -1,11 +1,17 @@
+import { createRequire } from 'node:module';
 import { createPipeCodec } from '@tuckloft/core/contract/pipe-codec';
 import type { WebRtcEvents, WebRtcPipe } from '@tuckloft/core/link/network-parts';
-import { PeerConnection } from 'node-datachannel';
+import type * as NodeDataChannel from 'node-datachannel';
 import { isLoopbackHost } from './addresses';
 import { nodeBase64 } from './base64';
 import { MAX_QUEUED_BYTES } from './websocket';
 
 const CANDIDATE_ADDRESS_INDEX = 4;
+
+/** Loaded on first use, because most commands connect by WebSocket before WebRTC is tried. */
+function loadWebRtcLibrary(): typeof NodeDataChannel {
+  return createRequire(import.meta.url)('node-datachannel') as typeof NodeDataChannel;
+}
 
 /** Keeps a peer that is bound to loopback from resolving or probing any other address. */
 function removeExternalCandidates(sdp: string): string {
@@ -18,6 +24,7 @@ export function openDataChannel(
   { stunUrl, bindAddress }: { stunUrl: string | null; bindAddress: string | undefined },
   events: WebRtcEvents,
 ): WebRtcPipe {
+  const { PeerConnection } = loadWebRtcLibrary();
   const connection = new PeerConnection('link', {
     iceServers: stunUrl ? [stunUrl] : [],
     disableAutoNegotiation: true,

@@ -4,7 +4,7 @@ import { createBackgroundTask } from '@tuckloft/core/async/background-task';
 import { nodeReportSchema } from '@tuckloft/core/contract/models/node-status';
 import type { Vault } from '@tuckloft/vault/create-vault';
 import { parseJson } from '@tuckloft/vault/disk/disk-files';
-import { z } from 'zod';
+import * as z from 'zod';
 import { hasSystemCode, ignoreMissingPath } from '../disk/system-errors';
 
 const RETRY_DELAY_MS = 60_000;

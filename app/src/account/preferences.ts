@@ -1,6 +1,6 @@
 import type { Account } from '@tuckloft/core/client/account';
 import { openSavedValue } from '@tuckloft/core/database/saved-value';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const preferencesSchema = z.object({

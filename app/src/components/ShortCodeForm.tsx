@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { shortCodeSchema } from '@tuckloft/core/contract/models/fields';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatError } from '../format/format-error';
 import { Button } from '../kit/Button';
 import { FormField } from '../kit/FormField';

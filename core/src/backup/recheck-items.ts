@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { splitIntoBatches } from '../async/split-into-batches';
 import { openSavedValue } from '../database/saved-value';
 import { MAX_BATCH_SIZE } from '../rules/limits';

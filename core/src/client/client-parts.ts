@@ -1,5 +1,5 @@
 import type { ClientPlatform } from '../contract/models/user';
-import type { HubClientOptions } from '../hub-client/hub-client';
+import type { HubFetch } from '../hub-client/hub-client';
 import type { NetworkParts } from '../link/network-parts';
 import type { Clock } from '../ports/clock';
 import type { CreateHasher } from '../ports/hashing';
@@ -27,7 +27,7 @@ export interface ClientParts {
   secureStore: SecureStore;
   databases: DatabaseStore;
   localFiles: LocalFiles;
-  fetch: HubClientOptions['fetch'];
+  fetch: HubFetch;
   network: NetworkParts;
   networkMonitor: NetworkMonitor;
   createHasher: CreateHasher;

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import * as z from 'zod';
 import { userSchema } from '../contract/models/user';
 import { openSavedValue } from '../database/saved-value';
 import type { ClientParts } from './client-parts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { TuckloftError } from '../contract/errors';
 import type { Space } from '../contract/models/space';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** One entry of a route table. `input` merges path parameters, query and body. */
 export interface Endpoint {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** HTTP status and user-facing message of every error code shared by the hub, nodes and apps. */
 const ERROR_DEFINITIONS = {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emptyInput, type EndpointTable } from './endpoint';
 import { accountRoutes } from './hub/account-routes';
 import { fileRoutes } from './hub/file-routes';

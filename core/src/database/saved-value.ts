@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
 import { migrateDatabase, type Migration } from './migrate-database';
 

@@ -1,6 +1,6 @@
-/** "12,500" */
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+/** "12,500". `toLocaleString` would load locale data, which takes a tenth of a short command. */
+export function formatNumber(integer: number): string {
+  return String(integer).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** "1 file", "12,500 files" */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { subscribeToAbort } from '../async/cancellation';
 import type { EndpointInput, EndpointOutput } from '../contract/endpoint';
 import { errorBodySchema, fromErrorBody, TuckloftError } from '../contract/errors';
@@ -22,11 +22,17 @@ export interface HubClient {
   ): Promise<EndpointOutput<HubRoutes[Name]>>;
 }
 
+/** The part of `fetch` that the client uses. */
+export type HubFetch = (
+  url: string,
+  init: { method: string; headers: Record<string, string>; body?: string; signal: AbortSignal },
+) => Promise<{ status: number; json(): Promise<unknown> }>;
+
 export interface HubClientOptions {
   /** Base URL without a trailing slash. */
   hubUrl: string;
   accessToken?: string;
-  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  fetch: HubFetch;
   clock: Clock;
 }
 
@@ -54,7 +60,7 @@ export function createHubClient({
         signal: controller.signal,
       });
       const payload: unknown = response.status === 204 ? null : await response.json();
-      return { isSuccess: response.ok, payload };
+      return { isSuccess: response.status < 300, payload };
     } catch (cause) {
       throw new TuckloftError('hub_unreachable', undefined, { cause });
     } finally {

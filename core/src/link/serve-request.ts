@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { parseInput, TuckloftError } from '../contract/errors';
 import { nodeRoutes, type NodeRouteName } from '../contract/node-routes';
 import type { Logger } from '../ports/logger';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { RemoteAddress, RemoteApp } from '../contract/models/remote-app';
 import { remoteSecretSchema, type RemoteSecret } from '../contract/node/remote-routes';
 import type { SecureStore } from '../ports/secure-store';

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { TuckloftError } from '../contract/errors';
 import { nodeRoutes, type NodeRouteName } from '../contract/node-routes';

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { TuckloftError } from '../contract/errors';
 import type { SecureStore } from '../ports/secure-store';
 

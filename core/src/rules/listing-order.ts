@@ -1,5 +1,5 @@
 import { fromString, toString } from 'uint8arrays';
-import { z } from 'zod';
+import * as z from 'zod';
 import { TuckloftError } from '../contract/errors';
 import { storableTextSchema } from '../contract/models/fields';
 import type { FileEntry } from '../contract/models/file-entry';

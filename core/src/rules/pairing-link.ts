@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { publicKeySchema, shortCodeSchema } from '../contract/models/fields';
 
 const PAIRING_LINK_PREFIX = 'tuckloft://pair?';

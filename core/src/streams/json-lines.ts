@@ -1,5 +1,5 @@
 import { concat, fromString, toString } from 'uint8arrays';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { TuckloftError } from '../contract/errors';
 import { MAX_REQUEST_BYTES } from '../rules/limits';
 import type { ByteStream } from './byte-stream';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { EndpointOutput } from '../contract/endpoint';
 import type { HubRoutes } from '../contract/hub-routes';
 import type { SyncEvent } from '../contract/models/sync-event';

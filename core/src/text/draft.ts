@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { openSavedValue, type SavedValue } from '../database/saved-value';
 import type { SqlDatabase } from '../ports/sql-database';
 

@@ -1,5 +1,5 @@
 import { devStateSchema, type DevState } from '@tuckloft/dev/server/dev-api-contract';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 /** Sends a GET, or a POST when `body` is given. */
 export async function callDevApi<Output>(

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Response of `GET /dev-api/state`. */
 export const devStateSchema = z.object({

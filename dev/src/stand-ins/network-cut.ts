@@ -1,4 +1,4 @@
-import type { HubClientOptions } from '@tuckloft/core/hub-client/hub-client';
+import type { HubFetch } from '@tuckloft/core/hub-client/hub-client';
 import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
 import type { NetworkParts } from '@tuckloft/core/link/network-parts';
 import type { NetworkMonitor, NetworkState } from '@tuckloft/core/ports/network-monitor';
@@ -6,7 +6,7 @@ import { createSocketGate } from './socket-gate';
 
 interface NetworkAccess {
   network: NetworkParts;
-  fetch: HubClientOptions['fetch'];
+  fetch: HubFetch;
 }
 
 /** Airplane mode: while `networkMonitor` reports no network, sockets close and requests fail. */
@@ -38,7 +38,7 @@ export function createNetworkCut({
     async fetch(url, init) {
       if (!networkMonitor.getState().isConnected) throw new TypeError('network is disconnected');
       const request = new AbortController();
-      subscribeToAbort(init.signal ?? undefined, () => request.abort());
+      subscribeToAbort(init.signal, () => request.abort());
       pendingRequests.add(request);
       try {
         return await fetch(url, { ...init, signal: request.signal });

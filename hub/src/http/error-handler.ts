@@ -1,7 +1,7 @@
 import { toErrorBody, TuckloftError } from '@tuckloft/core/contract/errors';
 import type { Logger } from '@tuckloft/core/ports/logger';
 import type { ErrorRequestHandler } from 'express';
-import { z } from 'zod';
+import * as z from 'zod';
 import { mapDatabaseError } from '../database/database-errors';
 
 /** What Express and its body parser throw for a malformed request. */

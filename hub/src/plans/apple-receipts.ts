@@ -1,7 +1,7 @@
 import { X509Certificate } from 'node:crypto';
 import { X509Certificate as ParsedCertificate } from '@peculiar/x509';
 import { compactVerify, decodeProtectedHeader } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { HubSettings } from '../settings/hub-settings';
 import type { VerifiedPurchase } from './verified-purchase';
 

@@ -1,5 +1,5 @@
 import { verify } from 'node:crypto';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { HubSettings } from '../settings/hub-settings';
 import type { VerifiedPurchase } from './verified-purchase';
 

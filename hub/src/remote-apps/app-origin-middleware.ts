@@ -5,7 +5,7 @@ import {
   WORKER_PATH,
 } from '@tuckloft/core/contract/hub/app-origin-paths';
 import type { RequestHandler } from 'express';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { HubSettings } from '../settings/hub-settings';
 import { script as bootstrapScript } from './bootstrap-script.generated';
 import { script as workerScript } from './worker-script.generated';

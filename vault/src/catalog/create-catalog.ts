@@ -1,6 +1,6 @@
 import { mediaFieldsSchema } from '@tuckloft/core/contract/models/file-entry';
 import { listFiles } from '@tuckloft/core/file-index/file-queries';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createOperationRunner } from '../operations/operation-runner';
 import type { StorageServices } from '../storage-services';
 import type { Catalog, MediaFieldsUpdate } from './catalog';

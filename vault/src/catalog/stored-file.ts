@@ -6,7 +6,7 @@ import {
   toFileRow,
   type FileRow,
 } from '@tuckloft/core/file-index/file-row';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { DiskStat } from '../disk/disk';
 
 const storageFieldsSchema = z.object({

@@ -1,7 +1,7 @@
 import { awaitAll } from '@tuckloft/core/async/await-all';
 import { hasErrorCode } from '@tuckloft/core/contract/errors';
 import { getParentPath } from '@tuckloft/core/rules/paths';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Disk, DiskStat } from '../disk/disk';
 import { STAGING_DIRECTORY } from '../storage/layout';
 

@@ -1,6 +1,6 @@
 import { timestampSchema } from '@tuckloft/core/contract/models/fields';
 import { fromString } from 'uint8arrays';
-import { z } from 'zod';
+import * as z from 'zod';
 import { storedFileSchema } from '../catalog/stored-file';
 
 const recordBaseSchema = z.object({ at: timestampSchema, file: storedFileSchema });

@@ -4,7 +4,7 @@ import type { Logger } from '@tuckloft/core/ports/logger';
 import type { SqlDatabase } from '@tuckloft/core/ports/sql-database';
 import { hashStream, streamBytes } from '@tuckloft/core/streams/byte-stream';
 import { encodeJsonLine } from '@tuckloft/core/streams/json-lines';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Disk } from '../disk/disk';
 import { overwriteFile, readJsonFile, withOpenFile } from '../disk/disk-files';
 import { hashDiskFile } from '../disk/disk-hashing';

@@ -4,7 +4,7 @@ import type { scrubRoutes } from '@tuckloft/core/contract/node/scrub-routes';
 import { openSavedValue } from '@tuckloft/core/database/saved-value';
 import { getTimestamp } from '@tuckloft/core/ports/clock';
 import { DAY_MS, HOUR_MS } from '@tuckloft/core/rules/durations';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { NodeReporter } from '../hub/node-report';
 import type { MirrorServices } from '../mirror/mirror-peers';
 import type { StorageFeature } from '../vault-context';

@@ -6,7 +6,7 @@ import { spaceKindSchema } from '@tuckloft/core/contract/models/space';
 import { joinPath } from '@tuckloft/core/rules/paths';
 import { fromString } from 'uint8arrays';
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Disk } from '../disk/disk';
 import { readJsonFile, writeFileAtomically } from '../disk/disk-files';
 import { addIdSuffix, toDiskName } from '../disk/disk-names';

@@ -2,7 +2,7 @@ import { createBackgroundTask } from '@tuckloft/core/async/background-task';
 import { DAY_MS, HOUR_MS } from '@tuckloft/core/rules/durations';
 import { joinPath } from '@tuckloft/core/rules/paths';
 import { encodeJsonLine } from '@tuckloft/core/streams/json-lines';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readJsonFile, withOpenFile } from '../disk/disk-files';
 import type { Reservation } from '../quota/quota';
 import { STAGING_DIRECTORY } from '../storage/layout';

@@ -1,5 +1,5 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { S3Bucket } from './s3-requests';
 
 const listPageSchema = z.object({

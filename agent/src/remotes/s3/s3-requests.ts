@@ -3,7 +3,7 @@ import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { RemoteTarget } from '@tuckloft/core/contract/node/remote-routes';
 import { AwsV4Signer } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   encodeUrlPath,
   readResponseText,

@@ -1,6 +1,6 @@
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { XMLBuilder } from 'fast-xml-parser';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { S3Bucket } from './s3-requests';
 
 const MIN_PART_BYTES = 64 * 1024 * 1024;

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Agent, type IncomingMessage } from 'node:http';
 import { createInterface } from 'node:readline';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   createHttpClient,
   formatBasicAuthorization,

@@ -5,7 +5,7 @@ import type { RemoteTarget } from '@tuckloft/core/contract/node/remote-routes';
 import { splitPath } from '@tuckloft/core/rules/paths';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 import type { RemoteClient, RemoteStorage } from '@tuckloft/vault/remotes/remote-connector';
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   assertRangeApplied,
   createRangeHeaders,

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { signInCodeSchema } from '@tuckloft/core/contract/models/fields';
 import { useTransition } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatError } from '../../format/format-error';
 import { Button } from '../../kit/Button';
 import { FormField } from '../../kit/FormField';

@@ -1,6 +1,6 @@
 import { normalizeHubUrl } from '@tuckloft/core/client/hub-url';
 import { emailSchema, shortCodeSchema } from '@tuckloft/core/contract/models/fields';
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatError } from '../../format/format-error';
 
 const serverAddressSchema = z.string().superRefine((address, context) => {

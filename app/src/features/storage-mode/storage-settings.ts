@@ -1,7 +1,7 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import { parseJson } from '@tuckloft/vault/disk/disk-files';
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const STORAGE_KEY = 'storage-mode';
 

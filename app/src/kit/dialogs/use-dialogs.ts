@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { useRequiredContext } from '../use-required-context';
 
 interface DialogText {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { noContent, type EndpointTable } from '../endpoint';
 import { accessListSchema } from '../models/access-list';
 import { contentHashSchema } from '../models/fields';

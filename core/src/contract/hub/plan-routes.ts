@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emptyInput, type EndpointTable } from '../endpoint';
 import { byteCountSchema, timestampSchema } from '../models/fields';
 import { planSchema } from '../models/user';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { EndpointTable } from '../endpoint';
 import { publicKeySchema } from '../models/fields';
 

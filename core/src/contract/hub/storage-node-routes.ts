@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emptyInput, idInput, noContent, type EndpointTable } from '../endpoint';
 import { byteCountSchema, displayNameSchema, shortCodeSchema } from '../models/fields';
 import { storageNodeSchema } from '../models/storage-node';

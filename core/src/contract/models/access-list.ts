@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { byteCountSchema, publicKeySchema } from './fields';
 import { roleSchema } from './membership';
 import { spaceKindSchema } from './space';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { normalizeName, normalizePath } from '../../rules/paths';
 import { toErrorBody } from '../errors';
 

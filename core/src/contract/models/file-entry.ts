@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_NAME_BYTES, MAX_PATH_BYTES } from '../../rules/limits';
 import { byteCountSchema, contentHashSchema, timestampSchema } from './fields';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { fileNameSchema, pathSchema } from './fields';
 
 /** A change that carries no content. It reaches the node through the hub or over the link. */

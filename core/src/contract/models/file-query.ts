@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_NAME_BYTES, MAX_PAGE_SIZE } from '../../rules/limits';
 import { ROOT_PATH } from '../../rules/paths';
 import { pathSchema, queryBooleanSchema, queryIntegerSchema, storableTextSchema } from './fields';

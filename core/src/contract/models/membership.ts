@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { byteCountSchema, timestampSchema } from './fields';
 
 export const accessSchema = z.enum(['read', 'readwrite']);

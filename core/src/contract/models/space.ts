@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { accessSchema } from './membership';
 
 export const spaceKindSchema = z.enum(['private', 'shared']);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { byteCountSchema, publicKeySchema, timestampSchema } from './fields';
 import { roleSchema } from './membership';
 import { nodeCapabilitiesSchema, nodeHealthSchema, spaceUsageSchema } from './node-status';

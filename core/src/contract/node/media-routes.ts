@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idInput, noContent, type EndpointTable } from '../endpoint';
 
 const previewSizeSchema = z.enum(['thumbnail', 'screen']);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idInput, noContent, type EndpointTable } from '../endpoint';
 import { byteCountSchema, fileNameSchema, pathSchema, timestampSchema } from '../models/fields';
 import { checkRequiredFields, remoteAddressSchema } from '../models/remote-app';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emptyInput, noContent, type EndpointTable } from '../endpoint';
 import { fileEntrySchema } from '../models/file-entry';
 

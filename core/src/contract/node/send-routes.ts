@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_BATCH_SIZE } from '../../rules/limits';
 import { idInput, noContent, type EndpointTable } from '../endpoint';
 import { errorBodySchema } from '../errors';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idInput, noContent, type EndpointTable } from '../endpoint';
 
 /** Decisions about the disk that only the owner makes. The hub cannot ask for them. */

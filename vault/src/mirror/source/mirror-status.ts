@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@tuckloft/core/contract/errors';
 import { mirrorStatusSchema, type MirrorStatus } from '@tuckloft/core/contract/models/node-status';
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { parseJson } from '../../disk/disk-files';
 import type { NodeReporter } from '../../hub/node-report';
 import type { StorageServices } from '../../storage-services';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatError } from '../../../format/format-error';
 import { Button } from '../../../kit/Button';
 import { FormField } from '../../../kit/FormField';

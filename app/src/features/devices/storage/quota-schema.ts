@@ -1,5 +1,5 @@
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
-import { z } from 'zod';
+import * as z from 'zod';
 import { parseByteSize } from './parse-byte-size';
 
 export interface QuotaBounds {

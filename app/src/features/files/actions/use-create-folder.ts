@@ -1,6 +1,6 @@
 import { fileNameSchema } from '@tuckloft/core/contract/models/fields';
 import { joinPath, normalizePath } from '@tuckloft/core/rules/paths';
-import { z } from 'zod';
+import * as z from 'zod';
 import { useDialogs } from '../../../kit/dialogs/use-dialogs';
 import type { BrowserSource } from '../browser/browser-source';
 import { useRunChange } from './use-run-change';
