@@ -1,6 +1,7 @@
 import fs, { type BigIntStats } from 'node:fs';
 import { promisify } from 'node:util';
 import type { DiskFile, DiskStat } from '@tuckloft/vault/disk/disk';
+import { allocateTransient, consumeTransient } from '../memory/transient-buffers';
 import { skipIfUnsupported, withDiskErrors } from './disk-errors';
 
 // Plain descriptors cost less per small file than the handles of node:fs/promises.
@@ -44,13 +45,16 @@ async function readFully(descriptor: number, buffer: Uint8Array, offset: number)
   return byteCount;
 }
 
-async function writeFully(
+export async function writeFully(
   descriptor: number,
   buffers: Uint8Array[],
   offset: number,
 ): Promise<void> {
   const { bytesWritten } = await writeDescriptor(descriptor, buffers, offset);
-  if (bytesWritten === buffers.reduce((total, buffer) => total + buffer.byteLength, 0)) return;
+  if (bytesWritten === buffers.reduce((total, buffer) => total + buffer.byteLength, 0)) {
+    for (const buffer of buffers) consumeTransient(buffer);
+    return;
+  }
   // A filling disk first takes part of a write, and gives its error on the next one.
   return writeFully(
     descriptor,
@@ -70,6 +74,7 @@ export async function openNodeFile(systemPath: string, mode: 'read' | 'write'): 
   // Windows flushes only through a handle that may write.
   const canFlush = mode === 'write' || process.platform !== 'win32';
   return {
+    allocateBlock: allocateTransient,
     read: (buffer, offset) => withDiskErrors(() => readFully(descriptor, buffer, offset)),
     write: (buffers, offset) => withDiskErrors(() => writeFully(descriptor, buffers, offset)),
     truncate: (sizeBytes) => withDiskErrors(() => truncateDescriptor(descriptor, sizeBytes)),

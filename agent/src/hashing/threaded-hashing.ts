@@ -8,9 +8,9 @@ import type { HashRequest, HashResponse } from './hash-protocol';
 const WORKER_URL = new URL(`./hash-worker${extname(import.meta.url)}`, import.meta.url);
 /** Below this size, the messages to the thread cost as much as the hashing. */
 export const MIN_THREADED_BYTES = 256 * 1024;
-const BLOCK_BYTES = 512 * 1024;
-const MAX_QUEUED_BLOCKS = 16;
-const MAX_FREE_BLOCKS = 48;
+const BLOCK_BYTES = 1024 * 1024;
+const MAX_QUEUED_BLOCKS = 8;
+const MAX_FREE_BLOCKS = 32;
 
 type SendRequest = (request: HashRequest) => Promise<HashResponse>;
 
@@ -41,6 +41,8 @@ function createHasherFactory(sendRequest: SendRequest): () => Sha256Hasher {
   );
   let nextHashId = 0;
 
+  const takeBlock = () => freeBlocks.pop() ?? Buffer.from(new SharedArrayBuffer(BLOCK_BYTES));
+
   async function queueBlock(hashId: number, block: Buffer, byteCount: number): Promise<void> {
     while (queuedUpdates.length >= MAX_QUEUED_BLOCKS) await queuedUpdates[0];
     queuedUpdates.push(
@@ -65,7 +67,7 @@ function createHasherFactory(sendRequest: SendRequest): () => Sha256Hasher {
     const hasher: Sha256Hasher = {
       async update(bytes) {
         for (let offset = 0; offset < bytes.byteLength;) {
-          block ??= freeBlocks.pop() ?? Buffer.from(new SharedArrayBuffer(BLOCK_BYTES));
+          block ??= takeBlock();
           const part = bytes.subarray(offset, offset + BLOCK_BYTES - filledBytes);
           // `set` and `copy` write unaligned data to shared memory byte by byte, 15 times slower.
           block.fill(part, filledBytes, filledBytes + part.byteLength);
@@ -73,6 +75,13 @@ function createHasherFactory(sendRequest: SendRequest): () => Sha256Hasher {
           filledBytes += part.byteLength;
           if (filledBytes === BLOCK_BYTES) await flushBlock();
         }
+      },
+      async updateFromReader(read) {
+        block ??= takeBlock();
+        const byteCount = await read(block.subarray(filledBytes));
+        filledBytes += byteCount;
+        if (filledBytes === BLOCK_BYTES) await flushBlock();
+        return byteCount;
       },
       async digestHex() {
         abandonedHashes.unregister(hasher);

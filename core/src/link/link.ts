@@ -7,6 +7,7 @@ import { CallbackStream } from './callback-stream';
 import { createFrameDecoder, encodeFrame, encodeJsonFrame, FrameType, type Frame } from './frames';
 import { startHeartbeat } from './heartbeat';
 import type { NetworkParts } from './network-parts';
+import { createReadBatcher } from './read-batcher';
 import { createRequestStream, type RequestStream } from './request-stream';
 import type { SecureChannel } from './secure-channel';
 import { createSendWindow } from './send-window';
@@ -145,7 +146,7 @@ export function createLink({ channel, network, clock, onAccept, onRequest }: Lin
     else if (isAccepted) onRequest?.(trackRequest(stream));
     else stream.abort(new Error('request on a link that is not accepted'));
   });
-  channel.stream.addEventListener('message', ({ data }) => {
+  const batchRead = createReadBatcher((data) => {
     heartbeat.recordInput();
     muxerTransport.onData(data);
     bytesSinceUnreadCheck += data.byteLength;
@@ -153,6 +154,7 @@ export function createLink({ channel, network, clock, onAccept, onRequest }: Lin
     bytesSinceUnreadCheck = 0;
     enforceUnreadLimit(requests);
   });
+  channel.stream.addEventListener('message', ({ data }) => batchRead(data));
   channel.stream.addEventListener('close', ({ error: cause }) => {
     close(cause && new TuckloftError('connection_lost', TAMPERED_MESSAGE, { cause }));
   });

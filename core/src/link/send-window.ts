@@ -4,10 +4,9 @@ const MIN_WINDOW_BYTES = 128 * 1024;
 const INITIAL_WINDOW_BYTES = 512 * 1024;
 /** Half of the 16 MiB at which Android's WebSocket and browsers' data channels fail. */
 export const MAX_WINDOW_BYTES = 8 * 1024 * 1024;
-const MAX_WRITE_BYTES = 256 * 1024;
 /** Keystrokes and other small writes may exceed the window by a margin instead of waiting. */
 const SMALL_WRITE_BYTES = 1024;
-const SMALL_WRITE_MARGIN_BYTES = 2 * MAX_WRITE_BYTES;
+const SMALL_WRITE_MARGIN_BYTES = 512 * 1024;
 const PINGS_PER_WINDOW = 8;
 /** Queueing delay, on top of the base round-trip time, that the window aims for. */
 const TARGET_DELAY_MS = 100;
@@ -127,7 +126,7 @@ export function createSendWindow(clock: Clock, writePing: () => void): SendWindo
         runPendingWrites();
       });
     },
-    getWriteBytes: () => Math.min(Math.floor(windowBytes / PINGS_PER_WINDOW), MAX_WRITE_BYTES),
+    getWriteBytes: () => Math.floor(windowBytes / PINGS_PER_WINDOW),
     countWrittenBytes(byteCount) {
       writtenBytes += byteCount;
     },

@@ -93,8 +93,9 @@ async function* takeBytes(stream: ByteStream, byteCount: number): ByteStream {
   let remainingBytes = byteCount;
   if (remainingBytes === 0) return;
   for await (const bytes of stream) {
-    yield bytes.subarray(0, remainingBytes);
-    remainingBytes -= bytes.byteLength;
+    const bodyBytes = bytes.subarray(0, remainingBytes);
+    remainingBytes -= bodyBytes.byteLength;
+    yield bodyBytes;
     if (remainingBytes <= 0) return;
   }
 }

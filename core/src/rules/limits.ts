@@ -2,6 +2,11 @@ import { DAY_MS } from './durations';
 
 /** Unit of confirmation and resume for transfers. */
 export const CHUNK_BYTES = 8 * 1024 * 1024;
+export const getChunkStart = (offset: number) => offset - (offset % CHUNK_BYTES);
+/** Size of one read from a disk. Phones read synchronously, so it also bounds how long they block. */
+export const DISK_BLOCK_BYTES = 1024 * 1024;
+/** Files up to this size are bound by round trips and flushes, and share their upload requests. */
+export const SMALL_FILE_BYTES = 128 * 1024;
 /** Delay before each retry of a failed chunk. */
 export const RETRY_DELAYS_MS = [2_000, 4_000, 8_000, 16_000, 32_000] as const;
 /** Time given to direct routes before the relay is used. */

@@ -2,7 +2,10 @@ import { concat } from 'uint8arrays/concat';
 import { TuckloftError } from '../contract/errors';
 import type { CreateHasher } from '../ports/hashing';
 
-/** Bytes with backpressure. A producer never reuses a buffer after yielding it. */
+/**
+ * Bytes with backpressure. A yielded buffer belongs to the consumer, so a producer neither changes
+ * nor reads it afterwards: sending it on a link or writing it to a disk may free its memory.
+ */
 export type ByteStream = AsyncIterable<Uint8Array>;
 
 export async function* streamBytes(bytes: Uint8Array): ByteStream {
@@ -19,6 +22,12 @@ export async function collectBytes(stream: ByteStream, maxBytes: number): Promis
     buffers.push(buffer);
   }
   return concat(buffers, byteCount);
+}
+
+export async function hashBytes(bytes: Uint8Array, createHasher: CreateHasher): Promise<string> {
+  const hasher = await createHasher();
+  await hasher.update(bytes);
+  return hasher.digestHex();
 }
 
 export async function hashStream(

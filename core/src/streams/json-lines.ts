@@ -7,7 +7,11 @@ import type { ByteStream } from './byte-stream';
 const NEWLINE_BYTE = 0x0a;
 
 export function encodeJsonLine(value: unknown): Uint8Array {
-  return fromString(`${JSON.stringify(value)}\n`);
+  return encodeJsonLines([value]);
+}
+
+export function encodeJsonLines(values: unknown[]): Uint8Array {
+  return fromString(values.map((value) => `${JSON.stringify(value)}\n`).join(''));
 }
 
 /** Yields each newline-terminated line. An unterminated last line is an incomplete write and is dropped. */

@@ -3,7 +3,7 @@ import type { FileEntry } from '../contract/models/file-entry';
 import type { LinkMode, NodeConnection } from '../link/node-connection';
 import type { CreateHasher, Sha256Hasher } from '../ports/hashing';
 import type { FileSink } from '../ports/local-files';
-import { CHUNK_BYTES } from '../rules/limits';
+import { CHUNK_BYTES, getChunkStart } from '../rules/limits';
 import type { ByteStream } from '../streams/byte-stream';
 
 /** Identifies one version of a file's content. */
@@ -24,8 +24,6 @@ export interface Download {
   /** A whole chunk is written, and a later attempt resumes after it. */
   onChunkWritten?(): void;
 }
-
-const getChunkStart = (offset: number) => offset - (offset % CHUNK_BYTES);
 
 /** Hashes the whole chunks that earlier attempts wrote, and returns their length. */
 async function hashWrittenChunks({ file, sink }: Download, hasher: Sha256Hasher): Promise<number> {

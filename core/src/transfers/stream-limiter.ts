@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 import { createCancelledError, subscribeToAbort, throwIfAborted } from '../async/cancellation';
+import { SMALL_FILE_BYTES } from '../rules/limits';
 
-const SMALL_FILE_BYTES = 128 * 1024;
-/** Small files are bound by round trips and flushes, which many concurrent files share. */
-const MAX_SMALL_STREAMS = 192;
+/** Concurrent small files share their round trips and flushes. */
+const MAX_SMALL_STREAMS = 256;
 /** Large files are bound by bandwidth, and each of their streams buffers a few megabytes. */
 const MAX_LARGE_BODIES = 8;
 /** Includes the files that are being flushed and committed, so that the link does not wait for them. */

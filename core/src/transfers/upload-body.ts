@@ -3,8 +3,8 @@ import { throwIfAborted } from '../async/cancellation';
 import { TuckloftError } from '../contract/errors';
 import type { CreateHasher } from '../ports/hashing';
 import type { FileSource, LocalFileStat } from '../ports/local-files';
-import { CHUNK_BYTES } from '../rules/limits';
-import { hashStream, type ByteStream } from '../streams/byte-stream';
+import { CHUNK_BYTES, getChunkStart } from '../rules/limits';
+import { collectBytes, hashStream, type ByteStream } from '../streams/byte-stream';
 
 /** A source as it was when its upload began. */
 export interface PinnedSource {
@@ -42,6 +42,11 @@ export async function hashPinnedSource(pinned: PinnedSource): Promise<string> {
   return contentHash;
 }
 
+/** Reads a source that is small enough to hold in memory. */
+export function loadPinnedSource(pinned: PinnedSource): Promise<Uint8Array> {
+  return collectBytes(readPinnedSource(pinned, 0), pinned.stat.sizeBytes);
+}
+
 /**
  * Yields the content from `offset`, then the hash trailer. When `shouldEndEarly` is true at a chunk
  * boundary, the body ends there without a trailer.
@@ -55,16 +60,17 @@ export async function* createUploadBody(
     offset === 0 && !pinned.contentHash ? await pinned.createHasher(pinned.stat.sizeBytes) : null;
   let position = offset;
   for await (const buffer of readPinnedSource(pinned, offset)) {
-    const chunkEnd = position - (position % CHUNK_BYTES) + CHUNK_BYTES;
+    const chunkEnd = getChunkStart(position) + CHUNK_BYTES;
     const completesChunk = position + buffer.byteLength >= chunkEnd;
     if (completesChunk && chunkEnd < pinned.stat.sizeBytes && hooks.shouldEndEarly()) {
       yield buffer.subarray(0, chunkEnd - position);
       return;
     }
     await hasher?.update(buffer);
-    position += buffer.byteLength;
+    const { byteLength } = buffer;
+    position += byteLength;
     yield buffer;
-    hooks.onBytesSent?.(buffer.byteLength);
+    hooks.onBytesSent?.(byteLength);
   }
   // A resumed upload hashes last, so that a short background run spends its time on new chunks.
   pinned.contentHash ??= (await hasher?.digestHex()) ?? (await hashPinnedSource(pinned));

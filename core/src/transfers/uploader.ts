@@ -12,13 +12,20 @@ import type { NodeConnection } from '../link/node-connection';
 import type { CreateHasher } from '../ports/hashing';
 import type { LocalFileStat } from '../ports/local-files';
 import type { Logger } from '../ports/logger';
-import { MAX_BATCH_SIZE } from '../rules/limits';
+import { MAX_BATCH_SIZE, SMALL_FILE_BYTES } from '../rules/limits';
 import { normalizePath } from '../rules/paths';
+import { hashBytes } from '../streams/byte-stream';
 import { decodeJsonLines } from '../streams/json-lines';
-import { rejectOnAbort } from '../async/cancellation';
+import { rejectOnAbort, throwIfAborted } from '../async/cancellation';
+import { createSmallUploadSender } from './small-upload-sender';
 import { createStreamLimiter } from './stream-limiter';
 import type { Upload, Uploader, UploadOptions, UploadResult } from './upload';
-import { createUploadBody, hashPinnedSource, type PinnedSource } from './upload-body';
+import {
+  createUploadBody,
+  hashPinnedSource,
+  loadPinnedSource,
+  type PinnedSource,
+} from './upload-body';
 
 /** Keeps a batch of the longest possible paths below `MAX_REQUEST_BYTES`. */
 const ADMISSION_BATCH_SIZE = 128;
@@ -47,11 +54,8 @@ async function buildRequest(
   createHasher: CreateHasher,
 ): Promise<UploadRequestInput> {
   const path = normalizePath(fields.path);
-  const hasher = await createHasher();
-  await hasher.update(
-    fromString(JSON.stringify([resumeKey, spaceId, path, fields.base, sizeBytes, modifiedAtMs])),
-  );
-  const digest = await hasher.digestHex();
+  const identity = JSON.stringify([resumeKey, spaceId, path, fields.base, sizeBytes, modifiedAtMs]);
+  const digest = await hashBytes(fromString(identity), createHasher);
   return {
     ...fields,
     uploadId: formatUuid({ random: fromString(digest.slice(0, 32), 'base16') }),
@@ -65,6 +69,7 @@ async function buildRequest(
 export function createUploader(parts: UploaderParts): Uploader {
   const { getConnection, permit, createHasher, logger } = parts;
   const limitStreams = createStreamLimiter();
+  const sendSmallUpload = createSmallUploadSender(getConnection);
 
   const admitUpload = createBatcher<UploadRequestInput, UploadAdmission>(
     ADMISSION_BATCH_SIZE,
@@ -86,8 +91,21 @@ export function createUploader(parts: UploaderParts): Uploader {
     },
   );
 
+  async function sendSmallContent(attempt: UploadAttempt): Promise<FileEntry> {
+    const { spaceId, request, pinned, options } = attempt;
+    const content = await loadPinnedSource(pinned);
+    const contentHash = (pinned.contentHash ??= await hashBytes(content, createHasher));
+    const upload = { uploadId: request.uploadId, content, contentHash, options };
+    const result = await sendSmallUpload(spaceId, upload);
+    throwIfAborted(options.signal);
+    if (result.state === 'failed') throw fromErrorBody(result.error);
+    options.onBytesSent?.(request.sizeBytes);
+    options.onProgress?.(request.sizeBytes);
+    return result.file;
+  }
+
   /** Returns null when the body ended early to move to a better route. */
-  async function sendContent(
+  async function streamContent(
     attempt: UploadAttempt,
     offset: number,
     onBodyEnd: () => void,
@@ -143,7 +161,9 @@ export function createUploader(parts: UploaderParts): Uploader {
       options.onAdmitted?.({ uploadId, sizeBytes, offset });
       try {
         const file = await limitStreams(sizeBytes, signal, (onBodyEnd) =>
-          sendContent(attempt, offset, onBodyEnd),
+          sizeBytes <= SMALL_FILE_BYTES
+            ? rejectOnAbort(sendSmallContent(attempt), signal)
+            : streamContent(attempt, offset, onBodyEnd),
         );
         if (file) return { file, isDuplicate: false };
       } catch (error) {

@@ -8,7 +8,7 @@ export function skipRelayDelay({ fetch }: Pick<ClientParts, 'fetch'>): Pick<Clie
   return {
     async fetch(url, init) {
       const response = await fetch(url, init);
-      if (!response.ok || !url.endsWith('/transfers/session')) return response;
+      if (response.status !== 200 || !url.endsWith('/transfers/session')) return response;
       const session = (await response.json()) as object;
       return Response.json({ ...session, sessionId: EXPIRED_SESSION_ID, relayInMs: 0 });
     },

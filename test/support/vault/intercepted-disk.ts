@@ -1,7 +1,7 @@
 import type { Disk, DiskFile } from '@tuckloft/vault/disk/disk';
 
 export interface DiskCall {
-  name: Exclude<keyof Disk | keyof DiskFile, 'isDurable' | 'watchDirectory'>;
+  name: Exclude<keyof Disk | keyof DiskFile, 'isDurable' | 'watchDirectory' | 'allocateBlock'>;
   path: string;
   /** The destination of `rename` and `replaceFile`. */
   toPath?: string;
@@ -15,6 +15,7 @@ export type DiskInterceptor = <Result>(
 
 function interceptFile(file: DiskFile, path: string, intercept: DiskInterceptor): DiskFile {
   return {
+    allocateBlock: file.allocateBlock,
     read: (buffer, offset) => intercept({ name: 'read', path }, () => file.read(buffer, offset)),
     write: (buffers, offset) =>
       intercept({ name: 'write', path }, () => file.write(buffers, offset)),

@@ -2,8 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
-import { CHUNK_BYTES, RETENTION_MS } from '@tuckloft/core/rules/limits';
-import { DISK_BLOCK_BYTES } from '@tuckloft/vault/disk/disk-files';
+import { CHUNK_BYTES, DISK_BLOCK_BYTES, RETENTION_MS } from '@tuckloft/core/rules/limits';
 import { createPeerConnections } from '@tuckloft/vault/hub/peer-connections';
 import { describe, expect, it } from 'vitest';
 import {

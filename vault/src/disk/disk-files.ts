@@ -1,12 +1,11 @@
+import { DISK_BLOCK_BYTES } from '@tuckloft/core/rules/limits';
 import { getParentPath, joinPath, ROOT_PATH, splitPath } from '@tuckloft/core/rules/paths';
 import { collectBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { toString } from 'uint8arrays';
 import { allocUnsafe } from 'uint8arrays/alloc';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { Disk, DiskFile, DiskStat } from './disk';
 
-/** Size of one read or write. Phones read synchronously, so it also bounds how long they block. */
-export const DISK_BLOCK_BYTES = 1024 * 1024;
 const MAX_JSON_FILE_BYTES = 64 * 1024 * 1024;
 
 export interface ByteRange {
@@ -43,8 +42,9 @@ export async function* readBlocks(
   startOffset: number,
   endOffset: number,
 ): ByteStream {
+  const allocateBlock = file.allocateBlock ?? allocUnsafe;
   for (let offset = startOffset; offset < endOffset;) {
-    const buffer = allocUnsafe(Math.min(DISK_BLOCK_BYTES, endOffset - offset));
+    const buffer = allocateBlock(Math.min(DISK_BLOCK_BYTES, endOffset - offset));
     const byteCount = await file.read(buffer, offset);
     if (byteCount === 0) return;
     offset += byteCount;

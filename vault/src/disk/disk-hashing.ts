@@ -1,8 +1,9 @@
 import { createCancelledError } from '@tuckloft/core/async/cancellation';
 import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
+import { DISK_BLOCK_BYTES } from '@tuckloft/core/rules/limits';
 import { allocUnsafe } from 'uint8arrays/alloc';
 import type { Disk, DiskFile } from './disk';
-import { DISK_BLOCK_BYTES, withOpenFile, type ByteRange } from './disk-files';
+import { withOpenFile, type ByteRange } from './disk-files';
 
 /** A hash that has taken in a file's bytes up to `offset`. */
 export interface HashProgress {
@@ -10,23 +11,30 @@ export interface HashProgress {
   offset: number;
 }
 
-/** Advances `progress` to `endOffset`, or to the end of a shorter file, through one reused buffer. */
+/** Advances `progress` to `endOffset`, or to the end of a shorter file. */
 export async function advanceHash(
   file: DiskFile,
   progress: HashProgress,
   endOffset: number,
   isCancelled: () => boolean,
 ): Promise<void> {
-  if (progress.offset >= endOffset) return;
-  const buffer = allocUnsafe(Math.min(DISK_BLOCK_BYTES, endOffset - progress.offset));
+  const { hasher } = progress;
+  const readBlock = (buffer: Uint8Array) =>
+    file.read(buffer.subarray(0, endOffset - progress.offset), progress.offset);
+  let reusedBuffer: Uint8Array | undefined;
+
+  async function hashBlock(): Promise<number> {
+    if (hasher.updateFromReader) return hasher.updateFromReader(readBlock);
+    reusedBuffer ??= allocUnsafe(Math.min(DISK_BLOCK_BYTES, endOffset - progress.offset));
+    const byteCount = await readBlock(reusedBuffer);
+    await hasher.update(reusedBuffer.subarray(0, byteCount));
+    return byteCount;
+  }
+
   while (progress.offset < endOffset) {
     if (isCancelled()) throw createCancelledError();
-    const byteCount = await file.read(
-      buffer.subarray(0, endOffset - progress.offset),
-      progress.offset,
-    );
+    const byteCount = await hashBlock();
     if (byteCount === 0) return;
-    await progress.hasher.update(buffer.subarray(0, byteCount));
     progress.offset += byteCount;
   }
 }

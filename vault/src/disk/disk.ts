@@ -13,9 +13,11 @@ export interface DiskEntry extends DiskStat {
 }
 
 export interface DiskFile {
+  /** Allocates a block of a `ByteStream`, where the platform can free one early. */
+  allocateBlock?: (byteCount: number) => Uint8Array;
   /** Fills `buffer` from `offset`. Returns the byte count, which is short only at the end of the file. */
   read(buffer: Uint8Array, offset: number): Promise<number>;
-  /** Writes all of `buffers`, one after another, from `offset`. */
+  /** Writes all of `buffers`, one after another, from `offset`. It may free them afterwards. */
   write(buffers: Uint8Array[], offset: number): Promise<void>;
   /** Shortens the file to `sizeBytes`. */
   truncate(sizeBytes: number): Promise<void>;

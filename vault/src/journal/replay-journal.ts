@@ -1,9 +1,10 @@
 import type { Logger } from '@tuckloft/core/ports/logger';
 import type { SqlDatabase } from '@tuckloft/core/ports/sql-database';
+import { DISK_BLOCK_BYTES } from '@tuckloft/core/rules/limits';
 import { toString } from 'uint8arrays';
 import { buildForceSnapshotStatement } from '../catalog/outbox';
 import type { Disk } from '../disk/disk';
-import { DISK_BLOCK_BYTES, parseJson, withOpenFile } from '../disk/disk-files';
+import { parseJson, withOpenFile } from '../disk/disk-files';
 import { getJournalPath } from '../storage/layout';
 import type { MarkerSpace } from '../storage/marker';
 import { journalRecordSchema } from './journal-record';

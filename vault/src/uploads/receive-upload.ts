@@ -1,11 +1,10 @@
 import { hasErrorCode, TuckloftError, type ErrorCode } from '@tuckloft/core/contract/errors';
 import type { UploadProgress } from '@tuckloft/core/contract/node/upload-routes';
-import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { toFileEntry } from '../catalog/stored-file';
 import type { StorageServices } from '../storage-services';
 import { commitUpload } from './commit-upload';
 import { writeStagedFile } from './staged-file';
-import { splitUploadBody } from './upload-body';
+import type { UploadBody } from './upload-body';
 import type { Upload, UploadRegistry } from './upload-registry';
 
 /** After any other failure the confirmed chunks are kept, so that the upload can resume. */
@@ -20,9 +19,9 @@ const FINAL_ERROR_CODES: ErrorCode[] = [
 ];
 
 export interface UploadAttempt {
-  offset: number;
-  body: ByteStream;
-  signal: AbortSignal;
+  /** Called once no other attempt can change the staged file. */
+  openBody(): UploadBody;
+  signal?: AbortSignal;
   reportProgress(progress: UploadProgress): void;
 }
 
@@ -35,23 +34,13 @@ export async function receiveUpload(
   services: StorageServices,
   registry: UploadRegistry,
   upload: Upload,
-  { offset, body, signal, reportProgress }: UploadAttempt,
+  { openBody, signal, reportProgress }: UploadAttempt,
 ): Promise<void> {
   const { staged, admission } = upload;
   if (!admission || registry.uploads.get(upload.key) !== upload) throw createUnknownUploadError();
-  if (offset > staged.confirmedOffset) {
-    throw new TuckloftError('conflict', 'The upload has to resume from an earlier point');
-  }
-  const { content, getTrailer } = splitUploadBody(
-    body,
-    {
-      skippedBytes: staged.confirmedOffset - offset,
-      contentBytes: staged.sizeBytes - staged.confirmedOffset,
-    },
-    signal,
-  );
+  const { content, getTrailer } = openBody();
 
-  async function onChunkFlushed(confirmedOffset: number): Promise<void> {
+  async function onChunksFlushed(confirmedOffset: number): Promise<void> {
     await admission?.authorize();
     await registry.saveProgress(upload, confirmedOffset);
     reportProgress({ state: 'confirmed', offset: confirmedOffset });
@@ -60,7 +49,7 @@ export async function receiveUpload(
   try {
     const stagedContent = await writeStagedFile(services, staged, content, {
       signal,
-      onChunkFlushed,
+      onChunksFlushed,
     });
     const senderHash = getTrailer();
     if (!stagedContent || senderHash === null) return;

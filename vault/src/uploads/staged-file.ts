@@ -1,14 +1,14 @@
-import { deferRejection } from '@tuckloft/core/async/defer-rejection';
+import { createOffsetStage } from '@tuckloft/core/async/offset-stage';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
-import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
+import { getChunkStart } from '@tuckloft/core/rules/limits';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
+import { writeBehind } from '@tuckloft/core/streams/write-behind';
 import { toModifiedAt, type HashedContent } from '../catalog/new-entries';
 import type { Transaction } from '../catalog/transaction';
 import type { Disk, DiskFile } from '../disk/disk';
 import { withOpenFile } from '../disk/disk-files';
 import { advanceHash, type HashProgress } from '../disk/disk-hashing';
-import { groupIntoBlocks } from './write-blocks';
 
 /** A complete file that was flushed and read back. */
 export interface StagedContent extends HashedContent {
@@ -37,16 +37,13 @@ export interface StagedFile extends StagingTarget {
 
 export interface WriteOptions {
   signal?: AbortSignal;
-  /** Runs when the chunk before `offset` is flushed. The chunk is confirmed once it resolves. */
-  onChunkFlushed?(offset: number): Promise<void>;
+  /** Runs when the chunks before `offset` are flushed. They are confirmed once it resolves. */
+  onChunksFlushed?(offset: number): Promise<void>;
 }
 
 export function createStagedFile(target: StagingTarget, confirmedOffset = 0): StagedFile {
   return { confirmedOffset, isStarted: confirmedOffset > 0, readBack: null, ...target };
 }
-
-/** Starts work that is awaited later. */
-const startTask = (task: () => Promise<void>) => deferRejection(task());
 
 async function hashWrittenBytes(
   { createHasher }: StagingParts,
@@ -72,61 +69,42 @@ export function writeStagedFile(
   parts: StagingParts,
   staged: StagedFile,
   content: ByteStream,
-  { signal, onChunkFlushed }: WriteOptions = {},
+  { signal, onChunksFlushed }: WriteOptions = {},
 ): Promise<StagedContent | null> {
   return withOpenFile(parts.disk, staged.path, 'write', async (file) => {
-    let writing = Promise.resolve();
-    let flushing = Promise.resolve();
-    let confirming = Promise.resolve();
-    let hashing = Promise.resolve();
     let isEnded = false;
     const hashUpTo = (endOffset: number) =>
       hashWrittenBytes(parts, staged, file, endOffset, () => isEnded || signal?.aborted === true);
+    const hashStage = createOffsetStage(staged.confirmedOffset, (_offset, endOffset) =>
+      hashUpTo(endOffset),
+    );
 
-    function confirmChunk(endOffset: number): void {
-      const [chunkWrite, previousConfirmation, previousHashing] = [writing, confirming, hashing];
-      const chunkFlush = startTask(async () => {
-        await chunkWrite;
-        await file.flush();
-        // The receiving loop waits for this, so it stops after a refused confirmation.
-        await previousConfirmation;
-      });
-      flushing = chunkFlush;
-      const confirmation = startTask(async () => {
-        await previousConfirmation;
-        await chunkFlush;
-        await onChunkFlushed?.(endOffset);
-        staged.confirmedOffset = endOffset;
-      });
-      confirming = confirmation;
-      hashing = startTask(async () => {
-        await previousHashing;
-        await confirmation;
-        await hashUpTo(endOffset);
-      });
+    async function writeBuffers(buffers: Uint8Array[], offset: number, endOffset: number) {
+      if (signal?.aborted) throw new TuckloftError('connection_lost');
+      if (endOffset > staged.sizeBytes) throw new TuckloftError('source_changed');
+      await file.write(buffers, offset);
+    }
+
+    async function confirmChunks(flushedOffset: number): Promise<void> {
+      await file.flush();
+      // The last chunk is confirmed by the commit.
+      const endOffset = Math.min(flushedOffset, getChunkStart(staged.sizeBytes - 1));
+      if (endOffset === staged.confirmedOffset) return;
+      await onChunksFlushed?.(endOffset);
+      staged.confirmedOffset = endOffset;
+      hashStage.requestOffset(endOffset);
     }
 
     try {
       await discardUnconfirmedBytes(staged, file);
-      let offset = staged.confirmedOffset;
-      for await (const { buffers, byteCount } of groupIntoBlocks(content)) {
-        if (signal?.aborted) throw new TuckloftError('connection_lost');
-        if (offset + byteCount > staged.sizeBytes) throw new TuckloftError('source_changed');
-        await writing;
-        writing = startTask(() => file.write(buffers, offset));
-        offset += byteCount;
-        if (offset % CHUNK_BYTES !== 0 || offset === staged.sizeBytes) continue;
-        await flushing;
-        confirmChunk(offset);
-      }
-      await writing;
-      await confirming;
-      if (offset < staged.sizeBytes) return null;
+      const target = { writeBuffers, flushChunks: confirmChunks };
+      const endOffset = await writeBehind(target, staged.confirmedOffset, content);
+      if (endOffset < staged.sizeBytes) return null;
 
       const modifiedAt = toModifiedAt(Date.parse(staged.modifiedAt));
       await file.setModifiedTime(Date.parse(modifiedAt));
       await file.flush();
-      await hashing;
+      await hashStage.waitForBacklog(0);
       const hasher = await hashUpTo(staged.sizeBytes);
       staged.readBack = null;
       return {
@@ -137,7 +115,7 @@ export function writeStagedFile(
       };
     } finally {
       isEnded = true;
-      await Promise.allSettled([writing, flushing, confirming, hashing]);
+      await Promise.allSettled([hashStage.waitForBacklog(0)]);
     }
   });
 }

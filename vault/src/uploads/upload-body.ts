@@ -2,6 +2,7 @@ import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { UPLOAD_TRAILER_BYTES } from '@tuckloft/core/contract/node/upload-routes';
 import { createCancelledError, subscribeToAbort } from '@tuckloft/core/async/cancellation';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
+import type { StagedFile } from './staged-file';
 
 export interface UploadBody {
   content: ByteStream;
@@ -29,13 +30,18 @@ export async function* stopOnAbort(stream: ByteStream, signal: AbortSignal): Byt
   }
 }
 
-/** Splits a request body into `skippedBytes` that the node already has, content, and the trailer. */
+/** Splits a body that begins at `startOffset` into what `staged` already has, content, and the trailer. */
 export function splitUploadBody(
   body: ByteStream,
-  { skippedBytes, contentBytes }: { skippedBytes: number; contentBytes: number },
+  startOffset: number,
+  staged: StagedFile,
   signal: AbortSignal,
 ): UploadBody {
-  const trailerOffset = skippedBytes + contentBytes;
+  const skippedBytes = staged.confirmedOffset - startOffset;
+  if (skippedBytes < 0) {
+    throw new TuckloftError('conflict', 'The upload has to resume from an earlier point');
+  }
+  const trailerOffset = staged.sizeBytes - startOffset;
   let trailer = '';
 
   async function* readContent(): ByteStream {

@@ -1,15 +1,6 @@
-import { toErrorBody, TuckloftError, type ErrorBody } from '@tuckloft/core/contract/errors';
-import type {
-  UploadAdmission,
-  UploadProgress,
-  uploadRoutes,
-} from '@tuckloft/core/contract/node/upload-routes';
-import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
-import type { NodeRequest } from '@tuckloft/core/link/node-connection';
+import { TuckloftError } from '@tuckloft/core/contract/errors';
+import type { UploadAdmission, uploadRoutes } from '@tuckloft/core/contract/node/upload-routes';
 import { normalizePath, ROOT_PATH } from '@tuckloft/core/rules/paths';
-import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
-import { encodeJsonLine } from '@tuckloft/core/streams/json-lines';
-import { pushable } from 'it-pushable';
 import type { Caller } from '../access/gate';
 import { authorizePeer } from '../access/peer-links';
 import type { StoredFile } from '../catalog/stored-file';
@@ -23,9 +14,10 @@ import type {
 } from '../vault-context';
 import { admitUpload, checkFileFits } from './admit-upload';
 import { commitUpload } from './commit-upload';
-import { createUnknownUploadError, receiveUpload } from './receive-upload';
+import { createUnknownUploadError } from './receive-upload';
 import { stageContent } from './staged-file';
-import { createUploadRegistry, getUploadKey, stopAttempt, type Upload } from './upload-registry';
+import { createUploadReceiver, toUploadFailure } from './upload-receiver';
+import { createUploadRegistry, getUploadKey, stopAttempt } from './upload-registry';
 import { withStagingPath } from './with-staging-path';
 
 export type UploadFeature = StorageFeature<keyof typeof uploadRoutes> & VaultContext['uploads'];
@@ -34,16 +26,10 @@ export function createUploadFeature(
   services: StorageServices,
   getPermits: () => UploadPermits,
 ): UploadFeature {
-  const { gate, disk, storage, clock, logger } = services;
+  const { gate, disk, storage, logger } = services;
   const registry = createUploadRegistry(services);
-  let activeCount = 0;
-
-  function toFailure(error: unknown): { state: 'failed'; error: ErrorBody } {
-    const body = toErrorBody(error);
-    if (body.code === 'internal' || body.code === 'disk_error')
-      logger.error({ err: error }, 'upload failed');
-    return { state: 'failed', error: body };
-  }
+  const receiver = createUploadReceiver(services, registry);
+  let storingCount = 0;
 
   async function authorizeSender(
     peerPublicKey: string,
@@ -58,31 +44,6 @@ export function createUploadFeature(
     return grant;
   }
 
-  /** The attempt runs by itself, so a sender that does not read the progress cannot stall it. */
-  function startAttempt(
-    upload: Upload,
-    { input, body, signal }: NodeRequest<'PUT /uploads/:id'>,
-  ): ByteStream {
-    const progressLines = pushable();
-    const reportProgress = (progress: UploadProgress) =>
-      void progressLines.push(encodeJsonLine(progress));
-    const controller = new AbortController();
-    const unsubscribe = subscribeToAbort(signal, () => controller.abort());
-    const attempt = { offset: input.offset, body, signal: controller.signal, reportProgress };
-    activeCount++;
-    const finished = receiveUpload(services, registry, upload, attempt)
-      .catch((error: unknown) => reportProgress(toFailure(error)))
-      .finally(() => {
-        activeCount--;
-        unsubscribe();
-        upload.attempt = null;
-        upload.lastActiveAtMs = clock.now();
-        progressLines.end();
-      });
-    upload.attempt = { controller, finished };
-    return progressLines;
-  }
-
   async function storeFile(caller: Caller, newFile: NewFile): Promise<StoredFile> {
     const { spaceId, sizeBytes, modifiedAt, content, signal } = newFile;
     gate.authorizeSpace(caller, spaceId, 'readwrite');
@@ -93,19 +54,19 @@ export function createUploadFeature(
       dedupeScope: 'path' as const,
     };
     checkFileFits(sizeBytes, await disk.getVolume());
-    activeCount++;
+    storingCount++;
     return withStagingPath(services, caller, sizeBytes, async (path) => {
       const stagedContent = await stageContent(services, { path, sizeBytes, modifiedAt }, content, {
         signal,
       });
       return (await commitUpload(services, destination, stagedContent)).file;
-    }).finally(() => activeCount--);
+    }).finally(() => storingCount--);
   }
 
   return {
     start: registry.start,
     stop: registry.stop,
-    isActive: () => activeCount > 0,
+    isActive: () => storingCount > 0 || receiver.isActive(),
     storeFile,
     handlers: {
       async 'POST /spaces/:id/uploads'({ input, peerPublicKey, signal }) {
@@ -115,7 +76,11 @@ export function createUploadFeature(
         const batch = { peerPublicKey, grant, authorize, volume: await disk.getVolume(), signal };
         const results: UploadAdmission[] = [];
         for (const request of input.uploads) {
-          results.push(await admitUpload(services, registry, batch, request).catch(toFailure));
+          results.push(
+            await admitUpload(services, registry, batch, request).catch((error: unknown) =>
+              toUploadFailure(error, logger),
+            ),
+          );
         }
         return { output: { results } };
       },
@@ -127,9 +92,12 @@ export function createUploadFeature(
           throw createUnknownUploadError();
         }
         await upload.admission.authorize();
-        // The earlier request may be on a dead link. No await may separate this check from the start.
-        while (upload.attempt) await stopAttempt(upload);
-        return { output: null, body: startAttempt(upload, request) };
+        return { output: null, body: receiver.receiveStream(upload, request) };
+      },
+      async 'PUT /uploads'(request) {
+        await authorizePeer(services, getPermits(), request.peerPublicKey);
+        storage.requireOpen();
+        return { output: null, body: receiver.receiveBatch(request) };
       },
       async 'POST /uploads/cancel'({ input, peerPublicKey }) {
         await authorizePeer(services, getPermits(), peerPublicKey);

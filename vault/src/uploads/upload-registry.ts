@@ -37,8 +37,8 @@ export interface Upload {
   lastActiveAtMs: number;
   /** Null after a restart, until the sender asks for admission again. */
   admission: { destination: UploadDestination; authorize(): Promise<unknown> } | null;
-  /** The request that is sending the content. `finished` never rejects. */
-  attempt: { controller: AbortController; finished: Promise<void> } | null;
+  /** The running attempt. `finished` never rejects. One that has all its content needs no `abort`. */
+  attempt: { abort?: () => void; finished: Promise<void> } | null;
 }
 
 /** The admitted uploads, and the staging directory that holds their bytes. */
@@ -57,7 +57,7 @@ export function getUploadKey(peerPublicKey: string, uploadId: string): string {
 
 export async function stopAttempt(upload: Upload): Promise<void> {
   while (upload.attempt) {
-    upload.attempt.controller.abort();
+    upload.attempt.abort?.();
     await upload.attempt.finished;
   }
 }

@@ -2,12 +2,13 @@ import { closeSync, fstatSync, openSync, read, statSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSource } from '@tuckloft/core/ports/local-files';
+import { DISK_BLOCK_BYTES } from '@tuckloft/core/rules/limits';
 import { hashStream, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { readAhead } from '@tuckloft/core/streams/read-ahead';
 import { createNodeHasher } from '../../adapters/hasher';
 import { describeError } from '../../disk/system-errors';
+import { allocateTransient } from '../../memory/transient-buffers';
 
-const BLOCK_BYTES = 1024 * 1024;
 // Only content goes through the thread pool. For metadata, the handoff costs more than the call.
 const readBlock = promisify(read);
 
@@ -17,7 +18,7 @@ export async function* readLocalFile(path: string, offset = 0): ByteStream {
   try {
     const { size } = fstatSync(descriptor);
     for (let position = offset; position < size;) {
-      const buffer = Buffer.allocUnsafeSlow(Math.min(BLOCK_BYTES, size - position));
+      const buffer = allocateTransient(Math.min(DISK_BLOCK_BYTES, size - position));
       const { bytesRead } = await readBlock(descriptor, buffer, 0, buffer.byteLength, position);
       if (bytesRead === 0) return;
       position += bytesRead;

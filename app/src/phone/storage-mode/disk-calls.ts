@@ -1,6 +1,6 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { sleep, type Clock } from '@tuckloft/core/ports/clock';
-import { DISK_BLOCK_BYTES } from '@tuckloft/vault/disk/disk-files';
+import { DISK_BLOCK_BYTES } from '@tuckloft/core/rules/limits';
 import { Paths } from 'expo-file-system';
 
 const MAX_BLOCKING_MS = 50;

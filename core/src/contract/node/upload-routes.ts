@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { MAX_BATCH_SIZE } from '../../rules/limits';
+import { MAX_BATCH_SIZE, SMALL_FILE_BYTES } from '../../rules/limits';
 import { idInput, noContent, type EndpointTable } from '../endpoint';
 import { errorBodySchema } from '../errors';
 import { byteCountSchema, contentHashSchema, pathSchema, timestampSchema } from '../models/fields';
@@ -53,8 +53,21 @@ export const uploadProgressSchema = z.discriminatedUnion('state', [
 ]);
 export type UploadProgress = z.infer<typeof uploadProgressSchema>;
 
+/** One JSON line of the response body of `PUT /uploads`. */
+export const uploadOutcomeSchema = z.discriminatedUnion('state', [storedSchema, failedSchema]);
+export type UploadOutcome = z.infer<typeof uploadOutcomeSchema>;
+
 /** Length of the trailer after the last content byte: the file's SHA-256 as ASCII hex. */
 export const UPLOAD_TRAILER_BYTES = 64;
+
+/** Largest file count of one `PUT /uploads`. */
+export const MAX_SMALL_UPLOAD_COUNT = 32;
+
+const smallUploadSchema = z.object({
+  uploadId: z.uuid(),
+  sizeBytes: byteCountSchema.max(SMALL_FILE_BYTES),
+  contentHash: contentHashSchema,
+});
 
 export const uploadRoutes = {
   /** Starts or resumes a batch of uploads. Results are in request order. */
@@ -71,6 +84,14 @@ export const uploadRoutes = {
    * boundary. The response body streams `UploadProgress` while the request is still being sent.
    */
   'PUT /uploads/:id': { input: idInput.extend({ offset: byteCountSchema }), output: noContent },
+  /**
+   * Sends whole small files. The request body is their contents, one after another. The response
+   * body has one `UploadOutcome` for each, in request order.
+   */
+  'PUT /uploads': {
+    input: z.object({ uploads: z.array(smallUploadSchema).min(1).max(MAX_SMALL_UPLOAD_COUNT) }),
+    output: noContent,
+  },
   /** Discards the staged bytes and releases the reserved quota. */
   'POST /uploads/cancel': {
     input: z.object({ uploadIds: z.array(z.uuid()).max(MAX_BATCH_SIZE) }),

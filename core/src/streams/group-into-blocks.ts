@@ -1,5 +1,5 @@
-import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
-import { DISK_BLOCK_BYTES } from '../disk/disk-files';
+import { DISK_BLOCK_BYTES } from '../rules/limits';
+import type { ByteStream } from './byte-stream';
 
 interface WriteBlock {
   buffers: Uint8Array[];

@@ -1,0 +1,96 @@
+import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
+import { toErrorBody, TuckloftError, type ErrorBody } from '@tuckloft/core/contract/errors';
+import type { UploadProgress } from '@tuckloft/core/contract/node/upload-routes';
+import type { NodeRequest } from '@tuckloft/core/link/node-connection';
+import type { Logger } from '@tuckloft/core/ports/logger';
+import { streamBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
+import { encodeJsonLine, encodeJsonLines } from '@tuckloft/core/streams/json-lines';
+import { splitBySize } from '@tuckloft/core/streams/split-by-size';
+import { pushable } from 'it-pushable';
+import type { StorageServices } from '../storage-services';
+import { createUnknownUploadError, receiveUpload, type UploadAttempt } from './receive-upload';
+import { splitUploadBody } from './upload-body';
+import { getUploadKey, stopAttempt, type Upload, type UploadRegistry } from './upload-registry';
+
+/** Takes in the content of admitted uploads. Each method returns its request's response body. */
+export interface UploadReceiver {
+  receiveStream(upload: Upload, request: NodeRequest<'PUT /uploads/:id'>): ByteStream;
+  receiveBatch(request: NodeRequest<'PUT /uploads'>): ByteStream;
+  isActive(): boolean;
+}
+
+export function toUploadFailure(
+  error: unknown,
+  logger: Logger,
+): { state: 'failed'; error: ErrorBody } {
+  const body = toErrorBody(error);
+  if (body.code === 'internal' || body.code === 'disk_error')
+    logger.error({ err: error }, 'upload failed');
+  return { state: 'failed', error: body };
+}
+
+export function createUploadReceiver(
+  services: StorageServices,
+  registry: UploadRegistry,
+): UploadReceiver {
+  const { clock, logger } = services;
+  let activeCount = 0;
+
+  /** Never rejects: a failure goes to `attempt.reportProgress`. */
+  async function runAttempt(upload: Upload, attempt: UploadAttempt, abort?: () => void) {
+    // The earlier request may be on a dead link. No await may separate this check from the start.
+    while (upload.attempt) await stopAttempt(upload);
+    activeCount++;
+    const finished = receiveUpload(services, registry, upload, attempt)
+      .catch((error: unknown) => attempt.reportProgress(toUploadFailure(error, logger)))
+      .then(() => {
+        activeCount--;
+        upload.attempt = null;
+        upload.lastActiveAtMs = clock.now();
+      });
+    upload.attempt = { abort, finished };
+    await finished;
+  }
+
+  async function receiveSmallFile(
+    upload: Upload | undefined,
+    content: Uint8Array,
+    contentHash: string,
+  ): Promise<UploadProgress> {
+    if (upload?.staged.sizeBytes !== content.byteLength)
+      return toUploadFailure(createUnknownUploadError(), logger);
+    const openBody = () => ({ content: streamBytes(content), getTrailer: () => contentHash });
+    // The file is smaller than a chunk, so its first report is its last.
+    return new Promise((resolve) => void runAttempt(upload, { openBody, reportProgress: resolve }));
+  }
+
+  return {
+    // The attempt runs by itself, so a sender that does not read the progress cannot stall it.
+    receiveStream(upload, request) {
+      const progressLines = pushable();
+      const controller = new AbortController();
+      const { signal } = controller;
+      const abort = () => controller.abort();
+      const unsubscribe = subscribeToAbort(request.signal, abort);
+      const attempt: UploadAttempt = {
+        signal,
+        openBody: () => splitUploadBody(request.body, request.input.offset, upload.staged, signal),
+        reportProgress: (progress) => void progressLines.push(encodeJsonLine(progress)),
+      };
+      void runAttempt(upload, attempt, abort).then(() => {
+        unsubscribe();
+        progressLines.end();
+      });
+      return progressLines;
+    },
+    async *receiveBatch({ input, body, peerPublicKey }) {
+      const results: Promise<UploadProgress>[] = [];
+      for await (const [{ uploadId, contentHash }, content] of splitBySize(body, input.uploads)) {
+        const upload = registry.uploads.get(getUploadKey(peerPublicKey, uploadId));
+        results.push(receiveSmallFile(upload, content, contentHash));
+      }
+      yield encodeJsonLines(await Promise.all(results));
+    },
+    isActive: () => activeCount > 0,
+  };
+}
