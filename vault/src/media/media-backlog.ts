@@ -14,11 +14,17 @@ const PREVIEW_BATCH_SIZE = 48;
 /** One fewer than the renderer allows, so that a request from a screen starts at once. */
 const BACKGROUND_CONCURRENCY = 3;
 
-/** Gives one batch of new pictures and videos their date and size. Returns the batch's length. */
+/** Gives new pictures and videos their date and size. */
 export async function describePendingMedia(
   context: VaultContext,
   signal: AbortSignal,
-): Promise<number> {
+): Promise<void> {
+  let batchSize = DESCRIBE_BATCH_SIZE;
+  while (batchSize === DESCRIBE_BATCH_SIZE) batchSize = await describeBatch(context, signal);
+}
+
+/** Returns the batch's length. */
+async function describeBatch(context: VaultContext, signal: AbortSignal): Promise<number> {
   const files = await listPendingMedia(context.database, 'describedHash', DESCRIBE_BATCH_SIZE);
   const updates = await pLimit(BACKGROUND_CONCURRENCY).map(files, (file) =>
     signal.aborted ? null : describeFile(context, file),

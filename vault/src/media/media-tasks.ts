@@ -7,6 +7,8 @@ import type { PreviewRenderer } from './preview-renderer';
 
 /** Lets files that arrive together be described in one commit. */
 const BATCH_DELAY_MS = 250;
+/** Uploads get the processor first, but a long backup still fills the Timeline as it goes. */
+const MAX_UPLOAD_WAIT_MS = 5_000;
 const RETRY_DELAY_MS = 10_000;
 const PRUNE_INTERVAL_MS = 6 * HOUR_MS;
 
@@ -25,8 +27,7 @@ export async function runMediaBacklog(
     try {
       const hasMore = await processBatch(context, renderer, signal);
       if (!hasMore) await nextChange;
-      if (!hasMore || context.uploads.isActive())
-        await sleep(context.clock, BATCH_DELAY_MS, signal);
+      if (!hasMore || context.uploads.isActive()) await waitForUploads(context, signal);
     } catch (err) {
       context.logger.warn({ err }, 'media batch failed');
       await sleep(context.clock, RETRY_DELAY_MS, signal);
@@ -35,13 +36,23 @@ export async function runMediaBacklog(
   unsubscribe();
 }
 
+async function waitForUploads(
+  { clock, uploads }: VaultContext,
+  signal: AbortSignal,
+): Promise<void> {
+  for (let waitedMs = 0; waitedMs < MAX_UPLOAD_WAIT_MS; waitedMs += BATCH_DELAY_MS) {
+    await sleep(clock, BATCH_DELAY_MS, signal);
+    if (signal.aborted || !uploads.isActive()) return;
+  }
+}
+
 /** Dates come first, because the Timeline needs them and can ask for its own thumbnails. */
 async function processBatch(
   context: VaultContext,
   renderer: PreviewRenderer,
   signal: AbortSignal,
 ): Promise<boolean> {
-  if ((await describePendingMedia(context, signal)) > 0) return true;
+  await describePendingMedia(context, signal);
   return (await renderPendingPreviews(context, renderer, signal)) > 0;
 }
 
