@@ -3,10 +3,19 @@ import Sqlite from 'better-sqlite3';
 
 const MAX_CACHED_STATEMENTS = 500;
 
+interface SqliteOptions {
+  /** Keeps every other connection out, which spares each query its system calls for locking. */
+  isExclusive?: boolean;
+}
+
 /** Opens the SQLite file at `filePath`, or a private in-memory database for `:memory:`. */
-export function openSqliteDatabase(filePath: string): SqlDatabase {
+export function openSqliteDatabase(
+  filePath: string,
+  { isExclusive }: SqliteOptions = {},
+): SqlDatabase {
   const connection = new Sqlite(filePath);
   try {
+    if (isExclusive) connection.pragma('locking_mode = EXCLUSIVE');
     connection.pragma('journal_mode = WAL');
     // FULL flushes the log at each commit; the default for WAL can lose commits on power loss.
     connection.pragma('synchronous = FULL');

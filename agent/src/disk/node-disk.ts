@@ -1,50 +1,22 @@
-import { lstatSync, renameSync } from 'node:fs';
+import { renameSync } from 'node:fs';
 import { mkdir, readdir, rmdir, statfs, unlink } from 'node:fs/promises';
 import { join, resolve, sep } from 'node:path';
 import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
-import { foldCase, getParentPath, ROOT_PATH, splitPath } from '@tuckloft/core/rules/paths';
-import type { Disk, DiskEntry, DiskStat } from '@tuckloft/vault/disk/disk';
+import { foldCase, getParentPath, ROOT_PATH } from '@tuckloft/core/rules/paths';
+import type { Disk, DiskEntry } from '@tuckloft/vault/disk/disk';
 import { SHARED_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import { flushDirectory } from './flush-directory';
-import { hasSystemCode, ignoreMissingPath } from './system-errors';
+import { ignoreMissingPath } from './system-errors';
 import { createTreeWatcher, watchSingleDirectory } from './directory-watcher';
 import { skipIfUnsupported, toDiskError, withDiskErrors } from './disk-errors';
-import { openNodeFile, toDiskStat } from './node-file';
+import { openNodeFile } from './node-file';
+import { createRootedPaths, refuseLink, statPath } from './rooted-paths';
 import { toDiskVolume } from './volume';
 
 const MAX_BLOCKING_MS = 10;
 /** Virus scanners and search indexers briefly lock a new file. */
 const BUSY_RETRY_DELAYS_MS = [20, 100, 500];
-
-/** Synchronous, because a cached lstat takes microseconds and a worker thread costs far more. */
-function statPath(systemPath: string): DiskStat | null {
-  try {
-    const stats = lstatSync(systemPath, { bigint: true, throwIfNoEntry: false });
-    return stats ? toDiskStat(stats) : null;
-  } catch (error) {
-    if (hasSystemCode(error, 'ENOTDIR')) return null;
-    throw error;
-  }
-}
-
-/** Returns the system's path. Nothing between `rootPath` and the last segment may be a link. */
-function resolveInside(rootPath: string, path: string): string {
-  let systemPath = rootPath;
-  for (const name of splitPath(path)) {
-    if (name === '.' || name === '..' || name.includes(sep) || name.includes('\0'))
-      throw new TuckloftError('invalid_path');
-    if (systemPath !== rootPath) refuseLink(systemPath);
-    systemPath = systemPath.endsWith(sep) ? systemPath + name : systemPath + sep + name;
-  }
-  return systemPath;
-}
-
-function refuseLink(systemPath: string): void {
-  if (statPath(systemPath)?.kind === 'other') {
-    throw new TuckloftError('invalid_path', 'That location is a link, and links are not followed');
-  }
-}
 
 async function listDirectory(systemPath: string): Promise<DiskEntry[]> {
   refuseLink(systemPath);
@@ -108,7 +80,7 @@ async function removePath(systemPath: string): Promise<void> {
 export function createNodeDisk(storageDirectory: string): Disk {
   // The trailing separator makes lstat follow a root that is a link.
   const rootPath = join(resolve(storageDirectory), sep);
-  const toSystemPath = (path: string) => resolveInside(rootPath, path);
+  const { toSystemPath, toVacatedPath } = createRootedPaths(rootPath);
   const watchDirectory =
     process.platform === 'linux' ? watchSingleDirectory : createTreeWatcher(resolve(rootPath));
 
@@ -123,13 +95,13 @@ export function createNodeDisk(storageDirectory: string): Disk {
     openFile: (path, mode) => withDiskErrors(() => openNodeFile(toSystemPath(path), mode)),
     rename: (fromPath, toPath) =>
       withDiskErrors(() =>
-        retryWhileBusy(() => renameWithoutReplacing(toSystemPath(fromPath), toSystemPath(toPath))),
+        retryWhileBusy(() => renameWithoutReplacing(toVacatedPath(fromPath), toSystemPath(toPath))),
       ),
     replaceFile: (fromPath, toPath) =>
       withDiskErrors(() =>
-        retryWhileBusy(() => renameSync(toSystemPath(fromPath), toSystemPath(toPath))),
+        retryWhileBusy(() => renameSync(toVacatedPath(fromPath), toSystemPath(toPath))),
       ),
-    remove: (path) => withDiskErrors(() => removePath(toSystemPath(path))),
+    remove: (path) => withDiskErrors(() => removePath(toVacatedPath(path))),
     flushDirectory: (path) => skipIfUnsupported(() => flushDirectory(toSystemPath(path))),
     watchDirectory: (path, listener) => watchDirectory(resolve(join(rootPath, path)), listener),
   };

@@ -15,7 +15,7 @@ export function createNodeIndexFile(storageDirectory: string): IndexFile {
         `Another Tuckloft is already using ${storageDirectory}`,
       );
       try {
-        const database = openSqliteDatabase(indexPath);
+        const database = openSqliteDatabase(indexPath, { isExclusive: true });
         return { ...database, close: () => database.close().finally(releaseLock) };
       } catch (error) {
         releaseLock();

@@ -29,20 +29,25 @@ const SEARCH_MIGRATIONS: Migration[] = [
   ],
 ];
 
-const CONFLICT_CLAUSE = `ON CONFLICT (id) DO UPDATE SET ${FILE_COLUMNS.filter(
-  (column) => column !== 'id',
-)
-  .map((column) => `${column} = excluded.${column}`)
-  .join(', ')}`;
+function buildConflictClause(columns: readonly string[]): string {
+  const assignments = columns
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`);
+  return `ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`;
+}
 
-const UPSERT_SQL = `
-  INSERT INTO files (${FILE_COLUMNS.join(', ')}) VALUES (${FILE_COLUMNS.map(() => '?').join(', ')})
-  ${CONFLICT_CLAUSE}`;
+/** The statement takes one parameter for each of `columns`. */
+export function buildUpsertSql(columns: readonly string[]): string {
+  return `INSERT INTO files (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
+    ${buildConflictClause(columns)}`;
+}
+
+const UPSERT_SQL = buildUpsertSql(FILE_COLUMNS);
 
 const BULK_UPSERT_SQL = `
   INSERT INTO files (${FILE_COLUMNS.join(', ')})
   SELECT ${FILE_COLUMNS.map((_column, index) => `value ->> ${index}`).join(', ')}
-  FROM json_each(?) WHERE true ${CONFLICT_CLAUSE}`;
+  FROM json_each(?) WHERE true ${buildConflictClause(FILE_COLUMNS)}`;
 
 const BULK_DELETE_SQL = `
   DELETE FROM files WHERE rowid IN (
@@ -77,7 +82,7 @@ export function migrateSearchIndex(database: SqlDatabase): Promise<void> {
   return migrateDatabase(database, 'search', SEARCH_MIGRATIONS);
 }
 
-function toRowValues(file: FileEntry): SqlValue[] {
+export function toRowValues(file: FileEntry): SqlValue[] {
   const row = toFileRow(file);
   return FILE_COLUMNS.map((column) => row[column]);
 }
@@ -89,6 +94,11 @@ export function buildUpsertStatement(file: FileEntry): SqlStatement {
 /** On phones and in browsers each statement is a call to another thread, so a page takes just one. */
 export function buildBulkUpsertStatement(files: FileEntry[]): SqlStatement {
   return { sql: BULK_UPSERT_SQL, params: [JSON.stringify(files.map(toRowValues))] };
+}
+
+/** Recomputes the paths below a folder whose own row has its new path. */
+export function buildDescendantPathsStatement(folderId: string): SqlStatement {
+  return { sql: UPDATE_DESCENDANT_PATHS_SQL, params: [folderId, folderId] };
 }
 
 function getChangeKind({ op, payload }: FileChange): 'delete' | 'folderMove' | 'upsert' {
@@ -105,9 +115,8 @@ export function buildChangeStatements(change: FileChange): SqlStatement[] {
     ];
   }
   const statements = [buildUpsertStatement(file)];
-  if (getChangeKind(change) === 'folderMove') {
-    statements.push({ sql: UPDATE_DESCENDANT_PATHS_SQL, params: [file.id, file.id] });
-  }
+  if (getChangeKind(change) === 'folderMove')
+    statements.push(buildDescendantPathsStatement(file.id));
   return statements;
 }
 

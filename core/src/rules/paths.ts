@@ -9,6 +9,11 @@ export function countUtf8Bytes(text: string): number {
   return textEncoder.encode(text).byteLength;
 }
 
+/** A UTF-16 unit takes at most 3 bytes, so most text needs no encoding to tell. */
+function exceedsUtf8Bytes(text: string, maxBytes: number): boolean {
+  return text.length * 3 > maxBytes && countUtf8Bytes(text) > maxBytes;
+}
+
 /** Returns the NFC form of one path segment. Throws `invalid_name` with the cause. */
 export function normalizeName(rawName: string): string {
   const name = rawName.normalize('NFC');
@@ -20,7 +25,7 @@ export function normalizeName(rawName: string): string {
   if (/[\0\ud800-\udfff]/u.test(name)) {
     throw new TuckloftError('invalid_name', 'The name contains a character that cannot be stored');
   }
-  if (countUtf8Bytes(name) > MAX_NAME_BYTES) {
+  if (exceedsUtf8Bytes(name, MAX_NAME_BYTES)) {
     throw new TuckloftError('invalid_name', `A name can be at most ${MAX_NAME_BYTES} bytes long`);
   }
   return name;
@@ -35,7 +40,7 @@ export function normalizePath(rawPath: string): string {
     throw new TuckloftError('invalid_path', `A path can be at most ${MAX_PATH_DEPTH} levels deep`);
   }
   const path = `/${segments.map(normalizeName).join('/')}`;
-  if (countUtf8Bytes(path) > MAX_PATH_BYTES) {
+  if (exceedsUtf8Bytes(path, MAX_PATH_BYTES)) {
     throw new TuckloftError('invalid_path', `A path can be at most ${MAX_PATH_BYTES} bytes long`);
   }
   return path;

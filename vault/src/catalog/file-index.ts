@@ -51,6 +51,13 @@ export function buildSubtreeCondition(root: StoredFile): { sql: string; params: 
   };
 }
 
+// The last two terms select the partial index, which holds only such entries.
+const ALIASED_FILE_SQL = `SELECT * FROM files
+  WHERE spaceId = ? AND parentId IS ? AND diskName = ? AND diskName <> name AND diskName <> ''`;
+
+const FILES_BY_HASH_SQL = `SELECT * FROM files
+  WHERE contentHash = ? AND spaceId = ? LIMIT ${MAX_HASH_MATCH_COUNT}`;
+
 const DISK_PATH_SQL = `
   WITH RECURSIVE ancestor (parentId, diskPath) AS (
     SELECT parentId, diskName FROM files WHERE id = ?
@@ -61,9 +68,14 @@ const DISK_PATH_SQL = `
   SELECT diskPath FROM ancestor WHERE parentId IS NULL`;
 
 export function createFileIndex(database: SqlDatabase, storage: StorageState): FileIndex {
-  async function selectFiles(condition: string, params: SqlValue[]): Promise<StoredFile[]> {
-    const sql = `SELECT * FROM files WHERE ${condition}`;
+  // Callers pass whole literals: a concatenated text would be hashed again at every cache lookup.
+  async function selectFiles(sql: string, params: SqlValue[]): Promise<StoredFile[]> {
     return (await database.queryRows<StoredFileRow>(sql, params)).map(fromStoredFileRow);
+  }
+
+  async function selectFile(sql: string, params: SqlValue[]): Promise<StoredFile | null> {
+    const [row] = await database.queryRows<StoredFileRow>(sql, params);
+    return row ? fromStoredFileRow(row) : null;
   }
 
   async function selectSavedRow(source: string, params: SqlValue[]): Promise<StoredFile | null> {
@@ -75,25 +87,21 @@ export function createFileIndex(database: SqlDatabase, storage: StorageState): F
   }
 
   return {
-    findFile: async (fileId) => (await selectFiles('id = ?', [fileId]))[0] ?? null,
-    findFileByPath: async (spaceId, path) =>
-      (await selectFiles('spaceId = ? AND pathKey = ?', [spaceId, foldCase(path)]))[0] ?? null,
-    async findAliasedFile({ spaceId, id }, diskName) {
-      // The last two terms select the partial index, which holds only such entries.
-      const condition =
-        "spaceId = ? AND parentId IS ? AND diskName = ? AND diskName <> name AND diskName <> ''";
-      return (await selectFiles(condition, [spaceId, id, diskName]))[0] ?? null;
-    },
-    listFilesByHash: (spaceId, contentHash) =>
-      selectFiles(`contentHash = ? AND spaceId = ? LIMIT ${MAX_HASH_MATCH_COUNT}`, [
-        contentHash,
+    findFile: (fileId) => selectFile('SELECT * FROM files WHERE id = ?', [fileId]),
+    findFileByPath: (spaceId, path) =>
+      selectFile('SELECT * FROM files WHERE spaceId = ? AND pathKey = ?', [
         spaceId,
+        foldCase(path),
       ]),
+    findAliasedFile: ({ spaceId, id }, diskName) =>
+      selectFile(ALIASED_FILE_SQL, [spaceId, id, diskName]),
+    listFilesByHash: (spaceId, contentHash) =>
+      selectFiles(FILES_BY_HASH_SQL, [contentHash, spaceId]),
     listFilesByInode: (spaceId, inode) =>
-      selectFiles('inode = ? AND spaceId = ?', [inode, spaceId]),
+      selectFiles('SELECT * FROM files WHERE inode = ? AND spaceId = ?', [inode, spaceId]),
     listSubtree(root) {
       const { sql, params } = buildSubtreeCondition(root);
-      return selectFiles(`${sql} ORDER BY pathKey`, params);
+      return selectFiles(`SELECT * FROM files WHERE ${sql} ORDER BY pathKey`, params);
     },
     async measureSubtree(root) {
       const { sql, params } = buildSubtreeCondition(root);

@@ -1,5 +1,4 @@
 import { timestampSchema } from '@tuckloft/core/contract/models/fields';
-import { fromString } from 'uint8arrays';
 import * as z from 'zod';
 import { storedFileSchema } from '../catalog/stored-file';
 
@@ -20,7 +19,3 @@ export const journalRecordSchema = z.discriminatedUnion('type', [
   recordBaseSchema.extend({ type: z.literal('operation'), operationKey: z.string() }),
 ]);
 export type JournalRecord = z.infer<typeof journalRecordSchema>;
-
-export function encodeRecords(records: JournalRecord[]): Uint8Array {
-  return fromString(records.map((record) => `${JSON.stringify(record)}\n`).join(''));
-}

@@ -2,8 +2,8 @@ import { awaitAll } from '@tuckloft/core/async/await-all';
 import type { CreateHasher } from '@tuckloft/core/ports/hashing';
 import type { Logger } from '@tuckloft/core/ports/logger';
 import type { SqlDatabase } from '@tuckloft/core/ports/sql-database';
-import { hashStream, streamBytes } from '@tuckloft/core/streams/byte-stream';
-import { encodeJsonLine } from '@tuckloft/core/streams/json-lines';
+import { hashBytes } from '@tuckloft/core/streams/byte-stream';
+import { encodeJsonLine, encodeJsonLines } from '@tuckloft/core/streams/json-lines';
 import * as z from 'zod';
 import type { Disk } from '../disk/disk';
 import { overwriteFile, readJsonFile, withOpenFile } from '../disk/disk-files';
@@ -13,7 +13,7 @@ import { getJournalPath, INTENT_PATH } from '../storage/layout';
 import type { MarkerSpace } from '../storage/marker';
 import type { StorageState } from '../storage/storage-state';
 import { applySteps, diskStepSchema, undoSteps, type DiskStep } from './disk-steps';
-import { encodeRecords, type JournalRecord } from './journal-record';
+import type { JournalRecord } from './journal-record';
 import { buildOffsetStatement, buildRecordStatements } from './record-statements';
 import { replayJournal } from './replay-journal';
 import { rewriteJournal } from './rewrite-journal';
@@ -74,14 +74,14 @@ export function createJournal(parts: JournalParts): Journal {
   }
 
   async function prepareAppend(spaceId: string, records: JournalRecord[]) {
-    const bytes = encodeRecords(records.filter(({ file }) => file.spaceId === spaceId));
+    const bytes = encodeJsonLines(records.filter(({ file }) => file.spaceId === spaceId));
     const space = storage.getSpace(spaceId);
     const append: Append = {
       spaceId,
       path: getJournalPath(space),
       offset: await restoreLostJournal(space),
       length: bytes.byteLength,
-      contentHash: (await hashStream(streamBytes(bytes), createHasher)).contentHash,
+      contentHash: await hashBytes(bytes, createHasher),
     };
     return { append, bytes };
   }

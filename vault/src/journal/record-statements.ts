@@ -1,5 +1,9 @@
 import type { FileChange } from '@tuckloft/core/contract/models/sync-event';
-import { buildChangeStatements } from '@tuckloft/core/file-index/file-table';
+import {
+  buildDescendantPathsStatement,
+  buildUpsertSql,
+  toRowValues,
+} from '@tuckloft/core/file-index/file-table';
 import type { SqlStatement } from '@tuckloft/core/ports/sql-database';
 import { v4 as createUuid } from 'uuid';
 import { buildSubtreeCondition } from '../catalog/file-index';
@@ -16,8 +20,7 @@ const ROW_JSON_SQL = `json_object(${STORED_FILE_COLUMNS.map((column) => `'${colu
 const RESTORE_ROWS_SQL = `INSERT OR IGNORE INTO files (${STORED_FILE_COLUMNS.join(', ')})
   SELECT ${STORED_FILE_COLUMNS.map((column) => `rowJson ->> '${column}'`).join(', ')}
   FROM trash WHERE rootId = ?`;
-const UPDATE_STORAGE_FIELDS_SQL = `UPDATE files
-  SET ${STORAGE_COLUMNS.map((column) => `${column} = ?`).join(', ')} WHERE id = ?`;
+const UPSERT_SQL = buildUpsertSql(STORED_FILE_COLUMNS);
 const PUBLISH_SQL = `INSERT INTO outbox (batchId, op, at, previousPath, rowJson)
   SELECT ?, ?, ?, ?, ${ROW_JSON_SQL} FROM files`;
 const PUBLISH_FILE_SQL = `${PUBLISH_SQL} WHERE id = ?`;
@@ -44,7 +47,7 @@ function buildStatements(record: JournalRecord, batchId: string): SqlStatement[]
     case 'move': {
       const previousPath = record.type === 'move' ? record.previousPath : null;
       return [
-        ...buildPutStatements(file, record.type, at),
+        ...buildPutStatements(file, record.type),
         { sql: PUBLISH_FILE_SQL, params: [batchId, record.type, at, previousPath, file.id] },
         {
           sql: 'DELETE FROM deleted_hashes WHERE spaceId = ? AND contentHash = ?',
@@ -98,14 +101,12 @@ function buildStatements(record: JournalRecord, batchId: string): SqlStatement[]
   }
 }
 
-function buildPutStatements(file: StoredFile, op: FileChange['op'], at: string): SqlStatement[] {
-  return [
-    ...buildChangeStatements({ spaceId: file.spaceId, fileId: file.id, op, at, payload: { file } }),
-    {
-      sql: UPDATE_STORAGE_FIELDS_SQL,
-      params: [...STORAGE_COLUMNS.map((column) => file[column]), file.id],
-    },
-  ];
+function buildPutStatements(file: StoredFile, op: FileChange['op']): SqlStatement[] {
+  const storageValues = STORAGE_COLUMNS.map((column) => file[column]);
+  const upsert = { sql: UPSERT_SQL, params: [...toRowValues(file), ...storageValues] };
+  return op === 'move' && file.isFolder
+    ? [upsert, buildDescendantPathsStatement(file.id)]
+    : [upsert];
 }
 
 function buildRestoreStatements({ file, at }: JournalRecord, batchId: string): SqlStatement[] {
@@ -114,7 +115,7 @@ function buildRestoreStatements({ file, at }: JournalRecord, batchId: string): S
     { sql: RESTORE_ROWS_SQL, params: [file.id] },
     { sql: 'DELETE FROM trash WHERE rootId = ?', params: [file.id] },
     // The rows come back with their old paths, which a move recomputes.
-    ...buildPutStatements(file, 'move', at),
+    ...buildPutStatements(file, 'move'),
     {
       sql: `${PUBLISH_SQL} WHERE ${subtree.sql} ORDER BY pathKey`,
       params: [batchId, 'create', at, null, ...subtree.params],

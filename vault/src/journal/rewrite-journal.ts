@@ -1,11 +1,12 @@
 import type { SqlDatabase } from '@tuckloft/core/ports/sql-database';
+import { encodeJsonLines } from '@tuckloft/core/streams/json-lines';
 import { fromStoredFileRow, parseRowJson, type StoredFileRow } from '../catalog/stored-file';
 import type { Disk } from '../disk/disk';
 import { withOpenFile } from '../disk/disk-files';
 import { getJournalPath } from '../storage/layout';
 import type { MarkerSpace } from '../storage/marker';
 import { queryPages } from '../catalog/query-pages';
-import { encodeRecords, type JournalRecord } from './journal-record';
+import type { JournalRecord } from './journal-record';
 import { buildOffsetStatement } from './record-statements';
 
 interface TrashRow {
@@ -61,7 +62,7 @@ export async function rewriteJournal(
   await withOpenFile(disk, getJournalPath(space), 'write', async (file) => {
     await file.truncate(0);
     for await (const records of listRecords(database, space.id)) {
-      const bytes = encodeRecords(records);
+      const bytes = encodeJsonLines(records);
       await file.write([bytes], offset);
       offset += bytes.byteLength;
     }

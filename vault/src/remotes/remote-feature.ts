@@ -8,8 +8,7 @@ import {
 import type { NodeHandlers } from '@tuckloft/core/link/node-connection';
 import { MAX_PAGE_SIZE } from '@tuckloft/core/rules/limits';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
-import { decodeJsonLines, encodeJsonLine } from '@tuckloft/core/streams/json-lines';
-import { concat } from 'uint8arrays/concat';
+import { decodeJsonLines, encodeJsonLines } from '@tuckloft/core/streams/json-lines';
 import type { VaultContext } from '../vault-context';
 import type { RemoteConnector } from './remote-connector';
 import { importRemotePath } from './remote-import';
@@ -137,6 +136,6 @@ export function createRemoteFeature(context: VaultContext): RemoteFeature {
 
 async function* encodeListing(files: RemoteFile[]): ByteStream {
   for (const batch of splitIntoBatches(files, MAX_PAGE_SIZE)) {
-    yield concat(batch.map(encodeJsonLine));
+    yield encodeJsonLines(batch);
   }
 }
