@@ -9,6 +9,9 @@ import { nodeBase64 } from './base64';
 
 /** Only a peer that acknowledges bytes without reading them can make this much queue up. */
 export const MAX_QUEUED_BYTES = 8 * MAX_WINDOW_BYTES;
+/** Large messages are joined in reused buffers, which stay in the processor's cache. */
+const MIN_POOLED_BYTES = 64 * 1024;
+const MAX_FREE_BUFFERS = 8;
 const MAX_TRACKED_READ_COUNT = 64;
 
 function forwardEvents(socket: WebSocket, events: SocketEvents<Buffer | string>): void {
@@ -43,8 +46,9 @@ export function createWebSocketPipe(socket: WebSocket, events: PipeEvents): Byte
     onMessage: (message) => events.onMessage(markTransient(codec.decodeMessage(message))),
   });
   if (socket.readyState === WebSocket.OPEN) queueMicrotask(() => events.onOpen());
+  const freeBuffers: Buffer[] = [];
 
-  function sendMessage(bytes: Uint8Array, onSent?: (error?: Error) => void): void {
+  function sendMessage(bytes: Uint8Array, onSent?: () => void): void {
     if (socket.bufferedAmount > MAX_QUEUED_BYTES) socket.terminate();
     else socket.send(codec.encodeMessage(bytes), onSent);
   }
@@ -52,9 +56,17 @@ export function createWebSocketPipe(socket: WebSocket, events: PipeEvents): Byte
   return {
     send: sendMessage,
     sendParts(parts) {
-      const message = Buffer.concat([...parts]);
-      for (const part of parts) consumeTransient(part);
-      sendMessage(message, (error) => error ?? freeBuffer(message));
+      if (parts.byteLength < MIN_POOLED_BYTES) return sendMessage(parts.subarray());
+      const buffer = freeBuffers.pop() ?? Buffer.allocUnsafeSlow(MAX_PIPE_MESSAGE_BYTES);
+      let byteCount = 0;
+      for (const part of parts) {
+        buffer.set(part, byteCount);
+        byteCount += part.byteLength;
+        consumeTransient(part);
+      }
+      sendMessage(buffer.subarray(0, byteCount), () => {
+        if (freeBuffers.length < MAX_FREE_BUFFERS) freeBuffers.push(buffer);
+      });
     },
     close: () => socket.terminate(),
   };

@@ -1,13 +1,42 @@
+import { Semaphore } from 'async-mutex';
 import pLimit from 'p-limit';
 import { createCancelledError, subscribeToAbort, throwIfAborted } from '../async/cancellation';
 import { SMALL_FILE_BYTES } from '../rules/limits';
 
 /** Concurrent small files share their round trips and flushes. */
 const MAX_SMALL_STREAMS = 256;
-/** Large files are bound by bandwidth, and each of their streams buffers a few megabytes. */
-const MAX_LARGE_BODIES = 8;
+const MEBIBYTE = 1024 * 1024;
+
+/** A limit in bytes. A file counts with its size, within what one stream can hold in memory. */
+interface ByteLimit {
+  totalBytes: number;
+  minFileBytes: number;
+  maxFileBytes: number;
+}
+
+/** Larger files are bound by bandwidth. */
+const BODY_LIMIT: ByteLimit = {
+  totalBytes: 24 * MEBIBYTE,
+  minFileBytes: MEBIBYTE / 2,
+  maxFileBytes: 3 * MEBIBYTE,
+};
 /** Includes the files that are being flushed and committed, so that the link does not wait for them. */
-const MAX_LARGE_STREAMS = 20;
+const STREAM_LIMIT: ByteLimit = {
+  totalBytes: 128 * MEBIBYTE,
+  minFileBytes: MEBIBYTE,
+  maxFileBytes: 8 * MEBIBYTE,
+};
+
+function createByteLimiter({ totalBytes, minFileBytes, maxFileBytes }: ByteLimit) {
+  const semaphore = new Semaphore(totalBytes);
+  /** Resolves to the function that releases the slot. */
+  return async (sizeBytes: number) => {
+    const [, releaseSlot] = await semaphore.acquire({
+      weight: Math.min(Math.max(sizeBytes, minFileBytes), maxFileBytes),
+    });
+    return releaseSlot;
+  };
+}
 
 /** Calls `onBodyEnd` once its last byte has passed the link. */
 type StreamTask<Result> = (onBodyEnd: () => void) => Promise<Result>;
@@ -22,22 +51,14 @@ export type StreamLimiter = <Result>(
 /** Bounds the file bodies in flight. Small files never wait behind large ones. */
 export function createStreamLimiter(): StreamLimiter {
   const limitSmallStreams = pLimit(MAX_SMALL_STREAMS);
-  const limitLargeStreams = pLimit(MAX_LARGE_STREAMS);
-  const limitLargeBodies = pLimit(MAX_LARGE_BODIES);
+  const acquireStreamSlot = createByteLimiter(STREAM_LIMIT);
+  const acquireBodySlot = createByteLimiter(BODY_LIMIT);
 
-  /** Resolves to the function that releases the slot. */
-  function acquireBodySlot(): Promise<() => void> {
-    return new Promise((resolve) => {
-      void limitLargeBodies(() => new Promise<void>((releaseSlot) => resolve(releaseSlot)));
-    });
-  }
-
-  function runInSlot<Result>(sizeBytes: number, task: StreamTask<Result>): Promise<Result> {
+  async function runInSlot<Result>(sizeBytes: number, task: StreamTask<Result>): Promise<Result> {
     if (sizeBytes <= SMALL_FILE_BYTES) return limitSmallStreams(task, () => {});
-    return limitLargeStreams(async () => {
-      const releaseSlot = await acquireBodySlot();
-      return task(releaseSlot).finally(releaseSlot);
-    });
+    const releaseStreamSlot = await acquireStreamSlot(sizeBytes);
+    const releaseBodySlot = await acquireBodySlot(sizeBytes);
+    return task(releaseBodySlot).finally(releaseBodySlot).finally(releaseStreamSlot);
   }
 
   return (sizeBytes, signal, task) =>

@@ -1,12 +1,15 @@
 import { createStreamLimiter } from '@tuckloft/core/transfers/stream-limiter';
 import { expect, it } from 'vitest';
 
-/** Queues 100 large tasks that never finish, and counts those that start. */
-async function countStartedTasks({ endsBody }: { endsBody: boolean }): Promise<number> {
+/** Queues 500 tasks that never finish, and counts those that start. */
+async function countStartedTasks(
+  sizeBytes: number,
+  { endsBody }: { endsBody: boolean },
+): Promise<number> {
   const limitStreams = createStreamLimiter();
   let startedCount = 0;
-  for (let index = 0; index < 100; index++) {
-    void limitStreams(3_000_000, undefined, (onBodyEnd) => {
+  for (let index = 0; index < 500; index++) {
+    void limitStreams(sizeBytes, undefined, (onBodyEnd) => {
       startedCount += 1;
       if (endsBody) onBodyEnd();
       return new Promise(() => {});
@@ -16,10 +19,24 @@ async function countStartedTasks({ endsBody }: { endsBody: boolean }): Promise<n
   return startedCount;
 }
 
-it('sends 8 large bodies at once', async () => {
-  expect(await countStartedTasks({ endsBody: false })).toBe(8);
-});
+it.each([
+  { sizeBytes: 200_000, expectedCount: 48 },
+  { sizeBytes: 3_000_000, expectedCount: 8 },
+  { sizeBytes: 5_000_000_000, expectedCount: 8 },
+])(
+  'sends $expectedCount bodies of $sizeBytes bytes at once',
+  async ({ sizeBytes, expectedCount }) => {
+    expect(await countStartedTasks(sizeBytes, { endsBody: false })).toBe(expectedCount);
+  },
+);
 
-it('starts more large files while sent ones wait for their commit, up to 20', async () => {
-  expect(await countStartedTasks({ endsBody: true })).toBe(20);
-});
+it.each([
+  { sizeBytes: 200_000, expectedCount: 128 },
+  { sizeBytes: 3_000_000, expectedCount: 44 },
+  { sizeBytes: 5_000_000_000, expectedCount: 16 },
+])(
+  'lets $expectedCount files of $sizeBytes bytes wait for their commit',
+  async ({ sizeBytes, expectedCount }) => {
+    expect(await countStartedTasks(sizeBytes, { endsBody: true })).toBe(expectedCount);
+  },
+);
