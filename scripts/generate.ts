@@ -8,7 +8,7 @@ import { PUBLIC_SCRIPTS_DIRECTORY, REPOSITORY_DIRECTORY } from './repository-pat
 /** Entry point, and the name under which the browser app loads its bundle. */
 const PUBLIC_SCRIPTS = {
   'browser/src/service-worker/main.ts': 'service-worker.js',
-  'browser/src/hash-worker/main.ts': 'hash-worker.js',
+  'browser/src/hashing/worker/main.ts': 'hash-worker.js',
   'app/terminal/main.ts': 'terminal.generated.js',
 };
 

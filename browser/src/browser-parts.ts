@@ -6,7 +6,7 @@ import { systemClock } from '@tuckloft/core/ports/clock';
 import Bowser from 'bowser';
 import { version } from '../package.json';
 import { createBrowserFilePlatform } from './files/browser-file-platform';
-import { startHashWorker } from './hash-worker/start-hash-worker';
+import { startHashWorker } from './hashing/worker-hasher';
 import { createBrowserNetwork } from './network/browser-network';
 import { createBrowserNetworkMonitor } from './network/network-monitor';
 import { createBrowserPhotoPlatform } from './photos/browser-photo-platform';
@@ -20,14 +20,18 @@ import { openBrowserSecureStore } from './secure-store';
 const SQLITE_PRAGMAS = 'PRAGMA temp_store = MEMORY; PRAGMA page_size = 32768;';
 
 export async function createBrowserParts(): Promise<AppParts> {
-  const log = await openAppLog(AsyncStorage, systemClock);
+  const [log, secureStore, network] = await Promise.all([
+    openAppLog(AsyncStorage, systemClock),
+    openBrowserSecureStore(),
+    createBrowserNetwork(),
+  ]);
   return {
     defaultHubUrl: location.origin,
     device: { platform: 'browser', name: getBrowserName() },
-    secureStore: await openBrowserSecureStore(),
+    secureStore,
     databases: createSqliteDatabases({ pragmas: SQLITE_PRAGMAS }),
     fetch: (url, init) => fetch(url, init),
-    network: await createBrowserNetwork(),
+    network,
     networkMonitor: createBrowserNetworkMonitor(),
     createHasher: startHashWorker(),
     clock: systemClock,

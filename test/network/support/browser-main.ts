@@ -1,6 +1,6 @@
 // Runs in a page of the hub's HTTPS origin, on the browser build's own adapters.
 import { createBrowserNetwork } from '@tuckloft/browser/src/network/browser-network';
-import { createBrowserHasher } from '@tuckloft/browser/src/network/hasher';
+import { createLocalHashing } from '@tuckloft/browser/src/hashing/local-hashing';
 import { createBrowserNetworkMonitor } from '@tuckloft/browser/src/network/network-monitor';
 import { createHubClient } from '@tuckloft/core/hub-client/hub-client';
 import { parseIdentity } from '@tuckloft/core/link/identity';
@@ -45,7 +45,7 @@ async function runRoundTrip({
   const connection = manager.getConnection(nodeId);
   const uploader = createUploader({
     getConnection: () => connection,
-    createHasher: createBrowserHasher,
+    createHasher: createLocalHashing(),
     logger: console,
   });
   const source = {
@@ -60,7 +60,7 @@ async function runRoundTrip({
     resumeKey: 'page',
   });
   const { body } = await connection.openStream('GET /files/:id/content', { id: file.id });
-  const { contentHash } = await hashStream(body, createBrowserHasher);
+  const { contentHash } = await hashStream(body, createLocalHashing());
 
   return {
     isIntact: contentHash === file.contentHash,
