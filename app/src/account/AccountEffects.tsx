@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useEarlyConnection } from '../features/connection/use-early-connection';
 import { usePushMessages } from '../features/notifications/use-push-messages';
 import { usePurchaseRecovery } from '../features/plus/use-purchase-recovery';
 import { useForegroundEffect } from '../platform/use-foreground-effect';
@@ -10,6 +11,7 @@ import { useAccount } from './use-account';
 export function AccountEffects() {
   const { sync, logger } = useAccount();
 
+  useEarlyConnection();
   usePushMessages();
   usePurchaseRecovery();
 

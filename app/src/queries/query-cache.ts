@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import {
   removeOldestQuery,
   type AsyncStorage,
@@ -11,6 +11,9 @@ import { DAY_MS } from '@tuckloft/core/rules/durations';
 const MAX_AGE_MS = 14 * DAY_MS;
 /** Android cannot read back an AsyncStorage value of about 2 MB or more. */
 export const MAX_CACHE_LENGTH = 500_000;
+
+// By default each result waits for a timer, and a screen often needs several results in a row.
+notifyManager.setScheduler((notifyListeners) => queueMicrotask(notifyListeners));
 
 /** Spread into the options of a small query whose last result should show offline after a restart. */
 export const persistedQueryOptions = { gcTime: MAX_AGE_MS, meta: { isPersisted: true } };

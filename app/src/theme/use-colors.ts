@@ -1,19 +1,11 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
-import { Appearance } from 'react-native';
+import { createContext, useContext } from 'react';
 import { darkColors, lightColors, type Colors } from './colors';
 
-/** `<ColorSchemeOverride value="dark">` keeps a subtree dark, as the viewer and terminal are. */
-export const ColorSchemeOverride = createContext<'light' | 'dark' | null>(null);
-
-function subscribeToScheme(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+/** `AppFrame` provides the system's scheme. The viewer and the terminal provide `dark`. */
+export const ColorSchemeContext = createContext<'light' | 'dark'>('light');
 
 export function useIsDark(): boolean {
-  // react-native-web's useColorScheme misses a change that arrives during a render.
-  const systemScheme = useSyncExternalStore(subscribeToScheme, Appearance.getColorScheme);
-  return (useContext(ColorSchemeOverride) ?? systemScheme) === 'dark';
+  return useContext(ColorSchemeContext) === 'dark';
 }
 
 export function useColors(): Colors {

@@ -1,4 +1,6 @@
+import { MAX_PIPE_MESSAGE_BYTES } from '@tuckloft/core/contract/hub/session-routes';
 import { createPipeCodec, type Base64Codec } from '@tuckloft/core/contract/pipe-codec';
+import { joinParts } from '@tuckloft/core/link/join-parts';
 import type { NetworkParts } from '@tuckloft/core/link/network-parts';
 import { createWebRtcPipe, getPeerConfiguration } from '@tuckloft/core/link/web/peer-connection';
 import { createWebPipe, openWebTextSocket } from '@tuckloft/core/link/web/websocket';
@@ -26,12 +28,15 @@ function isMixedContent(url: string): boolean {
 }
 
 export async function createBrowserNetwork(): Promise<NetworkParts> {
+  // A WebSocket copies each message before `send` returns, so one buffer serves all of them.
+  const messageBuffer = new Uint8Array(MAX_PIPE_MESSAGE_BYTES);
   return {
     cipher: await createBrowserCipher(),
     openTextSocket: openWebTextSocket,
     openWebSocketPipe(url, events) {
       if (isMixedContent(url)) throw new Error(`an HTTPS page cannot open ${url}`);
-      return createWebPipe(new WebSocket(url), createPipeCodec(sodiumBase64), events);
+      const pipe = createWebPipe(new WebSocket(url), createPipeCodec(sodiumBase64), events);
+      return { ...pipe, sendParts: (parts) => pipe.send(joinParts(parts, messageBuffer)) };
     },
     openWebRtcPipe(stunUrl, events) {
       const connection = new RTCPeerConnection(getPeerConfiguration(stunUrl));

@@ -14,7 +14,7 @@ import { openPreviewIndex } from './preview-index';
 const DEFAULT_LIMIT_BYTES = 500_000_000;
 /** Eviction goes below the limit, so that it does not run again for the next preview. */
 const EVICTION_TARGET_RATIO = 0.9;
-const DOWNLOADS_IN_FLIGHT = 12;
+const DOWNLOADS_IN_FLIGHT = 24;
 
 export type PreviewFile = Pick<FileEntry, 'id' | 'spaceId' | 'contentHash'>;
 
@@ -38,10 +38,10 @@ interface DownloadedPreview {
 
 /** A least-recently-used cache of the previews that nodes render. */
 export async function openPreviewCache(
-  account: Pick<Account, 'database' | 'clock' | 'getSpaceConnection'>,
+  account: Pick<Account, 'database' | 'clock' | 'logger' | 'getSpaceConnection'>,
   previewStore: PreviewStore,
 ): Promise<PreviewCache> {
-  const { database, clock } = account;
+  const { database, clock, logger } = account;
   const index = await openPreviewIndex(database);
   const savedLimit = await openSavedValue(database, 'previewLimitBytes', z.int().positive());
   const initialState = {
@@ -86,7 +86,7 @@ export async function openPreviewCache(
       await saveRecords(previews);
       await Promise.all(previews.map(({ key, bytes }) => previewStore.write(key, bytes)));
       await enforceLimit();
-      return Promise.all(previews.map(({ key }) => previewStore.open(key)));
+      return previews.map(({ key }) => key);
     }),
   );
 
@@ -112,7 +112,12 @@ export async function openPreviewCache(
       const bytes = await (size === 'screen'
         ? downloadPreview(file, size, signal)
         : limitDownloads(downloadPreview, file, size, signal));
-      const handle = await savePreview(file.spaceId, { key, spaceId: file.spaceId, bytes });
+      const saving = savePreview(file.spaceId, { key, spaceId: file.spaceId, bytes });
+      if (previewStore.openBytes) {
+        saving.catch((err: unknown) => logger.debug({ err }, 'preview not cached'));
+        return previewStore.openBytes(bytes);
+      }
+      const handle = await previewStore.open(await saving);
       if (!handle) throw new Error(`preview ${key} does not fit in limitBytes`);
       return handle;
     },

@@ -5,7 +5,7 @@ import { useAccount } from '../../account/use-account';
 import { DialogProvider } from '../../kit/dialogs/DialogProvider';
 import { ModalWindow } from '../../kit/ModalWindow';
 import { ToastProvider } from '../../kit/toast/ToastProvider';
-import { ColorSchemeOverride } from '../../theme/use-colors';
+import { ColorSchemeContext } from '../../theme/use-colors';
 
 interface ViewerModalProps {
   onClose(): void;
@@ -19,11 +19,11 @@ export function ViewerModal({ onClose, children }: ViewerModalProps) {
     <ModalWindow label="Viewer" onClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView>
-        <ColorSchemeOverride value="dark">
+        <ColorSchemeContext value="dark">
           <ToastProvider logger={logger}>
             <DialogProvider>{children}</DialogProvider>
           </ToastProvider>
-        </ColorSchemeOverride>
+        </ColorSchemeContext>
       </GestureHandlerRootView>
     </ModalWindow>
   );

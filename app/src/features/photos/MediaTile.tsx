@@ -6,7 +6,7 @@ import { Text } from '../../kit/Text';
 import { Touchable, type TouchableProps } from '../../kit/Touchable';
 import { darkColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
-import { ColorSchemeOverride, useColors } from '../../theme/use-colors';
+import { ColorSchemeContext, useColors } from '../../theme/use-colors';
 
 export interface TileBadge {
   icon?: IconName;
@@ -43,7 +43,7 @@ export function MediaTile({
     >
       {children}
       {badge && (
-        <ColorSchemeOverride value="dark">
+        <ColorSchemeContext value="dark">
           <View style={styles.badge}>
             {badge.icon && <Icon name={badge.icon} size={14} />}
             {badge.text ? (
@@ -52,7 +52,7 @@ export function MediaTile({
               </Text>
             ) : null}
           </View>
-        </ColorSchemeOverride>
+        </ColorSchemeContext>
       )}
       {isSelectable && <SelectionMark isOverlay isSelected={isSelected} />}
     </Touchable>

@@ -7,7 +7,7 @@ import { Text } from '../../kit/Text';
 import { usePlatform } from '../../platform/use-platform';
 import { darkColors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
-import { ColorSchemeOverride } from '../../theme/use-colors';
+import { ColorSchemeContext } from '../../theme/use-colors';
 import { useKeepAwake } from '../photos/use-keep-awake';
 import type { StorageMode } from './storage-mode';
 import { EnterStandbyContext, useStandby } from './use-standby';
@@ -53,7 +53,7 @@ function StandbyCover({ onPress }: { onPress(): void }) {
   return (
     <Pressable role="button" onPress={onPress} style={styles.cover}>
       <StatusBar hidden />
-      <ColorSchemeOverride value="dark">
+      <ColorSchemeContext value="dark">
         <Icon name="storage" size={32} color="outline" />
         <Text variant="title" color="outline" isCentered>
           Storage is on
@@ -61,7 +61,7 @@ function StandbyCover({ onPress }: { onPress(): void }) {
         <Text variant="detail" color="outline" isCentered>
           Leave Tuckloft open. Tap to wake.
         </Text>
-      </ColorSchemeOverride>
+      </ColorSchemeContext>
     </Pressable>
   );
 }

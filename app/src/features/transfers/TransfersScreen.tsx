@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { formatCount, formatNumber } from '@tuckloft/core/format/format-count';
 import type { TransferState } from '@tuckloft/core/transfers/transfer';
 import { useMemo } from 'react';
@@ -7,11 +6,11 @@ import { useAccount } from '../../account/use-account';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useDialogs } from '../../kit/dialogs/use-dialogs';
 import { EmptyState } from '../../kit/EmptyState';
-import { ListCell } from '../../kit/ListCell';
 import type { MenuItem } from '../../kit/menu/use-menu';
 import { Screen } from '../../kit/Screen';
 import { Text } from '../../kit/Text';
 import { useToast } from '../../kit/toast/use-toast';
+import { VirtualList } from '../../kit/VirtualList';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { spacing } from '../../theme/metrics';
 import { MoreButton } from '../files/browser/HeaderButtons';
@@ -93,8 +92,7 @@ export function TransfersScreen() {
           action={{ label: 'Go to Files', onPress: () => openScreen('Files') }}
         />
       ) : (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <VirtualList
           data={rows}
           keyExtractor={(row) => row.id}
           getItemType={(row) => ('title' in row ? 'heading' : 'transfer')}

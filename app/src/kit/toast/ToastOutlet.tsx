@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore, type StoreApi } from 'zustand';
 import { darkColors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import { ColorSchemeOverride } from '../../theme/use-colors';
+import { ColorSchemeContext } from '../../theme/use-colors';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { useRequiredContext } from '../use-required-context';
@@ -65,7 +65,7 @@ interface ToastProps extends ToastContent, Pick<ViewProps, 'onLayout'> {
 function Toast({ message, action, onClose, onLayout }: ToastProps) {
   const insets = useSafeAreaInsets();
   return (
-    <ColorSchemeOverride value="dark">
+    <ColorSchemeContext value="dark">
       <View style={[styles.layer, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
         <View role="status" onLayout={onLayout} style={[styles.toast, !action && styles.passive]}>
           <Text variant="detail" style={styles.message}>
@@ -84,7 +84,7 @@ function Toast({ message, action, onClose, onLayout }: ToastProps) {
           )}
         </View>
       </View>
-    </ColorSchemeOverride>
+    </ColorSchemeContext>
   );
 }
 

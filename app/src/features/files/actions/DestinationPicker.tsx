@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { SpaceLocation } from '@tuckloft/core/client/node-directory';
 import { ROOT_PATH } from '@tuckloft/core/rules/paths';
 import { useMemo, useState } from 'react';
@@ -8,10 +7,10 @@ import { EmptyState } from '../../../kit/EmptyState';
 import { ErrorState } from '../../../kit/ErrorState';
 import { Icon } from '../../../kit/Icon';
 import { IconButton } from '../../../kit/IconButton';
-import { ListCell } from '../../../kit/ListCell';
 import { ListRow } from '../../../kit/ListRow';
 import { LoadingState } from '../../../kit/LoadingState';
 import { Sheet } from '../../../kit/Sheet';
+import { VirtualList } from '../../../kit/VirtualList';
 import { spacing } from '../../../theme/metrics';
 import { SpaceCapsule } from '../../spaces/SpaceCapsule';
 import { Breadcrumb } from '../browser/Breadcrumb';
@@ -110,8 +109,7 @@ function FolderList({ source, path, isExcluded, onOpen }: FolderListProps) {
     );
   }
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <VirtualList
       data={folders}
       keyExtractor={(folder) => folder.id}
       ItemSeparatorComponent={RowDivider}

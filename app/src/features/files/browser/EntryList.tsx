@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { formatCount } from '@tuckloft/core/format/format-count';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListCell } from '../../../kit/ListCell';
 import { Spinner } from '../../../kit/Spinner';
 import { Text } from '../../../kit/Text';
+import { VirtualList } from '../../../kit/VirtualList';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/use-layout';
 import type { EntryCellProps } from '../entries/entry-cell';
@@ -71,8 +71,7 @@ export function EntryList<Entry extends BrowserEntry>(props: EntryListProps<Entr
   return (
     <>
       {hasColumns && <ColumnHeader view={view} />}
-      <FlashList
-        CellRendererComponent={ListCell}
+      <VirtualList
         // A new order or filter starts at the top.
         key={JSON.stringify([view.query, columnCount])}
         ref={list}

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
+  replaceEqualDeep,
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -50,7 +51,10 @@ export function useListing<Entry extends BrowserEntry>(
       // Folders lower in the stack refetch when the user returns to them.
       subscribed: useIsFocused(),
       // Comparing tens of thousands of entries costs more than rendering the visible ones again.
-      structuralSharing: false,
+      structuralSharing: (oldData, newData) =>
+        (newData as InfiniteData<unknown>).pages.length > 1
+          ? newData
+          : replaceEqualDeep(oldData, newData),
       refetchOnWindowFocus: false,
     });
   const isInaccessible = hasErrorCode(error, 'not_found', 'forbidden', 'access_removed');

@@ -1,15 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import type { SpaceLocation } from '@tuckloft/core/client/node-directory';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../../account/use-now';
 import { Button } from '../../../kit/Button';
 import { EmptyState } from '../../../kit/EmptyState';
 import { ErrorState } from '../../../kit/ErrorState';
-import { ListCell } from '../../../kit/ListCell';
 import { LoadingState } from '../../../kit/LoadingState';
 import { Screen } from '../../../kit/Screen';
 import { Text } from '../../../kit/Text';
 import { useToast } from '../../../kit/toast/use-toast';
+import { VirtualList } from '../../../kit/VirtualList';
 import type { ScreenProps } from '../../../navigation/screen-params';
 import { useSpace } from '../../../queries/nodes';
 import { spacing } from '../../../theme/metrics';
@@ -111,8 +110,7 @@ function SpaceTrash({ location }: { location: SpaceLocation }) {
       );
     }
     return (
-      <FlashList
-        CellRendererComponent={ListCell}
+      <VirtualList
         data={files}
         keyExtractor={(file) => file.id}
         renderItem={({ item }) => renderRow(item)}

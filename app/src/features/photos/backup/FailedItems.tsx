@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { BackupItem } from '@tuckloft/core/backup/item-ledger';
 import { formatNumber } from '@tuckloft/core/format/format-count';
 import { useState } from 'react';
 import { FormGroup } from '../../../kit/FormGroup';
 import { FormRow } from '../../../kit/FormRow';
-import { ListCell } from '../../../kit/ListCell';
 import { Sheet } from '../../../kit/Sheet';
+import { VirtualList } from '../../../kit/VirtualList';
 import { useBackupState } from '../use-photos';
 import { useBackupItems } from './use-backup-items';
 
@@ -38,8 +37,7 @@ export function FailedItems() {
         isVisible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       >
-        <FlashList
-          CellRendererComponent={ListCell}
+        <VirtualList
           data={items}
           keyExtractor={({ assetKey }) => String(assetKey)}
           renderItem={({ item }) => <FailedItem item={item} />}

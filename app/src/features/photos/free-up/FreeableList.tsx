@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { BackupItem } from '@tuckloft/core/backup/item-ledger';
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import type { Gallery } from '@tuckloft/core/ports/gallery';
@@ -7,9 +6,9 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../kit/Icon';
-import { ListCell } from '../../../kit/ListCell';
 import { ListRow } from '../../../kit/ListRow';
 import { SelectionMark } from '../../../kit/SelectionMark';
+import { VirtualList } from '../../../kit/VirtualList';
 import { useLayout } from '../../../theme/use-layout';
 import { FileArtwork } from '../../files/entries/FileArtwork';
 import { getGridMetrics, TILE_GAP } from '../grid-metrics';
@@ -65,8 +64,7 @@ export function FreeableList({ items, gallery, header, isSelected, onToggle }: F
   }
 
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <VirtualList
       data={items}
       numColumns={gallery ? columnCount : 1}
       keyExtractor={({ assetKey }) => String(assetKey)}

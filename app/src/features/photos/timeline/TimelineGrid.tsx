@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   buildTimelineLayout,
   type ItemPosition,
@@ -9,7 +9,7 @@ import type { TimelineDay } from '@tuckloft/core/timeline/timeline-queries';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { ListCell } from '../../../kit/ListCell';
+import { VirtualList } from '../../../kit/VirtualList';
 import { sizes, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/use-layout';
 import { getGridMetrics, TILE_GAP } from '../grid-metrics';
@@ -101,13 +101,14 @@ export function TimelineGrid(props: TimelineGridProps) {
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
     >
       {size.width > 0 && (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <VirtualList
           ref={listRef}
           data={layout.rows}
           renderItem={renderRow}
           keyExtractor={getRowKey}
           getItemType={getRowType}
+          // The first row is a low heading, from which a larger batch would overestimate the rows in view.
+          overrideProps={{ initialDrawBatchSize: 2 }}
           contentContainerStyle={padding}
           // At the top, new photos come into view. Further down, they do not move what is shown.
           maintainVisibleContentPosition={{ disabled: isAtTop }}

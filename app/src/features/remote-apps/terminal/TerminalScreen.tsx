@@ -1,17 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ScreenProps } from '../../../navigation/screen-params';
-import { ColorSchemeOverride } from '../../../theme/use-colors';
+import { ColorSchemeContext } from '../../../theme/use-colors';
 import { CloseButton } from '../CloseButton';
 import { RemoteSessionGate } from '../session/RemoteSessionGate';
 import { TerminalView } from './TerminalView';
 
 export function TerminalScreen({ route }: ScreenProps<'Terminal'>) {
   return (
-    <ColorSchemeOverride value="dark">
+    <ColorSchemeContext value="dark">
       <StatusBar style="light" />
       <RemoteSessionGate {...route.params} leading={<CloseButton />}>
         {(session) => <TerminalView session={session} />}
       </RemoteSessionGate>
-    </ColorSchemeOverride>
+    </ColorSchemeContext>
   );
 }
