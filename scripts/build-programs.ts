@@ -7,6 +7,7 @@ import { REPOSITORY_DIRECTORY } from './repository-paths';
 /** These load a native, WebAssembly or JSON file from their own directory, so they cannot be bundled. */
 const AGENT_EXTERNAL_PACKAGES = [
   'better-sqlite3',
+  'bufferutil',
   'libheif-js',
   'mediainfo.js',
   'nephele',
@@ -14,6 +15,7 @@ const AGENT_EXTERNAL_PACKAGES = [
   'sharp',
   'ssh2',
 ];
+const HUB_EXTERNAL_PACKAGES = ['bufferutil'];
 
 /** Bundled CommonJS packages call `require` for Node's built-in modules. */
 const REQUIRE_BANNER = `const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);`;
@@ -56,7 +58,7 @@ export async function buildPrograms(distDirectory: string): Promise<void> {
     'src/hashing/hash-worker.ts',
   ];
   await Promise.all([
-    buildProgram(distDirectory, 'hub', ['src/main.ts'], []),
+    buildProgram(distDirectory, 'hub', ['src/main.ts'], HUB_EXTERNAL_PACKAGES),
     buildProgram(distDirectory, 'agent', agentEntryPaths, AGENT_EXTERNAL_PACKAGES),
   ]);
 }

@@ -5,6 +5,7 @@ import {
   createThreadedHashing,
   MIN_THREADED_BYTES,
 } from '@tuckloft/agent/hashing/threaded-hashing';
+import { markTransient } from '@tuckloft/agent/memory/transient-buffers';
 import type { CreateHasher } from '@tuckloft/core/ports/hashing';
 import { build } from 'esbuild';
 import { afterAll, beforeAll, expect, it } from 'vitest';
@@ -18,7 +19,7 @@ let createHasher: CreateHasher;
 beforeAll(async () => {
   const outfile = join(await createTemporaryDirectory(cleanup), 'hash-worker.mjs');
   const entryPath = join(REPOSITORY_DIRECTORY, 'agent/src/hashing/hash-worker.ts');
-  await build({ entryPoints: [entryPath], outfile, platform: 'node', format: 'esm' });
+  await build({ entryPoints: [entryPath], outfile, bundle: true, platform: 'node', format: 'esm' });
   createHasher = createThreadedHashing(pathToFileURL(outfile));
 });
 afterAll(cleanup.runAll);
@@ -41,6 +42,19 @@ it.each([0, 1, 2 ** 19 - 1, 2 ** 19, 2 ** 19 + 1, 3_000_000])(
     expect(await hashOnThread(content, 65_519)).toBe(hash('sha256', content));
   },
 );
+
+it('hashes copied and consumed buffers in order', async () => {
+  const content = randomBytes(3 * MIN_THREADED_BYTES);
+  const getPart = (index: number) =>
+    content.subarray(index * MIN_THREADED_BYTES, (index + 1) * MIN_THREADED_BYTES);
+  const hasher = await createHasher(content.byteLength);
+
+  await hasher.update(getPart(0));
+  await hasher.consumeBytes?.(markTransient(Buffer.from(getPart(1))));
+  await hasher.consumeBytes?.(getPart(2));
+
+  expect(await hasher.digestHex()).toBe(hash('sha256', content));
+});
 
 it('keeps concurrent hashes apart while its queue is full', async () => {
   const contents = Array.from({ length: 24 }, () => randomBytes(1_500_000));

@@ -2,6 +2,7 @@ import { extname } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
 import { createNodeHasher } from '../adapters/hasher';
+import { claimTransient } from '../memory/transient-buffers';
 import type { HashRequest, HashResponse } from './hash-protocol';
 
 /** The worker's entry is in the directory of this module, in the source tree and in the bundle alike. */
@@ -10,9 +11,9 @@ const WORKER_URL = new URL(`./hash-worker${extname(import.meta.url)}`, import.me
 export const MIN_THREADED_BYTES = 256 * 1024;
 const BLOCK_BYTES = 1024 * 1024;
 const MAX_QUEUED_BLOCKS = 8;
-const MAX_FREE_BLOCKS = 32;
+const MAX_FREE_BLOCKS = 24;
 
-type SendRequest = (request: HashRequest) => Promise<HashResponse>;
+type SendRequest = (request: HashRequest, transferList?: ArrayBuffer[]) => Promise<HashResponse>;
 
 /** An error in the thread ends the process, since no running hash could be trusted after it. */
 function startHashThread(workerUrl: URL): SendRequest {
@@ -23,9 +24,9 @@ function startHashThread(workerUrl: URL): SendRequest {
     if (resolvers.length === 0) worker.unref();
   });
   worker.unref();
-  return (request) =>
+  return (request, transferList) =>
     new Promise((resolve) => {
-      worker.postMessage(request);
+      worker.postMessage(request, transferList);
       worker.ref();
       resolvers.push(resolve);
     });
@@ -41,16 +42,17 @@ function createHasherFactory(sendRequest: SendRequest): () => Sha256Hasher {
   );
   let nextHashId = 0;
 
-  const takeBlock = () => freeBlocks.pop() ?? Buffer.from(new SharedArrayBuffer(BLOCK_BYTES));
-
-  async function queueBlock(hashId: number, block: Buffer, byteCount: number): Promise<void> {
+  /** Resolves once `runUpdate` has started. */
+  async function queueUpdate(runUpdate: () => Promise<unknown>): Promise<void> {
     while (queuedUpdates.length >= MAX_QUEUED_BLOCKS) await queuedUpdates[0];
-    queuedUpdates.push(
-      sendRequest({ type: 'update', hashId, bytes: block.subarray(0, byteCount) }).then(() => {
-        void queuedUpdates.shift();
-        if (freeBlocks.length < MAX_FREE_BLOCKS) freeBlocks.push(block);
-      }),
-    );
+    queuedUpdates.push(runUpdate().then(() => void queuedUpdates.shift()));
+  }
+
+  function queueBlock(hashId: number, block: Buffer, byteCount: number): Promise<void> {
+    return queueUpdate(async () => {
+      await sendRequest({ type: 'update', hashId, bytes: block.subarray(0, byteCount) });
+      if (freeBlocks.length < MAX_FREE_BLOCKS) freeBlocks.push(block);
+    });
   }
 
   return () => {
@@ -67,7 +69,7 @@ function createHasherFactory(sendRequest: SendRequest): () => Sha256Hasher {
     const hasher: Sha256Hasher = {
       async update(bytes) {
         for (let offset = 0; offset < bytes.byteLength;) {
-          block ??= takeBlock();
+          block ??= freeBlocks.pop() ?? Buffer.from(new SharedArrayBuffer(BLOCK_BYTES));
           const part = bytes.subarray(offset, offset + BLOCK_BYTES - filledBytes);
           // `set` and `copy` write unaligned data to shared memory byte by byte, 15 times slower.
           block.fill(part, filledBytes, filledBytes + part.byteLength);
@@ -76,12 +78,11 @@ function createHasherFactory(sendRequest: SendRequest): () => Sha256Hasher {
           if (filledBytes === BLOCK_BYTES) await flushBlock();
         }
       },
-      async updateFromReader(read) {
-        block ??= takeBlock();
-        const byteCount = await read(block.subarray(filledBytes));
-        filledBytes += byteCount;
-        if (filledBytes === BLOCK_BYTES) await flushBlock();
-        return byteCount;
+      async consumeBytes(bytes) {
+        const buffer = bytes.byteLength < MIN_THREADED_BYTES ? null : claimTransient(bytes);
+        if (!buffer) return hasher.update(bytes);
+        await flushBlock();
+        await queueUpdate(() => sendRequest({ type: 'update', hashId, bytes }, [buffer]));
       },
       async digestHex() {
         abandonedHashes.unregister(hasher);

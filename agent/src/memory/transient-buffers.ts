@@ -1,7 +1,7 @@
 import { MessageChannel } from 'node:worker_threads';
 
 /*
- * V8 answers every few dozen megabytes of new buffers with a full garbage collection, which costs a
+ * V8 runs a full garbage collection for every few dozen megabytes of new buffers, which costs a
  * transfer more than its cipher does. So the buffers of a transfer are freed as they are used up:
  * the code that allocates one marks it, and the code that writes or encrypts its bytes reports them.
  * A freed buffer has length 0, so a late reader can never see another transfer's bytes.
@@ -12,21 +12,36 @@ const MIN_TRANSIENT_BYTES = 16 * 1024;
 
 /** For each marked buffer, the offset up to which every byte is consumed. */
 const consumedOffsets = new WeakMap<ArrayBufferLike, number>();
-const consumedBuffers: ArrayBuffer[] = [];
+const buffersToFree = new Set<ArrayBuffer>();
 
 /** A closed port still detaches the buffers that a message transfers, and then drops them. */
 const { port1: closedPort } = new MessageChannel();
 closedPort.close();
 
-function freeConsumedBuffers(): void {
-  closedPort.postMessage(null, consumedBuffers.splice(0));
+function scheduleFree(buffer: ArrayBufferLike): void {
+  if (!(buffer instanceof ArrayBuffer)) return;
+  consumedOffsets.delete(buffer);
+  buffersToFree.add(buffer);
+  if (buffersToFree.size > 1) return;
+  // Deferred, because callers up the stack still compute offsets in lists that hold the buffer.
+  queueMicrotask(() => {
+    closedPort.postMessage(null, [...buffersToFree]);
+    buffersToFree.clear();
+  });
 }
 
-/** The caller must hold the only view of the memory. A view of part of a buffer is not marked. */
+function isLargeWholeBuffer(bytes: Uint8Array): boolean {
+  return bytes.byteLength >= MIN_TRANSIENT_BYTES && bytes.byteLength === bytes.buffer.byteLength;
+}
+
+/** The caller must hold the only view of the memory. A view of part of a buffer is ignored. */
+export function freeBuffer(bytes: Uint8Array): void {
+  if (isLargeWholeBuffer(bytes)) scheduleFree(bytes.buffer);
+}
+
+/** The caller must hold the only view of the memory. A view of part of a buffer is ignored. */
 export function markTransient<Bytes extends Uint8Array>(bytes: Bytes): Bytes {
-  if (bytes.byteLength >= MIN_TRANSIENT_BYTES && bytes.byteLength === bytes.buffer.byteLength) {
-    consumedOffsets.set(bytes.buffer, 0);
-  }
+  if (isLargeWholeBuffer(bytes)) consumedOffsets.set(bytes.buffer, 0);
   return bytes;
 }
 
@@ -40,19 +55,15 @@ export function allocateTransient(byteCount: number): Buffer {
  */
 export function consumeTransient(bytes: Uint8Array, headerBytes = 0): void {
   const { buffer, byteOffset, byteLength } = bytes;
-  const consumedOffset = consumedOffsets.get(buffer);
-  if (consumedOffset === undefined || byteOffset - headerBytes > consumedOffset) return;
-  const endOffset = Math.max(consumedOffset, byteOffset + byteLength);
-  if (endOffset < buffer.byteLength) {
-    consumedOffsets.set(buffer, endOffset);
-    return;
-  }
-  consumedOffsets.delete(buffer);
-  // Deferred, because callers up the stack still find offsets in lists that hold `bytes`.
-  if (consumedBuffers.push(buffer as ArrayBuffer) === 1) queueMicrotask(freeConsumedBuffers);
+  if (consumedOffsets.get(buffer) !== byteOffset - headerBytes) return;
+  const endOffset = byteOffset + byteLength;
+  if (endOffset < buffer.byteLength) consumedOffsets.set(buffer, endOffset);
+  else scheduleFree(buffer);
 }
 
-/** Frees a buffer of which the caller holds the only view. */
-export function freeBuffer(bytes: Uint8Array): void {
-  consumeTransient(markTransient(bytes));
+/** Returns the memory of `bytes`, for transfer to another thread, if it is a whole marked buffer. */
+export function claimTransient(bytes: Uint8Array): ArrayBuffer | null {
+  const { buffer } = bytes;
+  const isClaimed = isLargeWholeBuffer(bytes) && consumedOffsets.delete(buffer);
+  return isClaimed && buffer instanceof ArrayBuffer ? buffer : null;
 }

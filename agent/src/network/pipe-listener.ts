@@ -10,7 +10,7 @@ import {
 import type { StartPipeListener } from '@tuckloft/core/link/network-parts';
 import { WebSocketServer } from 'ws';
 import { listExternalAddresses, resolveBindAddress, type BindOptions } from './addresses';
-import { createWebSocketPipe, freeCopiedReads } from './websocket';
+import { createWebSocketPipe } from './websocket';
 
 /** A stable port keeps remembered addresses and firewall rules valid across restarts. */
 const DEFAULT_PORT = 47_820;
@@ -57,8 +57,7 @@ export function createPipeListener(options: PipeListenerOptions): StartPipeListe
     });
     server.on('upgrade', (request, connection, head) => {
       socketServer.handleUpgrade(request, connection, head, (socket) => {
-        freeCopiedReads(socket, connection);
-        acceptPipe((events) => createWebSocketPipe(socket, events));
+        acceptPipe((events) => createWebSocketPipe(socket, events, connection));
       });
     });
     const port = await listenOnFirstFreePort(server, bindAddress ?? options.host, ports);

@@ -10,7 +10,7 @@ export const READ_TIMEOUT_MS = 60_000;
 const OPEN_TIMEOUT_MS = 20 * 60_000;
 // An open asset may hold a temporary copy of itself.
 const MAX_OPEN_VIDEOS = 2;
-const MAX_OPEN_OTHER_ASSETS = 24;
+const MAX_OPEN_OTHER_ASSETS = 48;
 
 /** Opens assets a few at a time. Every local failure surfaces as `file_unreadable`. */
 export interface AssetReader {

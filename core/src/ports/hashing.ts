@@ -1,11 +1,8 @@
 export interface Sha256Hasher {
   /** Await the result before the next call, and before changing `bytes`. */
   update(bytes: Uint8Array): Promise<void> | void;
-  /**
-   * Like `update`, for a hasher that would have to copy `bytes`. `read` fills the start of the
-   * hasher's own buffer and resolves to the byte count, which this call passes on.
-   */
-  updateFromReader?(read: (buffer: Uint8Array) => Promise<number>): Promise<number>;
+  /** Like `update`, but takes `bytes` over, which spares a hasher on another thread its copy. */
+  consumeBytes?(bytes: Uint8Array): Promise<void>;
   /** Ends the hasher. */
   digestHex(): Promise<string> | string;
 }

@@ -25,7 +25,7 @@ export async function collectBytes(stream: ByteStream, maxBytes: number): Promis
 }
 
 export async function hashBytes(bytes: Uint8Array, createHasher: CreateHasher): Promise<string> {
-  const hasher = await createHasher();
+  const hasher = await createHasher(bytes.byteLength);
   await hasher.update(bytes);
   return hasher.digestHex();
 }
@@ -38,8 +38,8 @@ export async function hashStream(
   const hasher = await createHasher(expectedBytes);
   let sizeBytes = 0;
   for await (const buffer of stream) {
-    await hasher.update(buffer);
     sizeBytes += buffer.byteLength;
+    await (hasher.consumeBytes ?? hasher.update)(buffer);
   }
   return { contentHash: await hasher.digestHex(), sizeBytes };
 }

@@ -122,6 +122,14 @@ export const NODE_ACCESS_ROWS: AccessRows<NodeRoutes> = {
       },
     },
   ],
+  'PUT /uploads': [
+    {
+      expected: readers,
+      buildInput: () => ({
+        uploads: [{ uploadId: randomUUID(), sizeBytes: 0, contentHash: '0'.repeat(64) }],
+      }),
+    },
+  ],
   'POST /uploads/cancel': [
     { expected: readers, buildInput: () => ({ uploadIds: [randomUUID()] }) },
   ],

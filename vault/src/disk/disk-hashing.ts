@@ -1,9 +1,7 @@
 import { createCancelledError } from '@tuckloft/core/async/cancellation';
 import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
-import { DISK_BLOCK_BYTES } from '@tuckloft/core/rules/limits';
-import { allocUnsafe } from 'uint8arrays/alloc';
 import type { Disk, DiskFile } from './disk';
-import { withOpenFile, type ByteRange } from './disk-files';
+import { readBlocks, withOpenFile, type ByteRange } from './disk-files';
 
 /** A hash that has taken in a file's bytes up to `offset`. */
 export interface HashProgress {
@@ -19,23 +17,10 @@ export async function advanceHash(
   isCancelled: () => boolean,
 ): Promise<void> {
   const { hasher } = progress;
-  const readBlock = (buffer: Uint8Array) =>
-    file.read(buffer.subarray(0, endOffset - progress.offset), progress.offset);
-  let reusedBuffer: Uint8Array | undefined;
-
-  async function hashBlock(): Promise<number> {
-    if (hasher.updateFromReader) return hasher.updateFromReader(readBlock);
-    reusedBuffer ??= allocUnsafe(Math.min(DISK_BLOCK_BYTES, endOffset - progress.offset));
-    const byteCount = await readBlock(reusedBuffer);
-    await hasher.update(reusedBuffer.subarray(0, byteCount));
-    return byteCount;
-  }
-
-  while (progress.offset < endOffset) {
+  for await (const block of readBlocks(file, progress.offset, endOffset)) {
     if (isCancelled()) throw createCancelledError();
-    const byteCount = await hashBlock();
-    if (byteCount === 0) return;
-    progress.offset += byteCount;
+    progress.offset += block.byteLength;
+    await (hasher.consumeBytes ?? hasher.update)(block);
   }
 }
 

@@ -1,0 +1,92 @@
+import { randomBytes } from 'node:crypto';
+import { SMALL_FILE_BYTES } from '@tuckloft/core/rules/limits';
+import { afterEach, expect, it } from 'vitest';
+import { createCleanupStack } from '../support/cleanup-stack';
+import { createCrashDisk } from '../support/vault/crash-disk';
+import { SHARED_SPACE_ID, startTestFileStore, WRITER } from '../support/vault/file-store-fixture';
+import { admitSmallUpload, sendSmallUploads } from '../support/vault/small-uploads';
+import { hashContent } from '../support/vault/space-client';
+
+const cleanup = createCleanupStack();
+afterEach(cleanup.runAll);
+
+it('stores each file of a batch, and answers in request order', async () => {
+  const { shared } = await startTestFileStore(cleanup);
+  const contents = [randomBytes(SMALL_FILE_BYTES), '', 'hello'];
+  const uploads = await Promise.all(
+    contents.map((content, index) => admitSmallUpload(shared, `/${index}.bin`, content)),
+  );
+
+  expect(await sendSmallUploads(shared, uploads)).toMatchObject(
+    contents.map((content, index) => ({
+      file: { path: `/${index}.bin`, contentHash: hashContent(content) },
+    })),
+  );
+});
+
+it('keeps a confirmed batch through a power cut', async () => {
+  const crashDisk = createCrashDisk();
+  const { shared } = await startTestFileStore(cleanup, crashDisk);
+  await sendSmallUploads(shared, [
+    await admitSmallUpload(shared, '/a.txt', 'first'),
+    await admitSmallUpload(shared, '/Trip/b.txt', 'second'),
+  ]);
+
+  const survivingTree = crashDisk.getTreeAfterCrash({ keepsNames: false, keepsContent: false });
+  const restarted = (await startTestFileStore(cleanup, createCrashDisk(survivingTree))).shared;
+
+  expect(await restarted.readText((await restarted.getFile('/a.txt')).id)).toBe('first');
+  expect(await restarted.readText((await restarted.getFile('/Trip/b.txt')).id)).toBe('second');
+});
+
+it('refuses only the file whose content differs from its hash', async () => {
+  const { shared } = await startTestFileStore(cleanup);
+  const alteredUpload = {
+    ...(await admitSmallUpload(shared, '/altered.txt', 'hello')),
+    content: 'jello',
+  };
+  const intactUpload = await admitSmallUpload(shared, '/intact.txt', 'hello');
+
+  const outcomes = await sendSmallUploads(shared, [alteredUpload, intactUpload]);
+
+  expect(outcomes).toMatchObject([{ error: { code: 'hash_mismatch' } }, { state: 'stored' }]);
+  expect(await shared.listPaths()).toEqual(['/intact.txt']);
+});
+
+it('refuses a file that is larger than its admission', async () => {
+  const { shared } = await startTestFileStore(cleanup);
+  const { uploadId } = await admitSmallUpload(shared, '/a.txt', 'hi');
+  const upload = { uploadId, content: 'hello', sizeBytes: 5, contentHash: hashContent('hello') };
+
+  expect(await sendSmallUploads(shared, [upload])).toMatchObject([
+    { error: { code: 'not_found' } },
+  ]);
+});
+
+it('stores a file once when a batch names it twice', async () => {
+  const { shared } = await startTestFileStore(cleanup);
+  const upload = await admitSmallUpload(shared, '/a.txt', 'hello');
+
+  await sendSmallUploads(shared, [upload, upload]);
+
+  expect(await shared.listPaths()).toEqual(['/a.txt']);
+});
+
+it("does not let one device complete another's upload", async () => {
+  const { shared, openSpace } = await startTestFileStore(cleanup);
+  const upload = await admitSmallUpload(shared, '/a.txt', 'hello');
+
+  expect(await sendSmallUploads(openSpace(WRITER, SHARED_SPACE_ID), [upload])).toMatchObject([
+    { error: { code: 'not_found' } },
+  ]);
+});
+
+it.each([
+  { content: 'hel', message: 'shorter than its declared size' },
+  { content: 'hello!', message: 'longer than its declared size' },
+])('fails a request whose body is $message', async ({ content, message }) => {
+  const { shared } = await startTestFileStore(cleanup);
+  const upload = await admitSmallUpload(shared, '/a.txt', 'hello');
+
+  await expect(sendSmallUploads(shared, [{ ...upload, content }])).rejects.toThrow(message);
+});
