@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
@@ -48,7 +49,7 @@ it('writes every byte at its offset', async () => {
     flushChunks: async () => {},
   };
 
-  const endOffset = await writeBehind(target, CHUNK_BYTES, ReadableStream.from(buffers));
+  const endOffset = await writeBehind(target, CHUNK_BYTES, Readable.from(buffers));
 
   expect(endOffset).toBe(expected.byteLength);
   expect(hash('sha256', file)).toBe(hash('sha256', expected));

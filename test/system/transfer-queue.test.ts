@@ -203,22 +203,26 @@ describe('an upload', () => {
     expect(await waitForTransfer(device, transferId)).toMatchObject({ state: 'done' });
   });
 
-  it('fails with "Access removed" when its member is revoked meanwhile', async () => {
-    const { device, node, addMember, sharedSpaceId } = await startTestSystem(cleanup, hub);
-    const gate = createTransferGate();
-    const member = await addMember('readwrite', { overrideParts: gate.overrideParts });
-    gate.stallAt(0);
-    const { transferId } = await enqueueRandomFile(cleanup, member, sharedSpaceId, 1000);
-    await expect.poll(gate.isStalled).toBe(true);
-    const { grants } = await device.account.hub.call('GET /nodes/:id/grants', { id: node.id });
+  it.each([1000, 1_000_000])(
+    'of %i bytes fails with "Access removed" when its member is revoked meanwhile',
+    async (sizeBytes) => {
+      const { device, node, addMember, sharedSpaceId } = await startTestSystem(cleanup, hub);
+      const gate = createTransferGate();
+      const member = await addMember('readwrite', { overrideParts: gate.overrideParts });
+      gate.stallAt(0);
+      const { transferId } = await enqueueRandomFile(cleanup, member, sharedSpaceId, sizeBytes);
+      await expect.poll(gate.isStalled).toBe(true);
+      const { grants } = await device.account.hub.call('GET /nodes/:id/grants', { id: node.id });
 
-    for (const { id } of grants) await device.account.hub.call('DELETE /grants/:id', { id });
+      for (const { id } of grants) await device.account.hub.call('DELETE /grants/:id', { id });
+      gate.release();
 
-    expect(await waitForTransfer(member, transferId)).toMatchObject({
-      state: 'failed',
-      error: 'Access removed',
-    });
-  });
+      expect(await waitForTransfer(member, transferId)).toMatchObject({
+        state: 'failed',
+        error: 'Access removed',
+      });
+    },
+  );
 
   it('can be retried after its source was unreadable', async () => {
     const { device, privateSpaceId } = await startTestSystem(cleanup, hub);

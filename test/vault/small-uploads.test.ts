@@ -1,9 +1,15 @@
 import { randomBytes } from 'node:crypto';
+import { splitIntoBatches } from '@tuckloft/core/async/split-into-batches';
+import { MAX_SMALL_UPLOAD_COUNT } from '@tuckloft/core/contract/node/upload-routes';
 import { SMALL_FILE_BYTES } from '@tuckloft/core/rules/limits';
+import { createMemoryDisk } from '@tuckloft/dev/stand-ins/memory-disk';
+import { STAGING_DIRECTORY } from '@tuckloft/vault/storage/layout';
+import { MAX_CONCURRENT_SMALL_FILES } from '@tuckloft/vault/uploads/upload-receiver';
 import { afterEach, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
 import { createCrashDisk } from '../support/vault/crash-disk';
 import { SHARED_SPACE_ID, startTestFileStore, WRITER } from '../support/vault/file-store-fixture';
+import { createDiskHook } from '../support/vault/intercepted-disk';
 import { admitSmallUpload, sendSmallUploads } from '../support/vault/small-uploads';
 import { hashContent } from '../support/vault/space-client';
 
@@ -79,6 +85,33 @@ it("does not let one device complete another's upload", async () => {
   expect(await sendSmallUploads(openSpace(WRITER, SHARED_SPACE_ID), [upload])).toMatchObject([
     { error: { code: 'not_found' } },
   ]);
+});
+
+it('takes in a bounded number of files while the disk is stalled', async () => {
+  const hook = createDiskHook();
+  const { shared, disk } = await startTestFileStore(cleanup, {
+    disk: hook.wrapDisk(createMemoryDisk()),
+  });
+  const uploads = await Promise.all(
+    Array.from({ length: MAX_CONCURRENT_SMALL_FILES + 100 }, (_, index) =>
+      admitSmallUpload(shared, `/${index}.txt`, 'hello'),
+    ),
+  );
+  const stalledFlushes: (() => void)[] = [];
+  hook.beforeCall = ({ name }) =>
+    name === 'flush' && new Promise<void>((resolve) => stalledFlushes.push(resolve));
+
+  const requests = splitIntoBatches(uploads, MAX_SMALL_UPLOAD_COUNT).map((batch) =>
+    sendSmallUploads(shared, batch),
+  );
+  await expect.poll(() => stalledFlushes.length).toBeGreaterThanOrEqual(MAX_CONCURRENT_SMALL_FILES);
+  const stagedFiles = await disk.listDirectory(STAGING_DIRECTORY);
+  hook.beforeCall = undefined;
+  for (const resumeFlush of stalledFlushes) resumeFlush();
+  await Promise.all(requests);
+
+  expect(stagedFiles).toHaveLength(MAX_CONCURRENT_SMALL_FILES);
+  expect(await shared.listPaths()).toHaveLength(uploads.length);
 });
 
 it.each([

@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import { MAX_PIPE_MESSAGE_BYTES } from '@tuckloft/core/contract/hub/session-routes';
 import { createPipeCodec } from '@tuckloft/core/contract/pipe-codec';
 import { joinParts } from '@tuckloft/core/link/join-parts';

@@ -12,9 +12,6 @@ const MAX_AGE_MS = 14 * DAY_MS;
 /** Android cannot read back an AsyncStorage value of about 2 MB or more. */
 export const MAX_CACHE_LENGTH = 500_000;
 
-// By default each result waits for a timer, and a screen often needs several results in a row.
-notifyManager.setScheduler((notifyListeners) => queueMicrotask(notifyListeners));
-
 /** Spread into the options of a small query whose last result should show offline after a restart. */
 export const persistedQueryOptions = { gcTime: MAX_AGE_MS, meta: { isPersisted: true } };
 
@@ -34,6 +31,9 @@ interface QueryCacheParts {
 export function createQueryCache(parts: QueryCacheParts): AccountQueryCache {
   const { account, storage, appVersion } = parts;
   let isClosed = false;
+
+  // By default each result waits for a timer, and a screen often needs several results in a row.
+  notifyManager.setScheduler((notifyListeners) => queueMicrotask(notifyListeners));
 
   // Queries also read the local replica and the home network, so none waits for the internet.
   const client = new QueryClient({

@@ -11,6 +11,8 @@ export interface PickedFileStore extends Pick<LocalFiles, 'openSource' | 'releas
   retainFile(file: File, relativePath: string): PickedFile;
 }
 
+type StoreEntry = [localUri: string, file: File];
+
 const SAVE_BATCH_COUNT = 200;
 const SAVE_BATCH_BYTES = 32 * 1024 * 1024;
 
@@ -20,7 +22,7 @@ const SAVE_BATCH_BYTES = 32 * 1024 * 1024;
  */
 export function createPickedFileStore(logger: Logger): PickedFileStore {
   const savedFiles = createStore('tuckloft-picked-files', 'files');
-  const pickedFiles = new Map<string, File>();
+  const unsavedFiles = new Map<string, File>();
   const urisToSave: string[] = [];
   const runExclusive = pLimit(1);
   const deleteSavedFile = createBatcher(Infinity, async (_groupKey, localUris: string[]) => {
@@ -29,48 +31,56 @@ export function createPickedFileStore(logger: Logger): PickedFileStore {
   });
 
   /** Takes the last files first, because the first ones may be uploaded before their turn. */
-  function takeSaveBatch() {
-    const entries: [string, File][] = [];
+  function takeSaveBatch(): StoreEntry[] {
+    const entries: StoreEntry[] = [];
     let sizeBytes = 0;
-    while (entries.length < SAVE_BATCH_COUNT && sizeBytes < SAVE_BATCH_BYTES) {
-      const localUri = urisToSave.pop();
-      if (!localUri) break;
-      const file = pickedFiles.get(localUri);
-      if (!file) continue;
-      entries.push([localUri, file]);
-      sizeBytes += file.size;
+    for (const localUri of urisToSave.slice(-SAVE_BATCH_COUNT).reverse()) {
+      const file = unsavedFiles.get(localUri);
+      sizeBytes += file?.size ?? 0;
+      if (sizeBytes > SAVE_BATCH_BYTES && entries.length > 0) break;
+      urisToSave.pop();
+      if (file) entries.push([localUri, file]);
     }
-    return { entries, sizeBytes };
+    return entries;
   }
 
-  async function saveNextBatch(): Promise<void> {
-    const { entries, sizeBytes } = takeSaveBatch();
-    if (urisToSave.length > 0) void runExclusive(saveNextBatch);
+  async function saveFiles(entries: StoreEntry[]): Promise<void> {
+    const sizeBytes = entries.reduce((sum, [, file]) => sum + file.size, 0);
     try {
       // Leaves half of the origin's free quota to the queue and the file index.
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();
-      if (usage + sizeBytes <= quota / 2) await setMany(entries, savedFiles);
+      if (usage + sizeBytes > quota / 2) return;
+      await setMany(entries, savedFiles);
+      for (const [localUri] of entries) unsavedFiles.delete(localUri);
     } catch (err) {
-      logger.warn({ err, sizeBytes }, 'picked files will not survive a reload');
+      // One unreadable file fails the whole transaction.
+      if (entries.length > 1) for (const entry of entries) await saveFiles([entry]);
+      else logger.warn({ err, sizeBytes }, 'picked file will not survive a reload');
     }
+  }
+
+  function saveNextBatch(): Promise<void> {
+    const entries = takeSaveBatch();
+    if (urisToSave.length > 0) void runExclusive(saveNextBatch);
+    return saveFiles(entries);
   }
 
   return {
     retainFile(file, relativePath) {
       const localUri = `picked:${crypto.randomUUID()}`;
-      pickedFiles.set(localUri, file);
+      unsavedFiles.set(localUri, file);
       if (urisToSave.push(localUri) === 1) void runExclusive(saveNextBatch);
       return { localUri, relativePath, sizeBytes: file.size, mimeType: file.type || undefined };
     },
     async openSource(localUri) {
-      const file = pickedFiles.get(localUri) ?? (await get<File>(localUri, savedFiles));
+      const file = unsavedFiles.get(localUri) ?? (await get<File>(localUri, savedFiles));
       if (!file) {
         throw new TuckloftError('file_unreadable', 'The page was reloaded. Choose the file again');
       }
       return createBrowserFileSource(file);
     },
     async releaseSource(localUri) {
-      pickedFiles.delete(localUri);
+      unsavedFiles.delete(localUri);
       await deleteSavedFile('', localUri);
     },
   };

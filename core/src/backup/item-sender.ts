@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
+import pLimit from 'p-limit';
 import { v5 as deriveUuid } from 'uuid';
+import { throwIfAborted } from '../async/cancellation';
 import { withTimeout } from '../async/with-timeout';
 import { TuckloftError } from '../contract/errors';
 import type { HashLookup } from '../contract/node/catalog-routes';
@@ -20,6 +22,8 @@ import type { ItemOutcome } from './item-ledger';
 
 /** A group id derives from the main part's hash, so that parts sent by different installs pair up. */
 const GROUP_ID_NAMESPACE = 'c0d5f3a6-6a0e-4b53-9d55-0f6f1f0f7a42';
+/** Each holds a few blocks of its asset in memory. */
+const MAX_CONCURRENT_HASHES = 8;
 
 interface ItemSenderOptions {
   spaceId: string;
@@ -41,6 +45,7 @@ export function createItemSender(context: BackupContext, senderOptions: ItemSend
   const { spaceId, plan, queueStatements } = senderOptions;
   const reader = createAssetReader(context, plan.source);
   const lookUpContent = createContentLookup(context, senderOptions);
+  const limitHashing = pLimit(MAX_CONCURRENT_HASHES);
   const runningUploads = new Map<string, Promise<string>>();
 
   async function uploadContent(
@@ -108,9 +113,16 @@ export function createItemSender(context: BackupContext, senderOptions: ItemSend
     }
   }
 
-  async function ensureDigests(asset: LedgerAsset, openAsset: OpenAsset): Promise<LedgerAsset> {
+  async function ensureDigests(
+    asset: LedgerAsset,
+    openAsset: OpenAsset,
+    signal: AbortSignal,
+  ): Promise<LedgerAsset> {
     if (asset.digests.length > 0) return asset;
-    const hashedAsset = await hashAsset(context, plan.source, asset, openAsset);
+    const hashedAsset = await limitHashing(() => {
+      throwIfAborted(signal);
+      return hashAsset(context, plan.source, asset, openAsset);
+    });
     queueStatements(buildDigestStatements(hashedAsset));
     return hashedAsset;
   }
@@ -134,7 +146,7 @@ export function createItemSender(context: BackupContext, senderOptions: ItemSend
     const knownOutcome = getItemOutcome(asset, await lookUpContent(asset));
     if (knownOutcome.state !== 'pending') return knownOutcome;
     return reader.withOpenAsset(asset, options.signal, async (openAsset) =>
-      sendMissingParts(await ensureDigests(asset, openAsset), openAsset, options),
+      sendMissingParts(await ensureDigests(asset, openAsset, options.signal), openAsset, options),
     );
   };
 }

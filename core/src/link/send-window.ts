@@ -6,8 +6,9 @@ const INITIAL_WINDOW_BYTES = 512 * 1024;
 export const MAX_WINDOW_BYTES = 8 * 1024 * 1024;
 /** Keystrokes and other small writes may exceed the window by a margin instead of waiting. */
 const SMALL_WRITE_BYTES = 1024;
-const SMALL_WRITE_MARGIN_BYTES = 512 * 1024;
 const PINGS_PER_WINDOW = 8;
+const MAX_WRITE_BYTES = MAX_WINDOW_BYTES / PINGS_PER_WINDOW;
+const SMALL_WRITE_MARGIN_BYTES = 2 * MAX_WRITE_BYTES;
 /** Queueing delay, on top of the base round-trip time, that the window aims for. */
 const TARGET_DELAY_MS = 100;
 const BASE_LIFETIME_MS = 15_000;

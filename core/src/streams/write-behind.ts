@@ -4,7 +4,7 @@ import type { ByteStream } from './byte-stream';
 import { groupIntoBlocks } from './group-into-blocks';
 
 /** Bounds the memory of one stream. */
-const MAX_UNWRITTEN_BYTES = 4 * 1024 * 1024;
+const MAX_UNWRITTEN_BYTES = 2 * 1024 * 1024;
 /** Lets writing go on through one slow flush, and bounds what a power cut makes a sender repeat. */
 const MAX_UNFLUSHED_BYTES = 8 * CHUNK_BYTES;
 

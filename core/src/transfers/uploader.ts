@@ -99,7 +99,6 @@ export function createUploader(parts: UploaderParts): Uploader {
     const result = await sendSmallUpload(spaceId, upload);
     throwIfAborted(options.signal);
     if (result.state === 'failed') throw fromErrorBody(result.error);
-    options.onBytesSent?.(request.sizeBytes);
     options.onProgress?.(request.sizeBytes);
     return result.file;
   }

@@ -5,6 +5,8 @@ export interface DiskCall {
   path: string;
   /** The destination of `rename` and `replaceFile`. */
   toPath?: string;
+  /** Where a `write` begins. */
+  offset?: number;
 }
 
 /** Decides the fate of one call. `proceed` passes it on to the disk. */
@@ -18,7 +20,7 @@ function interceptFile(file: DiskFile, path: string, intercept: DiskInterceptor)
     allocateBlock: file.allocateBlock,
     read: (buffer, offset) => intercept({ name: 'read', path }, () => file.read(buffer, offset)),
     write: (buffers, offset) =>
-      intercept({ name: 'write', path }, () => file.write(buffers, offset)),
+      intercept({ name: 'write', path, offset }, () => file.write(buffers, offset)),
     truncate: (sizeBytes) => intercept({ name: 'truncate', path }, () => file.truncate(sizeBytes)),
     setModifiedTime: (timeMs) =>
       intercept({ name: 'setModifiedTime', path }, () => file.setModifiedTime(timeMs)),

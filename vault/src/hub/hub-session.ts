@@ -22,8 +22,9 @@ const MIN_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 8_000;
 /** Lets the commits of files in flight share one batch. */
 const PUBLISH_DELAY_MS = 50;
-/** During a long upload, fewer and larger batches cost the node and the hub less. */
-const MIN_PUBLISH_INTERVAL_MS = 400;
+/** More commits usually follow a large one, and fewer batches cost the node and the hub less. */
+const BULK_PUBLISH_DELAY_MS = 300;
+const MIN_BULK_CHANGE_COUNT = 4;
 const REPORT_DELAY_MS = 500;
 
 export interface HubSessionState {
@@ -62,7 +63,6 @@ export function createHubSession(parts: HubSessionParts): HubSession {
   let socketLifetime = new AbortController();
   let channel: ControlChannel<HubMethods> | null = null;
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
-  let publishDueAtMs = 0;
   let unsubscribeFromNetwork: (() => void) | undefined;
 
   const callHub: HubSession['callHub'] = async (name, input, options) => {
@@ -88,17 +88,13 @@ export function createHubSession(parts: HubSessionParts): HubSession {
     run: runConnection,
   });
 
-  services.outbox.subscribe(schedulePublishing);
+  services.outbox.subscribe((changes) =>
+    tasks.publishing.schedule(
+      changes.length < MIN_BULK_CHANGE_COUNT ? PUBLISH_DELAY_MS : BULK_PUBLISH_DELAY_MS,
+    ),
+  );
   services.storage.store.subscribe(checkHistory);
   reporter.store.subscribe(() => tasks.reporting.schedule(REPORT_DELAY_MS));
-
-  function schedulePublishing(): void {
-    const nowMs = clock.now();
-    if (publishDueAtMs <= nowMs)
-      publishDueAtMs = Math.max(nowMs + PUBLISH_DELAY_MS, publishDueAtMs + MIN_PUBLISH_INTERVAL_MS);
-    // The bound applies after the clock was set back.
-    tasks.publishing.schedule(Math.min(publishDueAtMs - nowMs, MIN_PUBLISH_INTERVAL_MS));
-  }
 
   function checkHistory(): void {
     publisher.requestHistoryCheck();

@@ -2,7 +2,7 @@ import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import type { NodeRequest, NodeResponse } from '@tuckloft/core/link/node-connection';
 import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
-import { CHUNK_BYTES } from '@tuckloft/core/rules/limits';
+import { getChunkStart } from '@tuckloft/core/rules/limits';
 import { createMissingContentError, readVerifiedContent } from '../catalog/content';
 import { statEntry } from '../catalog/outside-edit';
 import { matchesDisk } from '../catalog/stored-file';
@@ -55,8 +55,7 @@ async function getResumeOffset(
   sizeBytes: number,
 ): Promise<number> {
   const writtenBytes = (await disk.stat(path))?.sizeBytes ?? 0;
-  const keptBytes = Math.max(0, Math.min(writtenBytes, sizeBytes - 1));
-  return keptBytes - (keptBytes % CHUNK_BYTES);
+  return getChunkStart(Math.max(0, Math.min(writtenBytes, sizeBytes - 1)));
 }
 
 async function downloadContent(

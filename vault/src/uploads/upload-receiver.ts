@@ -1,16 +1,20 @@
-import { subscribeToAbort } from '@tuckloft/core/async/cancellation';
-import { toErrorBody, TuckloftError, type ErrorBody } from '@tuckloft/core/contract/errors';
+import { rejectOnAbort, subscribeToAbort } from '@tuckloft/core/async/cancellation';
+import { toErrorBody, type ErrorBody } from '@tuckloft/core/contract/errors';
 import type { UploadProgress } from '@tuckloft/core/contract/node/upload-routes';
 import type { NodeRequest } from '@tuckloft/core/link/node-connection';
 import type { Logger } from '@tuckloft/core/ports/logger';
 import { streamBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { encodeJsonLine, encodeJsonLines } from '@tuckloft/core/streams/json-lines';
 import { splitBySize } from '@tuckloft/core/streams/split-by-size';
+import { Semaphore } from 'async-mutex';
 import { pushable } from 'it-pushable';
 import type { StorageServices } from '../storage-services';
 import { createUnknownUploadError, receiveUpload, type UploadAttempt } from './receive-upload';
 import { splitUploadBody } from './upload-body';
 import { getUploadKey, stopAttempt, type Upload, type UploadRegistry } from './upload-registry';
+
+/** Each holds its content and an open file until its commit. */
+export const MAX_CONCURRENT_SMALL_FILES = 512;
 
 /** Takes in the content of admitted uploads. Each method returns its request's response body. */
 export interface UploadReceiver {
@@ -34,6 +38,7 @@ export function createUploadReceiver(
   registry: UploadRegistry,
 ): UploadReceiver {
   const { clock, logger } = services;
+  const smallFileSlots = new Semaphore(MAX_CONCURRENT_SMALL_FILES);
   let activeCount = 0;
 
   /** Never rejects: a failure goes to `attempt.reportProgress`. */
@@ -83,11 +88,14 @@ export function createUploadReceiver(
       });
       return progressLines;
     },
-    async *receiveBatch({ input, body, peerPublicKey }) {
+    async *receiveBatch({ input, body, peerPublicKey, signal }) {
       const results: Promise<UploadProgress>[] = [];
       for await (const [{ uploadId, contentHash }, content] of splitBySize(body, input.uploads)) {
+        await rejectOnAbort(smallFileSlots.waitForUnlock(), signal);
         const upload = registry.uploads.get(getUploadKey(peerPublicKey, uploadId));
-        results.push(receiveSmallFile(upload, content, contentHash));
+        results.push(
+          smallFileSlots.runExclusive(() => receiveSmallFile(upload, content, contentHash)),
+        );
       }
       yield encodeJsonLines(await Promise.all(results));
     },
