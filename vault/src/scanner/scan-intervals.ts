@@ -2,12 +2,15 @@ import { HOUR_MS } from '@tuckloft/core/rules/durations';
 
 const MIN_SCAN_DELAY_MS = 300;
 export const MAX_SCAN_DELAY_MS = 3_000;
+const MAX_BUSY_SCAN_DELAY_MS = 30_000;
+const BUSY_INTERVAL_MS = 1_000;
 const FULL_SCAN_INTERVAL_MS = HOUR_MS;
 export const MIN_UNWATCHED_INTERVAL_MS = 30_000;
 
 /** The node's own writes raise events too, so a large busy folder is listed less often. */
-export function getPartialScanDelayMs(walkDurationMs: number): number {
-  return Math.min(MAX_SCAN_DELAY_MS, Math.max(MIN_SCAN_DELAY_MS, walkDurationMs * 20));
+export function getPartialScanDelayMs(walkDurationMs: number, msSinceCommit: number): number {
+  const maxDelayMs = msSinceCommit < BUSY_INTERVAL_MS ? MAX_BUSY_SCAN_DELAY_MS : MAX_SCAN_DELAY_MS;
+  return Math.min(maxDelayMs, Math.max(MIN_SCAN_DELAY_MS, walkDurationMs * 20));
 }
 
 export function getFullScanIntervalMs(

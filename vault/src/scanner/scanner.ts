@@ -51,6 +51,7 @@ export function createScanner(services: StorageServices): Scanner {
   let heldFolders: FolderReference[] = [];
   let scannedSpaceIds = '';
   let walkDurationMs = 0;
+  let lastCommitAtMs = 0;
 
   const partialScan = createBackgroundTask({
     ...services,
@@ -70,10 +71,11 @@ export function createScanner(services: StorageServices): Scanner {
 
   function queueFolder(folder: FolderReference, isRecursive = false): void {
     pendingTargets.addTarget(folder, isRecursive);
-    partialScan.schedule(getPartialScanDelayMs(walkDurationMs));
+    partialScan.schedule(getPartialScanDelayMs(walkDurationMs, clock.now() - lastCommitAtMs));
   }
 
-  function handleFolderChanges(changes: FileChange[]): void {
+  function handleCommit(changes: FileChange[]): void {
+    lastCommitAtMs = clock.now();
     for (const { op, payload } of changes) {
       if (!payload.file.isFolder) continue;
       if (op === 'delete') watches.unwatchFolder(payload.file);
@@ -156,7 +158,7 @@ export function createScanner(services: StorageServices): Scanner {
     async start() {
       controller = new AbortController();
       subscriptions = [
-        outbox.subscribe(handleFolderChanges),
+        outbox.subscribe(handleCommit),
         storage.store.subscribe(handleSpaceChanges),
         access.subscribe(handleSpaceChanges),
       ];
