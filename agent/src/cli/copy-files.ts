@@ -3,7 +3,6 @@ import { hasErrorCode } from '@tuckloft/core/contract/errors';
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
 import { formatCount, formatNumber } from '@tuckloft/core/format/format-count';
 import type { Clock } from '@tuckloft/core/ports/clock';
-import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
 import {
   isConnectivityError,
   isRetryableError,
@@ -34,6 +33,13 @@ export interface CopyTask {
   run(hooks: CopyHooks): Promise<CopyOutcome>;
 }
 
+interface CopyJob {
+  /** Taken as needed, so that memory does not grow with their count. */
+  tasks: Iterable<CopyTask> | AsyncIterable<CopyTask>;
+  /** Called only when a progress bar is drawn. */
+  countTotalBytes(): Promise<number>;
+}
+
 /** True when every remaining file would fail in the same way. */
 function isFatalError(error: unknown): boolean {
   return (
@@ -58,8 +64,8 @@ function describeFailures(labelsByMessage: Map<string, string[]>): Error[] {
 }
 
 /** Runs the tasks with retries and a progress bar, prints a summary, and rejects if any failed. */
-export async function copyFiles(tasks: CopyTask[], clock: Clock): Promise<void> {
-  const totalBytes = sumSizeBytes(tasks);
+export async function copyFiles({ tasks, countTotalBytes }: CopyJob, clock: Clock): Promise<void> {
+  const totalBytes = process.stderr.isTTY ? await countTotalBytes() : 0;
   const progressBar = startProgressBar();
   const counts = { copied: 0, skipped: 0 };
   const notices: string[] = [];

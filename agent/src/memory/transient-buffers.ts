@@ -7,8 +7,8 @@ import { MessageChannel } from 'node:worker_threads';
  * A freed buffer has length 0, so a late reader can never see another transfer's bytes.
  */
 
-/** Smaller buffers are not worth a call, and may share Node's pool. */
-const MIN_TRANSIENT_BYTES = 16 * 1024;
+/** Smaller buffers are not worth the bookkeeping. */
+const MIN_TRANSIENT_BYTES = 8 * 1024;
 
 /** For each marked buffer, the offset up to which every byte is consumed. */
 const consumedOffsets = new WeakMap<ArrayBufferLike, number>();

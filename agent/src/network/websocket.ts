@@ -12,7 +12,7 @@ import { receiveMessages } from './websocket-messages';
 /** Only a peer that acknowledges bytes without reading them can make this much queue up. */
 export const MAX_QUEUED_BYTES = 8 * MAX_WINDOW_BYTES;
 /** Large messages are joined in reused buffers, which stay in the processor's cache. */
-const MIN_POOLED_BYTES = 64 * 1024;
+const MIN_POOLED_BYTES = 8 * 1024;
 const MAX_FREE_BUFFERS = 8;
 
 function forwardState(socket: WebSocket, events: Omit<PipeEvents, 'onMessage'>): void {

@@ -2,6 +2,7 @@ import { TuckloftError } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
 import type { FilePage, FileQuery } from '../contract/models/file-query';
 import type { SqlDatabase, SqlStatement, SqlValue } from '../ports/sql-database';
+import { MAX_PAGE_SIZE } from '../rules/limits';
 import {
   decodeListingCursor,
   encodeListingCursor,
@@ -63,6 +64,24 @@ export async function listFiles(
   const files = rows.slice(0, query.limit).map(fromFileRow);
   const lastFile = rows.length > query.limit ? files.at(-1) : undefined;
   return { files, nextCursor: lastFile ? encodeListingCursor(lastFile, query.sort) : null };
+}
+
+/**
+ * Returns one page of everything below `path`, in the order of the path index. A recursive listing
+ * sorts the whole subtree for each page; this reads only the page.
+ */
+export async function listDescendants(
+  database: SqlDatabase,
+  spaceId: string,
+  { path, cursor = '' }: { path: string; cursor?: string },
+): Promise<FilePage> {
+  const parentKey = foldCase((await findFolder(database, spaceId, path))?.path ?? '');
+  const rows = await database.queryRows<FileRow>(
+    'SELECT * FROM files WHERE spaceId = ? AND pathKey > ? AND pathKey < ? ORDER BY pathKey LIMIT ?',
+    [spaceId, `${parentKey}/${cursor}`, `${parentKey}0`, MAX_PAGE_SIZE],
+  );
+  const nextCursor = rows[MAX_PAGE_SIZE - 1]?.pathKey.slice(`${parentKey}/`.length) ?? null;
+  return { files: rows.map(fromFileRow), nextCursor };
 }
 
 /** Resolves to null for the root. */

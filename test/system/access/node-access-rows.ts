@@ -71,6 +71,7 @@ const buildSendIdsInput = () => ({ sendIds: [randomUUID()] });
 
 export const NODE_ACCESS_ROWS: AccessRows<NodeRoutes> = {
   'GET /spaces/:id/files': defineSpaceCases(readers, buildSpaceInput),
+  'GET /spaces/:id/tree': defineSpaceCases(readers, buildSpaceInput),
   'GET /spaces/:id/entry': defineSpaceCases(readers, ({ spaceId }) => ({
     id: spaceId,
     path: '/a',

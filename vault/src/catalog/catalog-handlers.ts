@@ -1,5 +1,6 @@
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { catalogRoutes } from '@tuckloft/core/contract/node/catalog-routes';
+import { listDescendants } from '@tuckloft/core/file-index/file-queries';
 import type { NodeHandlers } from '@tuckloft/core/link/node-connection';
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 import type { Caller } from '../access/gate';
@@ -48,7 +49,7 @@ export function createCatalogHandlers(
   services: StorageServices,
   catalog: Catalog,
 ): NodeHandlers<keyof typeof catalogRoutes> {
-  const { gate, index, storage, disk } = services;
+  const { gate, index, storage, disk, database } = services;
 
   async function locateContent(caller: Caller, fileId: string, version: number | undefined) {
     let liveFile = await authorizeContent(services, caller, fileId);
@@ -86,6 +87,10 @@ export function createCatalogHandlers(
     async 'GET /spaces/:id/files'({ input, peerPublicKey }) {
       gate.authorizeSpace(gate.identifyPeer(peerPublicKey), input.id, 'read');
       return { output: await catalog.listFiles(input.id, input) };
+    },
+    async 'GET /spaces/:id/tree'({ input, peerPublicKey }) {
+      gate.authorizeSpace(gate.identifyPeer(peerPublicKey), input.id, 'read');
+      return { output: await listDescendants(database, input.id, input) };
     },
     async 'GET /spaces/:id/entry'({ input, peerPublicKey }) {
       gate.authorizeSpace(gate.identifyPeer(peerPublicKey), input.id, 'read');

@@ -2,9 +2,11 @@ import { lstatSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import type { Account } from '@tuckloft/core/client/account';
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
+import type { FileQueryInput } from '@tuckloft/core/contract/models/file-query';
 import { iterateFiles } from '@tuckloft/core/file-index/file-pages';
 import { getNumberedName, splitPath } from '@tuckloft/core/rules/paths';
 import { downloadFile } from '@tuckloft/core/transfers/download-file';
+import { runWithRetries } from '@tuckloft/core/transfers/retries';
 import { createStreamLimiter, type StreamLimiter } from '@tuckloft/core/transfers/stream-limiter';
 import { copyFiles, type CopyHooks, type CopyOutcome, type CopyTask } from '../copy-files';
 import { createDownloadDirectory, type DownloadDirectory } from '../local/download-directory';
@@ -70,34 +72,45 @@ function createTask(
   };
 }
 
-async function* iterateTree(account: Account, remotePath: RemotePath): AsyncGenerator<FileEntry> {
-  const { space, path } = remotePath;
-  const entry = await getRemoteEntry(account, remotePath);
-  if (entry) yield entry;
-  if (entry && !entry.isFolder) return;
+/** `rootEntry` is null for the root of the space. */
+async function* iterateTree(
+  account: Account,
+  { space, path }: RemotePath,
+  rootEntry: FileEntry | null,
+): AsyncGenerator<FileEntry> {
+  if (rootEntry) yield rootEntry;
+  if (rootEntry && !rootEntry.isFolder) return;
   const connection = account.getSpaceConnection(space.id);
-  yield* iterateFiles(
-    (query) => connection.call('GET /spaces/:id/files', { ...query, id: space.id }),
-    {
-      path,
-      recursive: true,
-    },
-  );
+  const listPage = ({ cursor }: FileQueryInput) =>
+    runWithRetries(() => connection.call('GET /spaces/:id/tree', { id: space.id, path, cursor }), {
+      clock: account.clock,
+    });
+  yield* iterateFiles(listPage, { path });
 }
 
 export function runGet(source: string, outputDirectory: string): Promise<void> {
   return withAccount(async (account) => {
     const remotePath = await resolveRemotePath(account, source);
+    const rootEntry = await getRemoteEntry(account, remotePath);
     const context = {
       account,
       directory: createDownloadDirectory(outputDirectory),
       limitStreams: createStreamLimiter(),
       skippedDepth: Math.max(splitPath(remotePath.path).length - 1, 0),
     };
-    const tasks: CopyTask[] = [];
-    for await (const file of iterateTree(account, remotePath))
-      tasks.push(createTask(context, file));
+
+    async function* iterateTasks(): AsyncGenerator<CopyTask> {
+      for await (const file of iterateTree(account, remotePath, rootEntry))
+        yield createTask(context, file);
+    }
+
+    async function countTotalBytes(): Promise<number> {
+      let totalBytes = 0;
+      for await (const { sizeBytes } of iterateTasks()) totalBytes += sizeBytes;
+      return totalBytes;
+    }
+
     await context.directory.createDirectory('');
-    await copyFiles(tasks, account.clock);
+    await copyFiles({ tasks: iterateTasks(), countTotalBytes }, account.clock);
   });
 }

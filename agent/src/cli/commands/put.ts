@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import type { Account } from '@tuckloft/core/client/account';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { foldCase, normalizePath, ROOT_PATH } from '@tuckloft/core/rules/paths';
+import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
 import { copyFiles, type CopyTask } from '../copy-files';
 import { createFileSource, hashLocalFile } from '../local/file-source';
 import { walkSource, type SourceEntry } from '../local/walk-source';
@@ -73,6 +74,10 @@ function createTask(
   };
 }
 
+function* iterateTasks(context: PutContext, entries: SourceEntry[]): Generator<CopyTask> {
+  for (const entry of entries) if (entry.kind !== 'special') yield createTask(context, entry);
+}
+
 export async function runPut(
   localPaths: string[],
   destination: string,
@@ -91,9 +96,8 @@ export async function runPut(
     // An offline node fails here at once, rather than after every retry.
     await account.connections.connect(node.id);
     const context = { account, spaceId: space.id, replacesFiles: options.replace ?? false };
-    const tasks = entries
-      .filter((entry) => entry.kind !== 'special')
-      .map((entry) => createTask(context, entry));
-    await copyFiles(tasks, account.clock);
+    const countTotalBytes = async () =>
+      sumSizeBytes(entries.filter((entry) => entry.kind === 'file'));
+    await copyFiles({ tasks: iterateTasks(context, entries), countTotalBytes }, account.clock);
   });
 }

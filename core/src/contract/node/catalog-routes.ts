@@ -16,6 +16,11 @@ export type HashLookup = z.infer<typeof hashLookupSchema>;
 
 export const catalogRoutes = {
   'GET /spaces/:id/files': { input: fileQuerySchema.extend(idInput.shape), output: filePageSchema },
+  /** Every descendant of `path`, each after its parent. */
+  'GET /spaces/:id/tree': {
+    input: fileQuerySchema.pick({ path: true, cursor: true }).extend(idInput.shape),
+    output: filePageSchema,
+  },
   'GET /spaces/:id/entry': {
     input: idInput.extend({ path: pathSchema }),
     output: z.object({ file: fileEntrySchema.nullable() }),
