@@ -6,6 +6,7 @@ import type { NodeHandlers, NodeRequest, NodeResponse } from './node-connection'
 import type { RequestStream } from './request-stream';
 
 const requestHeadSchema = z.object({ route: z.string().max(200), input: z.unknown() });
+const OUTDATED_NODE_MESSAGE = 'Update Tuckloft on the storage device to do that';
 
 interface ServeContext {
   handlers: NodeHandlers;
@@ -39,7 +40,7 @@ export async function serveRequest(
   });
   try {
     const { route, input } = parseInput(requestHeadSchema, await request.readHead());
-    if (!isRouteName(route)) throw new TuckloftError('unsupported');
+    if (!isRouteName(route)) throw new TuckloftError('unsupported', OUTDATED_NODE_MESSAGE);
     const { output, body } = await callHandler(handlers, route, {
       input,
       body: request.body,
