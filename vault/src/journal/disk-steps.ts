@@ -22,11 +22,25 @@ function isFromStaging(step: DiskStep): boolean {
   return step.type === 'rename' && getParentPath(step.fromPath) === STAGING_DIRECTORY;
 }
 
-function listChangedDirectories(steps: DiskStep[]): string[] {
-  const paths = steps.flatMap((step) =>
-    step.type === 'rename' && !isFromStaging(step) ? [step.toPath, step.fromPath] : [step.toPath],
+/** The directories that content other than staged content leaves. */
+function listSourceDirectories(steps: DiskStep[]): string[] {
+  return steps.flatMap((step) =>
+    step.type === 'rename' && !isFromStaging(step) ? getParentPath(step.fromPath) : [],
   );
-  return [...new Set(paths.map(getParentPath))];
+}
+
+function listChangedDirectories(steps: DiskStep[]): string[] {
+  return [...steps.map(({ toPath }) => getParentPath(toPath)), ...listSourceDirectories(steps)];
+}
+
+async function flushDirectories(disk: Disk, paths: string[]): Promise<void> {
+  await awaitAll([...new Set(paths)].map((path) => disk.flushDirectory(path)));
+}
+
+async function flushExistingDirectories(disk: Disk, paths: string[]): Promise<void> {
+  for (const path of new Set(paths)) {
+    if (await disk.stat(path)) await disk.flushDirectory(path);
+  }
 }
 
 function applyStep(disk: Disk, step: DiskStep): Promise<void> {
@@ -37,12 +51,16 @@ function applyStep(disk: Disk, step: DiskStep): Promise<void> {
 
 /** Runs `steps` and makes them durable. */
 export async function applySteps(disk: Disk, steps: DiskStep[]): Promise<void> {
-  for (const step of steps) {
-    if (!isFromStaging(step)) await applyStep(disk, step);
+  const unflushedParents: string[] = [];
+  for (const step of steps.filter((step) => !isFromStaging(step))) {
+    if (step.type === 'createDirectory') unflushedParents.push(getParentPath(step.toPath));
+    // A power cut that kept a rename but not its new directory would leave the content unreachable.
+    else await flushDirectories(disk, unflushedParents.splice(0));
+    await applyStep(disk, step);
   }
   // No step depends on staged content being in place, so those renames run last and together.
   await awaitAll(steps.filter(isFromStaging).map((step) => applyStep(disk, step)));
-  await awaitAll(listChangedDirectories(steps).map((path) => disk.flushDirectory(path)));
+  await flushDirectories(disk, listChangedDirectories(steps));
 }
 
 function isResultOf(step: DiskStep, stat: DiskStat | null): boolean {
@@ -75,6 +93,9 @@ async function undoStep(disk: Disk, step: DiskStep): Promise<void> {
 /** Durably reverses those of `steps` that happened. It is safe to repeat after an interruption. */
 export async function undoSteps(disk: Disk, steps: DiskStep[]): Promise<void> {
   for (const step of (await listAppliedSteps(disk, steps)).reverse()) {
+    // Content must have left a directory durably before that directory is removed.
+    if (step.type === 'createDirectory')
+      await flushExistingDirectories(disk, listSourceDirectories(steps));
     try {
       await undoStep(disk, step);
     } catch (error) {
@@ -82,7 +103,5 @@ export async function undoSteps(disk: Disk, steps: DiskStep[]): Promise<void> {
       if (!hasErrorCode(error, 'conflict', 'not_found')) throw error;
     }
   }
-  for (const path of listChangedDirectories(steps)) {
-    if (await disk.stat(path)) await disk.flushDirectory(path);
-  }
+  await flushExistingDirectories(disk, listChangedDirectories(steps));
 }
