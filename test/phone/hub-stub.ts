@@ -3,6 +3,7 @@ import type { HubRouteName, HubRoutes } from '@tuckloft/core/contract/hub-routes
 import type { Grant } from '@tuckloft/core/contract/models/membership';
 import type { StorageNode } from '@tuckloft/core/contract/models/storage-node';
 import type { User } from '@tuckloft/core/contract/models/user';
+import { GOOD_NODE_HEALTH } from '../support/system/node-health';
 
 const ID = '7b0c8a52-54a6-4c5e-9c1f-3f3f0a6f3c11';
 const TIMESTAMP = '2027-01-01T12:00:00.000Z';
@@ -32,14 +33,7 @@ const node: StorageNode = {
   publicKey: 'A'.repeat(43),
   role: 'owner',
   capabilities: { remoteApps: true, durableWrites: true, videoFrames: true, samba: true },
-  health: {
-    disk: 'ok',
-    lastScrubAt: null,
-    isScrubbing: false,
-    damagedFileCount: 0,
-    indexing: null,
-    mirror: null,
-  },
+  health: GOOD_NODE_HEALTH,
   isSharedSpaceEnabled: true,
   isReadOnly: false,
   mirrorNodeId: null,

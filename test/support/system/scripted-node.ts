@@ -22,6 +22,7 @@ import { WebSocket } from 'ws';
 import type { CleanupStack } from '../cleanup-stack';
 import type { TestAccount } from './hub-fixture';
 import { createTestLogger } from '../test-logger';
+import { GOOD_NODE_HEALTH } from './node-health';
 
 type Registration = EndpointInput<HubMethods['authenticateNode']>;
 type OutboxChange = FileChange & { changeId: string };
@@ -67,15 +68,7 @@ export function buildNodeReport(
     usedBytes: 0,
     spaceUsage: [],
     userUsage: [],
-    health: {
-      disk: 'ok',
-      lastScrubAt: null,
-      isScrubbing: false,
-      damagedFileCount: 0,
-      indexing: null,
-      mirror: null,
-      ...health,
-    },
+    health: { ...GOOD_NODE_HEALTH, ...health },
     ...report,
   };
 }
