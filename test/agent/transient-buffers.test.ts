@@ -1,9 +1,10 @@
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import {
   allocateTransient,
-  claimTransient,
+  claimRetained,
   consumeTransient,
   freeBuffer,
+  retainTransient,
 } from '@tuckloft/agent/memory/transient-buffers';
 import { expect, it } from 'vitest';
 
@@ -65,9 +66,30 @@ it('never frees a buffer through a view of part of it', async () => {
   expect(await isFreed(buffer)).toBe(false);
 });
 
-it('lets only a marked buffer be claimed for another thread', () => {
-  const markedBuffer = allocateTransient(BUFFER_BYTES);
+it('retains only a whole marked buffer, and only once', () => {
+  const buffer = allocateTransient(BUFFER_BYTES);
+  const views = [Buffer.alloc(BUFFER_BYTES), buffer.subarray(1), buffer, buffer];
 
-  expect(claimTransient(markedBuffer)).toBe(markedBuffer.buffer);
-  expect(claimTransient(Buffer.alloc(BUFFER_BYTES))).toBeNull();
+  expect(views.map(retainTransient)).toEqual([false, false, true, false]);
+});
+
+it('hands a consumed buffer to its retainer instead of freeing it', async () => {
+  const buffer = allocateTransient(BUFFER_BYTES);
+  retainTransient(buffer);
+
+  consumeTransient(buffer);
+
+  expect(claimRetained(buffer)).toBe(buffer);
+  expect(await isFreed(buffer)).toBe(false);
+});
+
+it('gives a retainer a copy of a buffer that is consumed later', async () => {
+  const buffer = allocateTransient(BUFFER_BYTES).fill(7);
+  retainTransient(buffer);
+
+  const claimedBytes = claimRetained(buffer);
+  consumeTransient(buffer);
+
+  expect(await isFreed(buffer)).toBe(true);
+  expect(Buffer.alloc(BUFFER_BYTES, 7).equals(claimedBytes)).toBe(true);
 });

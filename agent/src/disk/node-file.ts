@@ -74,6 +74,7 @@ export async function openNodeFile(systemPath: string, mode: 'read' | 'write'): 
   // Windows flushes only through a handle that may write.
   const canFlush = mode === 'write' || process.platform !== 'win32';
   return {
+    descriptor,
     allocateBlock: allocateTransient,
     read: (buffer, offset) => withDiskErrors(() => readFully(descriptor, buffer, offset)),
     write: (buffers, offset) => withDiskErrors(() => writeFully(descriptor, buffers, offset)),

@@ -2,18 +2,20 @@ import { extname } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
 import { createNodeHasher } from '../adapters/hasher';
-import { claimTransient } from '../memory/transient-buffers';
-import type { HashRequest, HashResponse } from './hash-protocol';
+import { consumeTransient } from '../memory/transient-buffers';
+import { createHashInput } from './hash-input';
+import type { HashRequest, HashResponse, HashResults } from './hash-protocol';
 
 /** The worker's entry is in the directory of this module, in the source tree and in the bundle alike. */
 const WORKER_URL = new URL(`./hash-worker${extname(import.meta.url)}`, import.meta.url);
 /** Below this size, the messages to the thread cost as much as the hashing. */
 export const MIN_THREADED_BYTES = 256 * 1024;
-const BLOCK_BYTES = 1024 * 1024;
-const MAX_QUEUED_BLOCKS = 8;
-const MAX_FREE_BLOCKS = 24;
+const MAX_QUEUED_BATCHES = 6;
 
-type SendRequest = (request: HashRequest, transferList?: ArrayBuffer[]) => Promise<HashResponse>;
+type SendRequest = <Request extends HashRequest>(
+  request: Request,
+  transferList?: ArrayBuffer[],
+) => Promise<HashResults[Request['type']]>;
 
 /** An error in the thread ends the process, since no running hash could be trusted after it. */
 function startHashThread(workerUrl: URL): SendRequest {
@@ -28,65 +30,50 @@ function startHashThread(workerUrl: URL): SendRequest {
     new Promise((resolve) => {
       worker.postMessage(request, transferList);
       worker.ref();
-      resolvers.push(resolve);
+      resolvers.push(resolve as (response: HashResponse) => void);
     });
 }
 
 function createHasherFactory(sendRequest: SendRequest): () => Sha256Hasher {
-  const freeBlocks: Buffer[] = [];
-  /** One for each block that the thread has yet to hash, oldest first. */
-  const queuedUpdates: Promise<void>[] = [];
+  /** One for each batch that the thread has yet to hash, oldest first. */
+  const queuedBatches: Promise<void>[] = [];
   // A transfer that fails never asks for its digest.
   const abandonedHashes = new FinalizationRegistry<number>(
     (hashId) => void sendRequest({ type: 'digest', hashId }),
   );
   let nextHashId = 0;
 
-  /** Resolves once `runUpdate` has started. */
-  async function queueUpdate(runUpdate: () => Promise<unknown>): Promise<void> {
-    while (queuedUpdates.length >= MAX_QUEUED_BLOCKS) await queuedUpdates[0];
-    queuedUpdates.push(runUpdate().then(() => void queuedUpdates.shift()));
-  }
-
-  function queueBlock(hashId: number, block: Buffer, byteCount: number): Promise<void> {
-    return queueUpdate(async () => {
-      await sendRequest({ type: 'update', hashId, bytes: block.subarray(0, byteCount) });
-      if (freeBlocks.length < MAX_FREE_BLOCKS) freeBlocks.push(block);
-    });
+  /** Resolves once the memory of `buffers` has moved to the thread. */
+  async function queueBatch(hashId: number, buffers: Uint8Array[]): Promise<void> {
+    if (buffers.length === 0) return;
+    while (queuedBatches.length >= MAX_QUEUED_BATCHES) await queuedBatches[0];
+    const transferList = buffers.map(({ buffer }) => buffer as ArrayBuffer);
+    const response = sendRequest({ type: 'hashBuffers', hashId, buffers }, transferList);
+    queuedBatches.push(response.then(() => void queuedBatches.shift()));
   }
 
   return () => {
     const hashId = nextHashId++;
-    let block: Buffer | undefined;
-    let filledBytes = 0;
+    const input = createHashInput();
 
-    async function flushBlock(): Promise<void> {
-      if (block) await queueBlock(hashId, block, filledBytes);
-      block = undefined;
-      filledBytes = 0;
+    function update(bytes: Uint8Array): Promise<void> | void {
+      input.addBytes(bytes);
+      if (input.hasFullBatch()) return queueBatch(hashId, input.takeBatch());
     }
 
     const hasher: Sha256Hasher = {
-      async update(bytes) {
-        for (let offset = 0; offset < bytes.byteLength;) {
-          block ??= freeBlocks.pop() ?? Buffer.from(new SharedArrayBuffer(BLOCK_BYTES));
-          const part = bytes.subarray(offset, offset + BLOCK_BYTES - filledBytes);
-          // `set` and `copy` write unaligned data to shared memory byte by byte, 15 times slower.
-          block.fill(part, filledBytes, filledBytes + part.byteLength);
-          offset += part.byteLength;
-          filledBytes += part.byteLength;
-          if (filledBytes === BLOCK_BYTES) await flushBlock();
-        }
-      },
+      update,
       async consumeBytes(bytes) {
-        const buffer = bytes.byteLength < MIN_THREADED_BYTES ? null : claimTransient(bytes);
-        if (!buffer) return hasher.update(bytes);
-        await flushBlock();
-        await queueUpdate(() => sendRequest({ type: 'update', hashId, bytes }, [buffer]));
+        await update(bytes);
+        consumeTransient(bytes);
+      },
+      async hashFileRange(descriptor, offset, length) {
+        await queueBatch(hashId, input.takeAll());
+        return sendRequest({ type: 'hashFileRange', hashId, descriptor, offset, length });
       },
       async digestHex() {
         abandonedHashes.unregister(hasher);
-        await flushBlock();
+        await queueBatch(hashId, input.takeAll());
         return sendRequest({ type: 'digest', hashId });
       },
     };

@@ -12,6 +12,8 @@ const MIN_TRANSIENT_BYTES = 8 * 1024;
 
 /** For each marked buffer, the offset up to which every byte is consumed. */
 const consumedOffsets = new WeakMap<ArrayBufferLike, number>();
+/** Marked buffers that stay allocated after they are consumed. */
+const retainedBuffers = new WeakSet<ArrayBufferLike>();
 const buffersToFree = new Set<ArrayBuffer>();
 
 /** A closed port still detaches the buffers that a message transfers, and then drops them. */
@@ -39,7 +41,7 @@ export function freeBuffer(bytes: Uint8Array): void {
   if (isLargeWholeBuffer(bytes)) scheduleFree(bytes.buffer);
 }
 
-/** The caller must hold the only view of the memory. A view of part of a buffer is ignored. */
+/** Like `freeBuffer`, but frees `bytes` once it is consumed. Its content is written only once. */
 export function markTransient<Bytes extends Uint8Array>(bytes: Bytes): Bytes {
   if (isLargeWholeBuffer(bytes)) consumedOffsets.set(bytes.buffer, 0);
   return bytes;
@@ -57,13 +59,29 @@ export function consumeTransient(bytes: Uint8Array, headerBytes = 0): void {
   const { buffer, byteOffset, byteLength } = bytes;
   if (consumedOffsets.get(buffer) !== byteOffset - headerBytes) return;
   const endOffset = byteOffset + byteLength;
-  if (endOffset < buffer.byteLength) consumedOffsets.set(buffer, endOffset);
-  else scheduleFree(buffer);
+  if (endOffset === buffer.byteLength && !retainedBuffers.has(buffer)) scheduleFree(buffer);
+  else consumedOffsets.set(buffer, endOffset);
 }
 
-/** Returns the memory of `bytes`, for transfer to another thread, if it is a whole marked buffer. */
-export function claimTransient(bytes: Uint8Array): ArrayBuffer | null {
+/** Keeps a whole marked buffer allocated until `claimRetained`. Returns false for any other view. */
+export function retainTransient(bytes: Uint8Array): boolean {
   const { buffer } = bytes;
-  const isClaimed = isLargeWholeBuffer(bytes) && consumedOffsets.delete(buffer);
-  return isClaimed && buffer instanceof ArrayBuffer ? buffer : null;
+  const canRetain =
+    isLargeWholeBuffer(bytes) && consumedOffsets.has(buffer) && !retainedBuffers.has(buffer);
+  if (canRetain) retainedBuffers.add(buffer);
+  return canRetain;
+}
+
+/** True while `bytes` is retained and its consumer may still read it. */
+export function isAwaitingConsumer({ buffer }: Uint8Array): boolean {
+  return retainedBuffers.has(buffer) && consumedOffsets.get(buffer) !== buffer.byteLength;
+}
+
+/** Ends any retention of `bytes`. Returns a copy while its consumer may still read it. */
+export function claimRetained(bytes: Uint8Array): Uint8Array {
+  const isShared = isAwaitingConsumer(bytes);
+  retainedBuffers.delete(bytes.buffer);
+  if (isShared) return new Uint8Array(bytes);
+  consumedOffsets.delete(bytes.buffer);
+  return bytes;
 }

@@ -22,6 +22,17 @@ function forwardState(socket: WebSocket, events: Omit<PipeEvents, 'onMessage'>):
   socket.on('error', () => events.onClose());
 }
 
+/** Noise finds the end of each message by catching an error, whose stack costs as much as a record. */
+function runWithoutStackTraces(task: () => void): void {
+  const { stackTraceLimit } = Error;
+  Error.stackTraceLimit = 0;
+  try {
+    task();
+  } finally {
+    Error.stackTraceLimit = stackTraceLimit;
+  }
+}
+
 /** `connection` is the one under an accepted `socket`. A socket that still dials has none yet. */
 export function createWebSocketPipe(
   socket: WebSocket,
@@ -31,7 +42,7 @@ export function createWebSocketPipe(
   const codec = createPipeCodec(nodeBase64);
   const startReceiving = (openConnection: Duplex) =>
     receiveMessages(socket, openConnection, (message) =>
-      events.onMessage(markTransient(codec.decodeMessage(message))),
+      runWithoutStackTraces(() => events.onMessage(markTransient(codec.decodeMessage(message)))),
     );
   if (connection) startReceiving(connection);
   else

@@ -2,7 +2,7 @@ import { Uint8ArrayList } from 'uint8arraylist';
 
 const NOISE_RECORD_PAYLOAD_BYTES = 65_519;
 /** Below `MAX_PIPE_MESSAGE_BYTES`, also as base64. */
-const MAX_BATCH_BYTES = 8 * NOISE_RECORD_PAYLOAD_BYTES;
+const MAX_BATCH_BYTES = 11 * NOISE_RECORD_PAYLOAD_BYTES;
 
 /**
  * Returns a function that collects the writes of one turn of the event loop. Small frames then

@@ -3,6 +3,11 @@ export interface Sha256Hasher {
   update(bytes: Uint8Array): Promise<void> | void;
   /** Like `update`, but takes `bytes` over, which spares a hasher on another thread its copy. */
   consumeBytes?(bytes: Uint8Array): Promise<void>;
+  /**
+   * Present where the hasher can read an open file itself. Resolves to the count of bytes that it
+   * took in, which is short at the end of the file and where a read fails.
+   */
+  hashFileRange?(descriptor: number, offset: number, length: number): Promise<number>;
   /** Ends the hasher. */
   digestHex(): Promise<string> | string;
 }

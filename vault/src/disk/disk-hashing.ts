@@ -3,10 +3,31 @@ import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
 import type { Disk, DiskFile } from './disk';
 import { readBlocks, withOpenFile, type ByteRange } from './disk-files';
 
+/** Bounds how long one read of a slow disk keeps other hashes waiting. */
+const RANGE_BYTES = 4 * 1024 * 1024;
+
 /** A hash that has taken in a file's bytes up to `offset`. */
 export interface HashProgress {
   hasher: Sha256Hasher;
   offset: number;
+}
+
+/** Advances `progress` for as long as its hasher can read `file` without this thread. */
+async function advanceByDescriptor(
+  { descriptor }: DiskFile,
+  progress: HashProgress,
+  endOffset: number,
+  isCancelled: () => boolean,
+): Promise<void> {
+  const { hasher } = progress;
+  if (descriptor === undefined || !hasher.hashFileRange) return;
+  while (progress.offset < endOffset) {
+    if (isCancelled()) throw createCancelledError();
+    const length = Math.min(RANGE_BYTES, endOffset - progress.offset);
+    const byteCount = await hasher.hashFileRange(descriptor, progress.offset, length);
+    progress.offset += byteCount;
+    if (byteCount < length) return;
+  }
 }
 
 /** Advances `progress` to `endOffset`, or to the end of a shorter file. */
@@ -17,6 +38,7 @@ export async function advanceHash(
   isCancelled: () => boolean,
 ): Promise<void> {
   const { hasher } = progress;
+  await advanceByDescriptor(file, progress, endOffset, isCancelled);
   for await (const block of readBlocks(file, progress.offset, endOffset)) {
     if (isCancelled()) throw createCancelledError();
     progress.offset += block.byteLength;

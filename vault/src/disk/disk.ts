@@ -13,6 +13,8 @@ export interface DiskEntry extends DiskStat {
 }
 
 export interface DiskFile {
+  /** The operating system's descriptor, where the platform exposes one. Valid until `close`. */
+  descriptor?: number;
   /** Allocates a block of a `ByteStream`, where the platform can free one early. */
   allocateBlock?: (byteCount: number) => Uint8Array;
   /** Fills `buffer` from `offset`. Returns the byte count, which is short only at the end of the file. */
