@@ -30,6 +30,11 @@ export interface ScannedAsset {
 }
 
 export const IS_ON_DEVICE_SQL = "presence IN ('included', 'excluded')";
+/**
+ * The unary plus makes SQLite read the ledger's tables in key order. Through the index on asset ids,
+ * which are random on iOS, every row of a large gallery would miss the page cache.
+ */
+export const IS_FROM_SOURCE_SQL = '+sourceId = ?';
 
 /** Returns the assets that match `condition`, newest first. */
 export async function queryAssets(
@@ -77,7 +82,7 @@ export function listScannedAssets(
   sourceId: string,
 ): Promise<ScannedAsset[]> {
   return database.queryRows(
-    'SELECT assetKey, id, revision, presence FROM backup_assets WHERE sourceId = ?',
+    `SELECT assetKey, id, revision, presence FROM backup_assets WHERE ${IS_FROM_SOURCE_SQL}`,
     [sourceId],
   );
 }

@@ -2,6 +2,7 @@ import type { AssetLimitation, AssetType } from '../ports/backup-source';
 import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
 import { HOUR_MS } from '../rules/durations';
 import { RETRY_DELAYS_MS } from '../rules/limits';
+import { IS_FROM_SOURCE_SQL } from './asset-ledger';
 
 const RECHECK_INTERVAL_MS = 24 * HOUR_MS;
 
@@ -49,7 +50,7 @@ export const EMPTY_COUNTS: ItemCounts = {
 
 const SCOPE_SQL = `backup_assets AS asset
   LEFT JOIN backup_items AS item ON item.assetKey = asset.assetKey AND spaceId = ?
-  WHERE sourceId = ? AND presence = 'included'`;
+  WHERE ${IS_FROM_SOURCE_SQL} AND presence = 'included'`;
 
 const RECORD_FAILURE_SQL = `
   INSERT INTO backup_items VALUES (?, ?, 'failed', NULL, ?, 1, ? + ${RETRY_DELAYS_MS[0]})
