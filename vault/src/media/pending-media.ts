@@ -16,6 +16,12 @@ const MIGRATIONS: Migration[] = [
   ],
 ];
 
+/** Previews wait for the date, which decides whether a picture gets the costly screen preview. */
+const PENDING_CONDITIONS: Record<MediaStage, string> = {
+  describedHash: 'describedHash IS NOT contentHash',
+  previewedHash: 'previewedHash IS NOT contentHash AND describedHash IS contentHash',
+};
+
 export function migrateMediaColumns(database: SqlDatabase): Promise<void> {
   return migrateDatabase(database, 'media', MIGRATIONS);
 }
@@ -28,7 +34,7 @@ export async function listPendingMedia(
 ): Promise<StoredFile[]> {
   const rows = await database.queryRows<StoredFileRow>(
     `SELECT * FROM files
-     WHERE category IN ('image', 'video') AND isFolder = 0 AND ${stage} IS NOT contentHash
+     WHERE category IN ('image', 'video') AND isFolder = 0 AND ${PENDING_CONDITIONS[stage]}
      ORDER BY modifiedAt DESC LIMIT ?`,
     [limit],
   );
