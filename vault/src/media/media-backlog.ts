@@ -89,6 +89,7 @@ export async function renderPendingPreviews(
     }
     if (!signal.aborted) completedFiles.push(file);
   });
+  await renderer.waitForWrites();
   await completeMediaStage(context.database, 'previewedHash', completedFiles);
   return files.length;
 }

@@ -42,6 +42,7 @@ export function createMediaFeature(
     async stop() {
       controller.abort();
       await Promise.all(tasks);
+      await renderer.waitForWrites();
     },
     handlers: {
       async 'GET /files/:id/preview'({ input, peerPublicKey, signal }) {

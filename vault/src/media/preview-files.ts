@@ -29,7 +29,7 @@ export function getPreviewPath(
 }
 
 export async function readPreviewFile(
-  { disk }: VaultContext,
+  { disk }: Pick<VaultContext, 'disk'>,
   path: string,
 ): Promise<Uint8Array | null> {
   return (await disk.stat(path)) ? collectBytes(readDiskFile(disk, path), MAX_PREVIEW_BYTES) : null;
@@ -37,14 +37,16 @@ export async function readPreviewFile(
 
 /** The directory is not flushed: a crash may lose the preview but never leaves half of one. */
 export async function writePreviewFile(
-  { disk }: VaultContext,
+  { disk }: Pick<VaultContext, 'disk'>,
   path: string,
   bytes: Uint8Array,
 ): Promise<void> {
   const shardPath = getParentPath(path);
   const temporaryPath = joinPath(shardPath, `${createUuid()}.tmp`);
-  await disk.createDirectory(getParentPath(shardPath));
-  await disk.createDirectory(shardPath);
+  if (!(await disk.stat(shardPath))) {
+    await disk.createDirectory(getParentPath(shardPath));
+    await disk.createDirectory(shardPath);
+  }
   await overwriteFile(disk, temporaryPath, bytes);
   await disk.replaceFile(temporaryPath, path);
 }
