@@ -49,10 +49,13 @@ export async function readEvents(
   database: HubDatabase,
   range: { spaceIds: string[]; afterSeq: number; lastSeq: number; limit: number },
 ): Promise<SyncEvent[]> {
+  // The row comparisons keep to the ordered index. Given `space_id =` and outdated statistics, as
+  // after a large import, the planner sorts the whole backlog for every page.
   const rows = await database.queryRows<{ seq: number; change: FileChange }>(
     `SELECT event.seq::float8 AS seq, change FROM unnest($spaceIds::uuid[]) AS space (id), LATERAL (
        SELECT seq, change FROM sync_events
-       WHERE space_id = space.id AND seq > $afterSeq AND seq <= $lastSeq ORDER BY seq LIMIT $limit
+       WHERE (space_id, seq) > (space.id, $afterSeq) AND (space_id, seq) <= (space.id, $lastSeq)
+       ORDER BY space_id, seq LIMIT $limit
      ) AS event ORDER BY event.seq LIMIT $limit`,
     range,
   );
