@@ -44,10 +44,12 @@ export function buildUpsertSql(columns: readonly string[]): string {
 
 const UPSERT_SQL = buildUpsertSql(FILE_COLUMNS);
 
+// Each entry is parsed once. On text, every `->>` would look for its parse in a cache.
 const BULK_UPSERT_SQL = `
+  WITH entries AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
   INSERT INTO files (${FILE_COLUMNS.join(', ')})
   SELECT ${FILE_COLUMNS.map((_column, index) => `value ->> ${index}`).join(', ')}
-  FROM json_each(?) WHERE true ${buildConflictClause(FILE_COLUMNS)}`;
+  FROM entries WHERE true ${buildConflictClause(FILE_COLUMNS)}`;
 
 const BULK_DELETE_SQL = `
   DELETE FROM files WHERE rowid IN (
