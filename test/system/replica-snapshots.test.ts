@@ -11,7 +11,7 @@ import { setUpSystemSuite } from '../support/system/system-suite';
 const { hub, cleanup } = await setUpSystemSuite();
 
 /** The device syncs only when told to. `interceptor.rewriteUrl` runs before each of its requests. */
-async function startWithFiles(filePaths: string[]) {
+async function startWithFiles(filePaths: string[], { syncsFirst = false } = {}) {
   const interceptor = { rewriteUrl: async (url: string) => url };
   const overrideParts = ({ fetch }: ClientParts): Partial<ClientParts> => ({
     runsBackgroundWork: false,
@@ -19,6 +19,7 @@ async function startWithFiles(filePaths: string[]) {
   });
   const device = await startTestDevice(cleanup, hub, { overrideParts });
   const node = await pairScriptedNode(cleanup, hub.url, { client: device.account.hub });
+  if (syncsFirst) await device.account.sync.syncNow();
   const tree = createEntryTree(node.privateSpaceId, filePaths);
   const changes = tree.listEntries().map((file) => buildChange('create', file));
   while (changes.length > 0) await node.publishChanges(changes.splice(0, MAX_PAGE_SIZE));
@@ -121,4 +122,32 @@ it("is fetched again when its position is outside the hub's log", async () => {
   await device.account.sync.syncNow();
 
   expect(await listReplicaPaths(device)).toEqual(['/new.txt']);
+});
+
+/** Runs `rewriteUrl` on the request for the second page of a backlog of two. */
+async function startWithBacklog(rewriteUrl: (url: string) => Promise<string>) {
+  const { device, interceptor } = await startWithFiles(TWO_PAGES_OF_PATHS, { syncsFirst: true });
+  let pageCount = 0;
+  interceptor.rewriteUrl = async (url) =>
+    url.includes('/sync?') && ++pageCount === 2 ? rewriteUrl(url) : url;
+  return device;
+}
+
+it('keeps the pages of a backlog that came before a failed request, and continues there', async () => {
+  const device = await startWithBacklog(() => Promise.reject(new TypeError('connection reset')));
+  await expect(device.account.sync.syncNow()).rejects.toThrow();
+  expect(await listReplicaPaths(device)).toHaveLength(MAX_PAGE_SIZE);
+  await device.restart();
+
+  await device.account.sync.syncNow();
+
+  expect(await listReplicaPaths(device)).toHaveLength(TWO_PAGES_OF_PATHS.length + 1);
+});
+
+it("is fetched again when it falls out of the hub's log during a backlog", async () => {
+  const device = await startWithBacklog(async (url) => url.replace(/after=\d+/, 'after=999999999'));
+
+  await device.account.sync.syncNow();
+
+  expect(await listReplicaPaths(device)).toHaveLength(TWO_PAGES_OF_PATHS.length + 1);
 });

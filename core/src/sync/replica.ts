@@ -11,7 +11,8 @@ import {
 } from '../file-index/file-table';
 import type { SqlDatabase, SqlStatement } from '../ports/sql-database';
 
-export type SnapshotPage = EndpointOutput<HubRoutes['GET /spaces/:id/snapshot']>;
+type SnapshotPage = EndpointOutput<HubRoutes['GET /spaces/:id/snapshot']>;
+export type EventPage = EndpointOutput<HubRoutes['GET /sync']>;
 
 const replicaSpaceSchema = z.object({
   id: z.uuid(),
@@ -24,6 +25,14 @@ const replicaSpaceSchema = z.object({
 
 const positionSchema = z.object({ seq: z.int(), spaces: z.array(replicaSpaceSchema) });
 type Position = z.infer<typeof positionSchema>;
+
+/** A page is prepared when it arrives, so that a commit of many never blocks the screen. */
+export interface PreparedPage {
+  /** The page's events that no snapshot contains or will contain. */
+  events: SyncEvent[];
+  statements: SqlStatement[];
+  advance(position: Position): Position;
+}
 
 export type Replica = Awaited<ReturnType<typeof openReplica>>;
 
@@ -62,29 +71,28 @@ export async function openReplica(database: SqlDatabase) {
     listSpaces: () => position.spaces,
     findSpace,
 
-    /** Commits the pages in one transaction. When `pages` throws, those before are still committed. */
-    async applySnapshotPages(spaceId: string, pages: AsyncIterable<SnapshotPage>): Promise<void> {
-      const statements: SqlStatement[] = [];
-      let nextPosition = position;
-      try {
-        for await (const page of pages) {
-          statements.push(buildBulkUpsertStatement(page.files));
-          nextPosition = advanceSnapshot(nextPosition, spaceId, page);
-        }
-      } finally {
-        if (statements.length > 0) await commitChanges(statements, nextPosition);
-      }
-    },
+    prepareSnapshotPage: (spaceId: string, page: SnapshotPage): PreparedPage => ({
+      events: [],
+      statements: [buildBulkUpsertStatement(page.files)],
+      advance: (previous) => advanceSnapshot(previous, spaceId, page),
+    }),
 
-    /** Advances to `seq`. Returns the events that no snapshot contains or will contain. */
-    async applyEvents(events: SyncEvent[], seq: number): Promise<SyncEvent[]> {
+    prepareEventPage({ events, seq }: EventPage): PreparedPage {
       const newEvents = events.filter(
         (event) => event.seq > (findSpace(event.spaceId)?.snapshotSeq ?? Infinity),
       );
-      if (seq !== position.seq) {
-        await commitChanges(buildBulkChangeStatements(newEvents), { ...position, seq });
-      }
-      return newEvents;
+      return {
+        events: newEvents,
+        statements: buildBulkChangeStatements(newEvents),
+        advance: (previous) => (seq === previous.seq ? previous : { ...previous, seq }),
+      };
+    },
+
+    /** Commits consecutive pages in one transaction. */
+    async commitPages(pages: PreparedPage[]): Promise<void> {
+      const statements = pages.flatMap((page) => page.statements);
+      const nextPosition = pages.reduce((previous, page) => page.advance(previous), position);
+      if (nextPosition !== position) await commitChanges(statements, nextPosition);
     },
 
     async dropSpaces(spaceIds: string[], seq = position.seq): Promise<void> {

@@ -2,17 +2,14 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { NodeDirectory } from '../client/node-directory';
 import { SLOW_RESPONSE_MS } from '../client/observed-hub-client';
-import type { EndpointOutput } from '../contract/endpoint';
-import type { HubRoutes } from '../contract/hub-routes';
 import type { HubClient } from '../hub-client/hub-client';
 import type { ChangeFeed } from './change-feed';
-import type { Replica, SnapshotPage } from './replica';
+import type { EventPage, PreparedPage, Replica } from './replica';
+import { writeInGroups } from './write-in-groups';
 
 const POLL_WAIT_SECONDS = 20;
-/** A snapshot comes in id order, so a commit of any size can rewrite most pages of the other indexes. */
-const SNAPSHOT_PAGES_PER_COMMIT = 10;
-
-type EventPage = EndpointOutput<HubRoutes['GET /sync']>;
+/** Entries scatter over the indexes, so a commit of any size can rewrite most of an index. */
+const PAGES_PER_COMMIT = 10;
 
 export interface SyncState {
   /** Spaces whose whole listing is in the `files` table. */
@@ -84,20 +81,20 @@ export function createSynchronizer(parts: SynchronizerParts): Synchronizer {
     }
   }
 
-  async function* fetchSnapshotPages(id: string): AsyncGenerator<SnapshotPage> {
+  async function* fetchSnapshotPages(id: string): AsyncGenerator<PreparedPage> {
     let cursor = replica.findSpace(id)?.snapshotCursor;
-    for (let count = 0; count < SNAPSHOT_PAGES_PER_COMMIT && cursor !== null; count++) {
+    while (cursor !== null) {
       const page = await hub.call('GET /spaces/:id/snapshot', { id, cursor }, { signal });
-      yield page;
+      yield replica.prepareSnapshotPage(id, page);
       cursor = page.nextCursor;
     }
   }
 
-  async function fetchSnapshot(id: string): Promise<void> {
-    while (!isSpaceComplete(id)) {
-      await replica.applySnapshotPages(id, fetchSnapshotPages(id));
+  function fetchSnapshot(id: string): Promise<void> {
+    return writeInGroups(fetchSnapshotPages(id), PAGES_PER_COMMIT, async (pages) => {
+      await replica.commitPages(pages);
       publishSpaces([id]);
-    }
+    });
   }
 
   async function reconcileSpaces(): Promise<void> {
@@ -109,36 +106,37 @@ export function createSynchronizer(parts: SynchronizerParts): Synchronizer {
     for (const spaceId of incompleteSpaceIds) await runCatchUp(() => fetchSnapshot(spaceId));
   }
 
-  async function applyEventPage(page: EventPage): Promise<void> {
-    if (page.reset) {
-      const spaceIds = listReplicaSpaceIds();
-      await replica.dropSpaces(spaceIds, page.seq);
-      publishSpaces(spaceIds);
-      return reconcileSpaces();
-    }
-    const events = await replica.applyEvents(page.events, page.seq);
+  async function resetReplica(seq: number): Promise<void> {
+    const spaceIds = listReplicaSpaceIds();
+    await replica.dropSpaces(spaceIds, seq);
+    publishSpaces(spaceIds);
+    await reconcileSpaces();
+  }
+
+  async function commitEventPages(pages: PreparedPage[]): Promise<void> {
+    await replica.commitPages(pages);
+    const events = pages.flatMap((page) => page.events);
     const spaceIds = [...new Set(events.map(({ spaceId }) => spaceId))];
     changeFeed.publishChange({ spaceIds, events });
   }
 
   const fetchEventPage = (after: number) => hub.call('GET /sync', { after }, { signal });
 
-  async function applyEventPages(firstPage: EventPage): Promise<void> {
-    if (!firstPage.more) return applyEventPage(firstPage);
-    await runCatchUp(async () => {
-      let page = firstPage;
-      while (page.more && !page.reset) {
-        // The hub prepares the next page while this one is written.
-        const [nextPage, write] = await Promise.allSettled([
-          fetchEventPage(page.seq),
-          applyEventPage(page),
-        ]);
-        if (write.status === 'rejected') throw write.reason;
-        if (nextPage.status === 'rejected') throw nextPage.reason;
-        page = nextPage.value;
+  async function followLog(firstPage: EventPage): Promise<void> {
+    let page = firstPage;
+    async function* fetchEventPages(): AsyncGenerator<PreparedPage> {
+      while (!page.reset) {
+        yield replica.prepareEventPage(page);
+        if (!page.more) return;
+        page = await fetchEventPage(page.seq);
       }
-      await applyEventPage(page);
-    });
+    }
+    await writeInGroups(fetchEventPages(), PAGES_PER_COMMIT, commitEventPages);
+    if (page.reset) await resetReplica(page.seq);
+  }
+
+  function applyEventPages(firstPage: EventPage): Promise<void> {
+    return firstPage.more ? runCatchUp(() => followLog(firstPage)) : followLog(firstPage);
   }
 
   const pullEvents = async () => applyEventPages(await fetchEventPage(replica.getSeq()));
