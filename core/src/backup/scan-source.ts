@@ -6,27 +6,29 @@ import {
   buildPresenceStatement,
   listScannedAssets,
   type AssetPresence,
+  type ScannedAsset,
 } from './asset-ledger';
 import type { BackupPlan } from './backup-plan';
 
 /** Brings the ledger in line with the source's listing. It reads no content. */
 export async function scanSource(database: SqlDatabase, plan: BackupPlan): Promise<void> {
-  const scannedAssets = await listScannedAssets(database, plan.sourceId);
-  const scannedById = new Map(scannedAssets.map((asset) => [asset.id, asset]));
+  // An entry becomes null when its asset is listed.
+  const scannedById = new Map<string, ScannedAsset | null>();
+  for (const asset of await listScannedAssets(database, plan.sourceId))
+    scannedById.set(asset.id, asset);
   const albumAssetIds = await listAlbumAssetIds(plan);
-  const listedIds = new Set<string>();
 
   function buildPageStatements(page: SourceAsset[]): SqlStatement[] {
     const statements: SqlStatement[] = [];
     const newAssets: (SourceAsset & { presence: AssetPresence })[] = [];
     for (const asset of page) {
+      const scanned = scannedById.get(asset.id);
       // Pages overlap when an asset is added during the listing.
-      if (listedIds.has(asset.id)) continue;
-      listedIds.add(asset.id);
+      if (scanned === null) continue;
+      scannedById.set(asset.id, null);
       const isInAlbums = albumAssetIds?.has(asset.id) ?? true;
       const presence =
         isInAlbums && (plan.includeVideos || asset.type !== 'video') ? 'included' : 'excluded';
-      const scanned = scannedById.get(asset.id);
       if (scanned?.revision !== asset.revision) {
         if (scanned) statements.push(buildDeleteAssetStatement(scanned.assetKey));
         newAssets.push({ ...asset, presence });
@@ -42,11 +44,9 @@ export async function scanSource(database: SqlDatabase, plan: BackupPlan): Promi
     const statements = buildPageStatements(page);
     if (statements.length > 0) await database.runBatch(statements);
   }
-  const absentStatements = scannedAssets
-    .filter(
-      ({ id, presence }) =>
-        (presence === 'included' || presence === 'excluded') && !listedIds.has(id),
-    )
+  const absentStatements = [...scannedById.values()]
+    .filter((scanned) => scanned !== null)
+    .filter(({ presence }) => presence === 'included' || presence === 'excluded')
     .map(({ assetKey }) => buildPresenceStatement(assetKey, 'absent'));
   if (absentStatements.length > 0) await database.runBatch(absentStatements);
 }
