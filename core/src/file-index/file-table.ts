@@ -44,12 +44,18 @@ export function buildUpsertSql(columns: readonly string[]): string {
 
 const UPSERT_SQL = buildUpsertSql(FILE_COLUMNS);
 
-// Each entry is parsed once. On text, every `->>` would look for its parse in a cache.
-const BULK_UPSERT_SQL = `
-  WITH entries AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
-  INSERT INTO files (${FILE_COLUMNS.join(', ')})
-  SELECT ${FILE_COLUMNS.map((_column, index) => `value ->> ${index}`).join(', ')}
-  FROM entries WHERE true ${buildConflictClause(FILE_COLUMNS)}`;
+/** Parses each entry once. On text, every `->>` would look for its parse in a cache. */
+function buildBulkUpsertSql(orderClause = ''): string {
+  return `WITH entries AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+    INSERT INTO files (${FILE_COLUMNS.join(', ')})
+    SELECT ${FILE_COLUMNS.map((_column, index) => `value ->> ${index}`).join(', ')}
+    FROM entries WHERE true ${orderClause} ${buildConflictClause(FILE_COLUMNS)}`;
+}
+
+const BULK_UPSERT_SQL = buildBulkUpsertSql();
+const SORTED_UPSERT_SQL = buildBulkUpsertSql(
+  `ORDER BY value ->> ${FILE_COLUMNS.indexOf('pathKey')}`,
+);
 
 const BULK_DELETE_SQL = `
   DELETE FROM files WHERE rowid IN (
@@ -96,6 +102,18 @@ export function buildUpsertStatement(file: FileEntry): SqlStatement {
 /** On phones and in browsers each statement is a call to another thread, so a page takes just one. */
 export function buildBulkUpsertStatement(files: FileEntry[]): SqlStatement {
   return { sql: BULK_UPSERT_SQL, params: [JSON.stringify(files.map(toRowValues))] };
+}
+
+export function encodeRow(file: FileEntry): string {
+  return JSON.stringify(toRowValues(file));
+}
+
+/**
+ * Upserts the `encodeRow` results of distinct entries in path order, so that the entries of one
+ * folder share their index pages.
+ */
+export function buildSortedUpsertStatement(encodedRows: string[]): SqlStatement {
+  return { sql: SORTED_UPSERT_SQL, params: [`[${encodedRows.join()}]`] };
 }
 
 /** Recomputes the paths below a folder whose own row has its new path. */

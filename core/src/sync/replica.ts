@@ -5,7 +5,8 @@ import type { SyncEvent } from '../contract/models/sync-event';
 import { openSavedValue } from '../database/saved-value';
 import {
   buildBulkChangeStatements,
-  buildBulkUpsertStatement,
+  buildSortedUpsertStatement,
+  encodeRow,
   migrateFileTable,
   migrateSearchIndex,
 } from '../file-index/file-table';
@@ -26,17 +27,25 @@ const replicaSpaceSchema = z.object({
 const positionSchema = z.object({ seq: z.int(), spaces: z.array(replicaSpaceSchema) });
 type Position = z.infer<typeof positionSchema>;
 
-/** A page is prepared when it arrives, so that a commit of many never blocks the screen. */
-export interface PreparedPage {
+// A page is prepared when it arrives, so that a commit of many never blocks the screen.
+export interface PreparedSnapshotPage extends Omit<SnapshotPage, 'files'> {
+  encodedRows: string[];
+}
+
+export interface PreparedEventPage {
+  seq: number;
   /** The page's events that no snapshot contains or will contain. */
   events: SyncEvent[];
   statements: SqlStatement[];
-  advance(position: Position): Position;
 }
 
 export type Replica = Awaited<ReturnType<typeof openReplica>>;
 
-function advanceSnapshot({ seq, spaces }: Position, spaceId: string, page: SnapshotPage): Position {
+function advanceSnapshot(
+  { seq, spaces }: Position,
+  spaceId: string,
+  page: PreparedSnapshotPage,
+): Position {
   const newSpace = { id: spaceId, listingId: page.listingId, snapshotSeq: page.seq };
   const space = spaces.find(({ id }) => id === spaceId) ?? newSpace;
   return {
@@ -71,28 +80,29 @@ export async function openReplica(database: SqlDatabase) {
     listSpaces: () => position.spaces,
     findSpace,
 
-    prepareSnapshotPage: (spaceId: string, page: SnapshotPage): PreparedPage => ({
-      events: [],
-      statements: [buildBulkUpsertStatement(page.files)],
-      advance: (previous) => advanceSnapshot(previous, spaceId, page),
-    }),
+    prepareSnapshotPage({ files, ...page }: SnapshotPage): PreparedSnapshotPage {
+      return { ...page, encodedRows: files.map(encodeRow) };
+    },
 
-    prepareEventPage({ events, seq }: EventPage): PreparedPage {
+    commitSnapshotPages(spaceId: string, pages: PreparedSnapshotPage[]): Promise<void> {
+      return commitChanges(
+        // One statement, because SQLite copies a page aside for each statement that changes it.
+        [buildSortedUpsertStatement(pages.flatMap((page) => page.encodedRows))],
+        pages.reduce((previous, page) => advanceSnapshot(previous, spaceId, page), position),
+      );
+    },
+
+    prepareEventPage({ events, seq }: EventPage): PreparedEventPage {
       const newEvents = events.filter(
         (event) => event.seq > (findSpace(event.spaceId)?.snapshotSeq ?? Infinity),
       );
-      return {
-        events: newEvents,
-        statements: buildBulkChangeStatements(newEvents),
-        advance: (previous) => (seq === previous.seq ? previous : { ...previous, seq }),
-      };
+      return { seq, events: newEvents, statements: buildBulkChangeStatements(newEvents) };
     },
 
-    /** Commits consecutive pages in one transaction. */
-    async commitPages(pages: PreparedPage[]): Promise<void> {
+    async commitEventPages(pages: PreparedEventPage[]): Promise<void> {
       const statements = pages.flatMap((page) => page.statements);
-      const nextPosition = pages.reduce((previous, page) => page.advance(previous), position);
-      if (nextPosition !== position) await commitChanges(statements, nextPosition);
+      const seq = pages.at(-1)?.seq ?? position.seq;
+      if (seq !== position.seq) await commitChanges(statements, { ...position, seq });
     },
 
     async dropSpaces(spaceIds: string[], seq = position.seq): Promise<void> {

@@ -4,7 +4,7 @@ import type { NodeDirectory } from '../client/node-directory';
 import { SLOW_RESPONSE_MS } from '../client/observed-hub-client';
 import type { HubClient } from '../hub-client/hub-client';
 import type { ChangeFeed } from './change-feed';
-import type { EventPage, PreparedPage, Replica } from './replica';
+import type { EventPage, PreparedEventPage, PreparedSnapshotPage, Replica } from './replica';
 import { writeInGroups } from './write-in-groups';
 
 const POLL_WAIT_SECONDS = 20;
@@ -81,18 +81,18 @@ export function createSynchronizer(parts: SynchronizerParts): Synchronizer {
     }
   }
 
-  async function* fetchSnapshotPages(id: string): AsyncGenerator<PreparedPage> {
+  async function* fetchSnapshotPages(id: string): AsyncGenerator<PreparedSnapshotPage> {
     let cursor = replica.findSpace(id)?.snapshotCursor;
     while (cursor !== null) {
       const page = await hub.call('GET /spaces/:id/snapshot', { id, cursor }, { signal });
-      yield replica.prepareSnapshotPage(id, page);
+      yield replica.prepareSnapshotPage(page);
       cursor = page.nextCursor;
     }
   }
 
   function fetchSnapshot(id: string): Promise<void> {
     return writeInGroups(fetchSnapshotPages(id), PAGES_PER_COMMIT, async (pages) => {
-      await replica.commitPages(pages);
+      await replica.commitSnapshotPages(id, pages);
       publishSpaces([id]);
     });
   }
@@ -113,8 +113,8 @@ export function createSynchronizer(parts: SynchronizerParts): Synchronizer {
     await reconcileSpaces();
   }
 
-  async function commitEventPages(pages: PreparedPage[]): Promise<void> {
-    await replica.commitPages(pages);
+  async function commitEventPages(pages: PreparedEventPage[]): Promise<void> {
+    await replica.commitEventPages(pages);
     const events = pages.flatMap((page) => page.events);
     const spaceIds = [...new Set(events.map(({ spaceId }) => spaceId))];
     changeFeed.publishChange({ spaceIds, events });
@@ -124,7 +124,7 @@ export function createSynchronizer(parts: SynchronizerParts): Synchronizer {
 
   async function followLog(firstPage: EventPage): Promise<void> {
     let page = firstPage;
-    async function* fetchEventPages(): AsyncGenerator<PreparedPage> {
+    async function* fetchEventPages(): AsyncGenerator<PreparedEventPage> {
       while (!page.reset) {
         yield replica.prepareEventPage(page);
         if (!page.more) return;
