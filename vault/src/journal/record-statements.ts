@@ -1,10 +1,5 @@
-import type { FileChange } from '@tuckloft/core/contract/models/sync-event';
-import {
-  buildDescendantPathsStatement,
-  buildUpsertSql,
-  toRowValues,
-} from '@tuckloft/core/file-index/file-table';
-import type { SqlStatement } from '@tuckloft/core/ports/sql-database';
+import { buildDescendantPathsStatement, toRowValues } from '@tuckloft/core/file-index/file-table';
+import type { SqlStatement, SqlValue } from '@tuckloft/core/ports/sql-database';
 import { v4 as createUuid } from 'uuid';
 import { buildSubtreeCondition } from '../catalog/file-index';
 import {
@@ -20,15 +15,48 @@ const ROW_JSON_SQL = `json_object(${STORED_FILE_COLUMNS.map((column) => `'${colu
 const RESTORE_ROWS_SQL = `INSERT OR IGNORE INTO files (${STORED_FILE_COLUMNS.join(', ')})
   SELECT ${STORED_FILE_COLUMNS.map((column) => `rowJson ->> '${column}'`).join(', ')}
   FROM trash WHERE rootId = ?`;
-const UPSERT_SQL = buildUpsertSql(STORED_FILE_COLUMNS);
-const PUBLISH_SQL = `INSERT INTO outbox (batchId, op, at, previousPath, rowJson)
-  SELECT ?, ?, ?, ?, ${ROW_JSON_SQL} FROM files`;
-const PUBLISH_FILE_SQL = `${PUBLISH_SQL} WHERE id = ?`;
+const UPDATED_COLUMNS = STORED_FILE_COLUMNS.filter((column) => column !== 'id');
+const ROW_VALUES_SQL = `(${STORED_FILE_COLUMNS.map(() => '?').join()})`;
+const INSERT_SQL = `INSERT INTO files (${STORED_FILE_COLUMNS.join(', ')}) VALUES`;
+const REPLACE_CLAUSE = `ON CONFLICT (id) DO UPDATE
+  SET (${UPDATED_COLUMNS.join(', ')}) = (excluded.${UPDATED_COLUMNS.join(', excluded.')})`;
+const OUTBOX_SQL = `INSERT INTO outbox (batchId, op, at, previousPath, rowJson)
+  SELECT ?, ?, ?, ?, ${ROW_JSON_SQL}`;
+const PUBLISH_SQL = `${OUTBOX_SQL} FROM files`;
+const PUBLISH_IDS_SQL = `${OUTBOX_SQL}
+  FROM (SELECT key, value FROM json_each(?)) CROSS JOIN files ON id = value ORDER BY key`;
+const UNMARK_HASHES_SQL = `DELETE FROM deleted_hashes
+  WHERE spaceId = ? AND contentHash IN (SELECT value FROM json_each(?))`;
+/** Bounds the parameters of a statement, and the count of texts that have to be prepared. */
+const MAX_GROUP_SIZE = 32;
+
+/** `files` begins with the file of `record`, and has more only for creations. */
+interface RecordGroup {
+  record: JournalRecord;
+  files: StoredFile[];
+}
+
+/** SQLite saves each page that a statement changes, so entries created together share statements. */
+function groupCreations(records: JournalRecord[]): RecordGroup[] {
+  const groups: RecordGroup[] = [];
+  for (const record of records) {
+    const group = groups.at(-1);
+    const canJoin =
+      record.type === 'create' &&
+      group?.record.type === 'create' &&
+      group.record.at === record.at &&
+      group.record.file.spaceId === record.file.spaceId &&
+      group.files.length < MAX_GROUP_SIZE;
+    if (canJoin) group.files.push(record.file);
+    else groups.push({ record, files: [record.file] });
+  }
+  return groups;
+}
 
 /** Returns the statements that apply `records` to the index and append to the outbox. */
 export function buildRecordStatements(records: JournalRecord[]): SqlStatement[] {
   const batchId = createUuid();
-  return records.flatMap((record) => buildStatements(record, batchId));
+  return groupCreations(records).flatMap((group) => buildStatements(group, batchId));
 }
 
 export function buildOffsetStatement(spaceId: string, appliedBytes: number): SqlStatement {
@@ -38,7 +66,7 @@ export function buildOffsetStatement(spaceId: string, appliedBytes: number): Sql
   };
 }
 
-function buildStatements(record: JournalRecord, batchId: string): SqlStatement[] {
+function buildStatements({ record, files }: RecordGroup, batchId: string): SqlStatement[] {
   const { file, at } = record;
   switch (record.type) {
     case 'create':
@@ -46,13 +74,12 @@ function buildStatements(record: JournalRecord, batchId: string): SqlStatement[]
     case 'update':
     case 'move': {
       const previousPath = record.type === 'move' ? record.previousPath : null;
+      const ids = JSON.stringify(files.map(({ id }) => id));
+      const hashes = JSON.stringify(files.map(({ contentHash }) => contentHash));
       return [
-        ...buildPutStatements(file, record.type),
-        { sql: PUBLISH_FILE_SQL, params: [batchId, record.type, at, previousPath, file.id] },
-        {
-          sql: 'DELETE FROM deleted_hashes WHERE spaceId = ? AND contentHash = ?',
-          params: [file.spaceId, file.contentHash],
-        },
+        ...(record.type === 'move' ? buildMoveStatements(file) : [buildPutStatement(files)]),
+        { sql: PUBLISH_IDS_SQL, params: [batchId, record.type, at, previousPath, ids] },
+        { sql: UNMARK_HASHES_SQL, params: [file.spaceId, hashes] },
       ];
     }
     case 'restore':
@@ -101,12 +128,17 @@ function buildStatements(record: JournalRecord, batchId: string): SqlStatement[]
   }
 }
 
-function buildPutStatements(file: StoredFile, op: FileChange['op']): SqlStatement[] {
-  const storageValues = STORAGE_COLUMNS.map((column) => file[column]);
-  const upsert = { sql: UPSERT_SQL, params: [...toRowValues(file), ...storageValues] };
-  return op === 'move' && file.isFolder
-    ? [upsert, buildDescendantPathsStatement(file.id)]
-    : [upsert];
+function buildPutStatement(files: StoredFile[]): SqlStatement {
+  const params: SqlValue[] = [];
+  for (const file of files)
+    params.push(...toRowValues(file), ...STORAGE_COLUMNS.map((column) => file[column]));
+  const rowsSql = files.map(() => ROW_VALUES_SQL).join();
+  return { sql: `${INSERT_SQL} ${rowsSql} ${REPLACE_CLAUSE}`, params };
+}
+
+function buildMoveStatements(file: StoredFile): SqlStatement[] {
+  const put = buildPutStatement([file]);
+  return file.isFolder ? [put, buildDescendantPathsStatement(file.id)] : [put];
 }
 
 function buildRestoreStatements({ file, at }: JournalRecord, batchId: string): SqlStatement[] {
@@ -115,7 +147,7 @@ function buildRestoreStatements({ file, at }: JournalRecord, batchId: string): S
     { sql: RESTORE_ROWS_SQL, params: [file.id] },
     { sql: 'DELETE FROM trash WHERE rootId = ?', params: [file.id] },
     // The rows come back with their old paths, which a move recomputes.
-    ...buildPutStatements(file, 'move'),
+    ...buildMoveStatements(file),
     {
       sql: `${PUBLISH_SQL} WHERE ${subtree.sql} ORDER BY pathKey`,
       params: [batchId, 'create', at, null, ...subtree.params],
