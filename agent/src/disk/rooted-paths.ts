@@ -1,7 +1,7 @@
 import { lstatSync } from 'node:fs';
 import { sep } from 'node:path';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
-import { splitPath } from '@tuckloft/core/rules/paths';
+import { getBaseName, splitPath } from '@tuckloft/core/rules/paths';
 import type { DiskStat } from '@tuckloft/vault/disk/disk';
 import { toDiskStat } from './node-file';
 import { hasSystemCode } from './system-errors';
@@ -25,6 +25,12 @@ export function refuseLink(systemPath: string): DiskStat | null {
   return stat;
 }
 
+function checkName(name: string): string {
+  if (name === '.' || name === '..' || name.includes(sep) || name.includes('\0'))
+    throw new TuckloftError('invalid_path');
+  return name;
+}
+
 export interface RootedPaths {
   /** Nothing between the root and the last segment may be a link. */
   toSystemPath(path: string): string;
@@ -38,29 +44,46 @@ export interface RootedPaths {
  */
 export function createRootedPaths(rootPath: string): RootedPaths {
   const checkedDirectories = new Set<string>();
+  /** For each parent path that is checked from the root down, its system path and a separator. */
+  const checkedPrefixes = new Map<string, string>();
 
-  function checkDirectory(systemPath: string): void {
-    if (checkedDirectories.has(systemPath) || refuseLink(systemPath)?.kind !== 'directory') return;
-    if (checkedDirectories.size === 0) setImmediate(() => checkedDirectories.clear());
+  function forgetChecks(): void {
+    checkedDirectories.clear();
+    checkedPrefixes.clear();
+  }
+
+  function checkDirectory(systemPath: string): boolean {
+    if (checkedDirectories.has(systemPath)) return true;
+    if (refuseLink(systemPath)?.kind !== 'directory') return false;
+    if (checkedDirectories.size === 0) setImmediate(forgetChecks);
     checkedDirectories.add(systemPath);
+    return true;
+  }
+
+  function checkParent(parentPath: string): string {
+    let prefix = rootPath;
+    let isChecked = true;
+    for (const name of splitPath(parentPath)) {
+      const systemPath = prefix + checkName(name);
+      if (!checkDirectory(systemPath)) isChecked = false;
+      prefix = systemPath + sep;
+    }
+    if (isChecked) checkedPrefixes.set(parentPath, prefix);
+    return prefix;
   }
 
   function toSystemPath(path: string): string {
-    let systemPath = rootPath;
-    for (const name of splitPath(path)) {
-      if (name === '.' || name === '..' || name.includes(sep) || name.includes('\0'))
-        throw new TuckloftError('invalid_path');
-      if (systemPath !== rootPath) checkDirectory(systemPath);
-      systemPath = systemPath === rootPath ? systemPath + name : systemPath + sep + name;
-    }
-    return systemPath;
+    const name = getBaseName(path);
+    if (name === '') return path === '' ? rootPath : toSystemPath(path.slice(0, -1));
+    const parentPath = path.slice(0, -name.length);
+    return (checkedPrefixes.get(parentPath) ?? checkParent(parentPath)) + checkName(name);
   }
 
   return {
     toSystemPath,
     toVacatedPath(path) {
       const systemPath = toSystemPath(path);
-      if (checkedDirectories.has(systemPath)) checkedDirectories.clear();
+      if (checkedDirectories.has(systemPath)) forgetChecks();
       return systemPath;
     },
   };

@@ -29,6 +29,7 @@ export interface FileIndex {
     folder: { spaceId: string; id: string | null },
     diskName: string,
   ): Promise<StoredFile | null>;
+  hasAliasedFiles(folder: { spaceId: string; id: string | null }): Promise<boolean>;
   listFilesByHash(spaceId: string, contentHash: string): Promise<StoredFile[]>;
   listFilesByInode(spaceId: string, inode: string): Promise<StoredFile[]>;
   /** `root` and its descendants, each after its parent. */
@@ -51,9 +52,11 @@ export function buildSubtreeCondition(root: StoredFile): { sql: string; params: 
   };
 }
 
-// The last two terms select the partial index, which holds only such entries.
-const ALIASED_FILE_SQL = `SELECT * FROM files
-  WHERE spaceId = ? AND parentId IS ? AND diskName = ? AND diskName <> name AND diskName <> ''`;
+// The last two terms allow the partial index, which holds only such entries.
+const ALIASED_FILES_SQL = `SELECT * FROM files INDEXED BY files_with_alias
+  WHERE spaceId = ? AND parentId IS ? AND diskName <> name AND diskName <> ''`;
+const ALIASED_FILE_SQL = `${ALIASED_FILES_SQL} AND diskName = ?`;
+const ANY_ALIASED_FILE_SQL = `${ALIASED_FILES_SQL} LIMIT 1`;
 
 const FILES_BY_HASH_SQL = `SELECT * FROM files
   WHERE contentHash = ? AND spaceId = ? LIMIT ${MAX_HASH_MATCH_COUNT}`;
@@ -95,6 +98,8 @@ export function createFileIndex(database: SqlDatabase, storage: StorageState): F
       ]),
     findAliasedFile: ({ spaceId, id }, diskName) =>
       selectFile(ALIASED_FILE_SQL, [spaceId, id, diskName]),
+    hasAliasedFiles: async ({ spaceId, id }) =>
+      (await selectFile(ANY_ALIASED_FILE_SQL, [spaceId, id])) !== null,
     listFilesByHash: (spaceId, contentHash) =>
       selectFiles(FILES_BY_HASH_SQL, [contentHash, spaceId]),
     listFilesByInode: (spaceId, inode) =>

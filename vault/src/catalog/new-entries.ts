@@ -1,6 +1,6 @@
 import { getCategory, getMimeType } from '@tuckloft/core/rules/categories';
 import { splitExtension } from '@tuckloft/core/rules/paths';
-import { v7 as createTimeOrderedUuid } from 'uuid';
+import { parse as parseUuid, v4 as createUuid, v7 as createTimeOrderedUuid } from 'uuid';
 import type { DiskStat } from '../disk/disk';
 import type { StoredFile } from './stored-file';
 
@@ -30,7 +30,8 @@ export interface HashedContent {
 
 /** Ids are ordered by time, which keeps inserts into a large index local. */
 export function createFileId(): string {
-  return createTimeOrderedUuid();
+  // Random ids come from a cached pool, whereas each time-ordered one would ask the system.
+  return createTimeOrderedUuid({ random: parseUuid(createUuid()) });
 }
 
 /** Bounds a file's time to what the hub's database and the contract's timestamps can hold. */
@@ -74,13 +75,21 @@ export function createFileEntry(
   content: HashedContent,
   declaredMimeType?: string,
 ): StoredFile {
+  const { mimeType, category } = getTypeFields(location.name, declaredMimeType);
+  // Each field is named, because a spread into an object with other fields is several times slower.
   return {
+    id: location.id,
+    spaceId: location.spaceId,
+    parentId: location.parentId,
+    path: location.path,
+    name: location.name,
+    diskName: location.diskName,
     isFolder: false,
     version: 1,
     deleted: false,
     galleryDate: null,
-    ...location,
-    ...getTypeFields(location.name, declaredMimeType),
+    mimeType,
+    category,
     ...getContentFields(author, content),
   };
 }

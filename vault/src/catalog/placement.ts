@@ -15,6 +15,7 @@ import { createFileId, createFolderEntry, type Author, type Location } from './n
 import type { StoredFile } from './stored-file';
 import {
   addRecord,
+  findAliasedFile,
   findPlannedFile,
   getPathKey,
   type Folder,
@@ -44,7 +45,7 @@ export async function chooseLocation(
     );
     const existingEntry = await findPlannedFile(transaction, folder.spaceId, location.path);
     if (existingEntry && existingEntry.id !== fileId) continue;
-    const aliasedFile = await transaction.index.findAliasedFile(folder, location.diskName);
+    const aliasedFile = await findAliasedFile(transaction, folder, location.diskName);
     if (aliasedFile && aliasedFile.id !== fileId) continue;
     // On a case-insensitive disk, a change of letter case finds the file itself at its new path.
     if (existingEntry && foldCase(existingEntry.diskName) === foldCase(location.diskName))
@@ -112,7 +113,7 @@ async function addFolderEntry(
 ): Promise<StoredFile> {
   const id = createFileId();
   const diskName = toDiskName(name, id, transaction.nameRules);
-  const isDiskNameTaken = (await transaction.index.findAliasedFile(parent, diskName)) !== null;
+  const isDiskNameTaken = (await findAliasedFile(transaction, parent, diskName)) !== null;
   const location = toLocation(
     parent,
     id,

@@ -31,6 +31,10 @@ export interface Transaction extends TransactionParts {
   records: JournalRecord[];
   /** Entries that this transaction adds, by `getPathKey`. The index does not have them yet. */
   addedFiles: Map<string, StoredFile>;
+  /** Paths that the index was found to lack, by `getPathKey`. It cannot change during a plan. */
+  unindexedPaths: Set<string>;
+  /** Whether each folder has a child that is listed under another name than its disk name. */
+  aliasesByFolder: Map<Folder, boolean>;
   /** Folders that exist on the disk once `steps` have run, by `getPathKey`. */
   preparedFolders: Map<string, Folder>;
 }
@@ -63,8 +67,22 @@ export async function findPlannedFile(
   spaceId: string,
   path: string,
 ): Promise<StoredFile | null> {
-  return (
-    transaction.addedFiles.get(getPathKey(spaceId, path)) ??
-    transaction.index.findFileByPath(spaceId, path)
-  );
+  const pathKey = getPathKey(spaceId, path);
+  const addedFile = transaction.addedFiles.get(pathKey);
+  if (addedFile) return addedFile;
+  if (transaction.unindexedPaths.has(pathKey)) return null;
+  const file = await transaction.index.findFileByPath(spaceId, path);
+  if (!file) transaction.unindexedPaths.add(pathKey);
+  return file;
+}
+
+/** Like `FileIndex.findAliasedFile`. Few folders have an alias, so each is asked about once. */
+export async function findAliasedFile(
+  { index, aliasesByFolder }: Transaction,
+  folder: Folder,
+  diskName: string,
+): Promise<StoredFile | null> {
+  const hasAliases = aliasesByFolder.get(folder) ?? (await index.hasAliasedFiles(folder));
+  aliasesByFolder.set(folder, hasAliases);
+  return hasAliases ? index.findAliasedFile(folder, diskName) : null;
 }

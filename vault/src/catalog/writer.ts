@@ -78,6 +78,8 @@ export function createWriter(parts: WriterParts): Writer {
       steps: [],
       records: [],
       addedFiles: new Map(),
+      unindexedPaths: new Set(),
+      aliasesByFolder: new Map(),
       preparedFolders: new Map(),
     };
     const result = await plan(transaction);

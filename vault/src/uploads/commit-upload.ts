@@ -104,12 +104,12 @@ async function planNewFile(
 ): Promise<CommitResult> {
   const folder = await prepareFolder(transaction, spaceId, getParentPath(path), caller);
   const location = await chooseLocation(transaction, folder, getBaseName(path), createFileId());
-  const file: StoredFile = {
-    groupId: gallery?.groupId,
-    isCompanion: gallery?.isCompanion || undefined,
-    ...createFileEntry(location, caller, content, mimeType),
-    galleryDate: gallery?.galleryDate ?? null,
-  };
+  const file = createFileEntry(location, caller, content, mimeType);
+  if (gallery) {
+    file.groupId = gallery.groupId;
+    file.isCompanion = gallery.isCompanion || undefined;
+    file.galleryDate = gallery.galleryDate ?? null;
+  }
   addPlacementStep(transaction, content, joinPath(folder.diskPath, file.diskName));
   addRecord(transaction, 'create', file);
   return { file, isDuplicate: false };
