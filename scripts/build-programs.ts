@@ -54,6 +54,7 @@ async function buildProgram(
 export async function buildPrograms(distDirectory: string): Promise<void> {
   const agentEntryPaths = [
     'src/main.ts',
+    'src/disk/staging-worker.ts',
     'src/media/media-worker.ts',
     'src/hashing/hash-worker.ts',
   ];

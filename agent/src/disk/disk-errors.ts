@@ -1,5 +1,5 @@
 import { TuckloftError, type ErrorCode } from '@tuckloft/core/contract/errors';
-import { hasSystemCode, isSystemError } from './system-errors';
+import { isSystemError, isUnsupportedCall } from './system-errors';
 
 const ERROR_CODES_BY_SYSTEM_CODE: Record<string, ErrorCode> = {
   ENOENT: 'not_found',
@@ -39,13 +39,13 @@ export async function withDiskErrors<Result>(
   }
 }
 
-/** For calls that some network shares and FAT mounts do not offer. Other failures still count. */
+/** For calls that not every file system offers. Other failures still count. */
 export function skipIfUnsupported(operation: () => void | Promise<void>): Promise<void> {
   return withDiskErrors(async () => {
     try {
       await operation();
     } catch (error) {
-      if (!hasSystemCode(error, 'EINVAL', 'ENOTSUP', 'EPERM')) throw error;
+      if (!isUnsupportedCall(error)) throw error;
     }
   });
 }

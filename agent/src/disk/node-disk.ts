@@ -12,6 +12,7 @@ import { createTreeWatcher, watchSingleDirectory } from './directory-watcher';
 import { skipIfUnsupported, toDiskError, withDiskErrors } from './disk-errors';
 import { openNodeFile } from './node-file';
 import { createRootedPaths, refuseLink, statPath } from './rooted-paths';
+import type { StageSystemFile } from './staging-thread';
 import { toDiskVolume } from './volume';
 
 const MAX_BLOCKING_MS = 10;
@@ -77,7 +78,7 @@ async function removePath(systemPath: string): Promise<void> {
 }
 
 /** A storage directory on a computer. `storageDirectory` itself may be a link or a mount point. */
-export function createNodeDisk(storageDirectory: string): Disk {
+export function createNodeDisk(storageDirectory: string, stageFile?: StageSystemFile): Disk {
   // The trailing separator makes lstat follow a root that is a link.
   const rootPath = join(resolve(storageDirectory), sep);
   const { toSystemPath, toVacatedPath } = createRootedPaths(rootPath);
@@ -93,6 +94,10 @@ export function createNodeDisk(storageDirectory: string): Disk {
     createDirectory: (path) =>
       withDiskErrors(() => createDirectory(toSystemPath(path), getDirectoryMode(path))),
     openFile: (path, mode) => withDiskErrors(() => openNodeFile(toSystemPath(path), mode)),
+    stageFile:
+      stageFile &&
+      ((path, content, modifiedAtMs) =>
+        withDiskErrors(() => stageFile(toSystemPath(path), content, modifiedAtMs))),
     rename: (fromPath, toPath) =>
       withDiskErrors(() =>
         retryWhileBusy(() => renameWithoutReplacing(toVacatedPath(fromPath), toSystemPath(toPath))),

@@ -8,6 +8,11 @@ export function hasSystemCode(error: unknown, ...codes: string[]): boolean {
   return isSystemError(error) && codes.includes(error.code ?? '');
 }
 
+/** True for a call that the file system does not offer, as on some network shares and FAT mounts. */
+export function isUnsupportedCall(error: unknown): boolean {
+  return hasSystemCode(error, 'EINVAL', 'ENOTSUP', 'EPERM');
+}
+
 /** Resolves to null when `operation` fails because its path does not exist. */
 export async function ignoreMissingPath<Result>(
   operation: Promise<Result>,

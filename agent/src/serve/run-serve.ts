@@ -5,6 +5,8 @@ import { parseInput, TuckloftError } from '@tuckloft/core/contract/errors';
 import { displayNameSchema } from '@tuckloft/core/contract/models/fields';
 import { systemClock } from '@tuckloft/core/ports/clock';
 import { createPrivateDirectory, getHomeDirectory } from '../cli/home-directory';
+import { createNodeDisk } from '../disk/node-disk';
+import { createStagingThread } from '../disk/staging-thread';
 import { isSystemError } from '../disk/system-errors';
 import { waitForStopSignal } from '../cli/stop-signal';
 import { createThreadedHashing } from '../hashing/threaded-hashing';
@@ -45,6 +47,7 @@ export async function runServe({
   try {
     const agent = await startAgent({
       ...settings,
+      disk: createNodeDisk(settings.storageDirectory, createStagingThread()),
       mediaWorker,
       createHasher: createThreadedHashing(),
       clock: systemClock,

@@ -61,6 +61,10 @@ export const errorBodySchema = z.object({
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 
+/** The answer for a file that failed, in a request whose other files go on. */
+export const fileFailureSchema = z.object({ state: z.literal('failed'), error: errorBodySchema });
+export type FileFailure = z.infer<typeof fileFailureSchema>;
+
 /** An expected failure. `message` is shown to users and may be sent to a peer. */
 export class TuckloftError extends Error {
   override readonly name = 'TuckloftError';

@@ -1,7 +1,10 @@
 import type { Disk, DiskFile } from '@tuckloft/vault/disk/disk';
 
 export interface DiskCall {
-  name: Exclude<keyof Disk | keyof DiskFile, 'isDurable' | 'watchDirectory' | 'allocateBlock'>;
+  name: Exclude<
+    keyof Disk | keyof DiskFile,
+    'isDurable' | 'watchDirectory' | 'allocateBlock' | 'stageFile'
+  >;
   path: string;
   /** The destination of `rename` and `replaceFile`. */
   toPath?: string;

@@ -31,6 +31,12 @@ export interface DiskFile {
   close(): Promise<void>;
 }
 
+/** What a file holds after its flush. */
+export interface ReadBack {
+  stat: DiskStat;
+  contentHash: string;
+}
+
 export interface DiskVolume {
   freeBytes: number;
   /** Null when the file system has no limit that a file could reach. */
@@ -56,6 +62,11 @@ export interface Disk {
   createDirectory(path: string): Promise<void>;
   /** `write` also allows reading, creates a missing file and keeps the content of an existing one. */
   openFile(path: string, mode: 'read' | 'write'): Promise<DiskFile>;
+  /**
+   * Sets a small file's content and time, flushes it, then reads it back and hashes it. Present where
+   * that costs less than the same steps through `openFile`.
+   */
+  stageFile?: (path: string, content: Uint8Array, modifiedAtMs: number) => Promise<ReadBack>;
   /** Moves a file or directory atomically. Fails with `conflict` when another is at `toPath`. */
   rename(fromPath: string, toPath: string): Promise<void>;
   /** Moves a file over the file at `toPath`, if there is one. */

@@ -3,8 +3,7 @@ import type { UploadProgress } from '@tuckloft/core/contract/node/upload-routes'
 import { toFileEntry } from '../catalog/stored-file';
 import type { StorageServices } from '../storage-services';
 import { commitUpload } from './commit-upload';
-import { writeStagedFile } from './staged-file';
-import type { UploadBody } from './upload-body';
+import type { StagedContent, WriteOptions } from './staged-file';
 import type { Upload, UploadRegistry } from './upload-registry';
 
 /** After any other failure the confirmed chunks are kept, so that the upload can resume. */
@@ -18,10 +17,15 @@ const FINAL_ERROR_CODES: ErrorCode[] = [
   'read_only',
 ];
 
+/** Either is null when the request ended before it. */
+export interface StagedBody {
+  stagedContent: StagedContent | null;
+  senderHash: string | null;
+}
+
 export interface UploadAttempt {
   /** Called once no other attempt can change the staged file. */
-  openBody(): UploadBody;
-  signal?: AbortSignal;
+  stageBody(onChunksFlushed: WriteOptions['onChunksFlushed']): Promise<StagedBody>;
   reportProgress(progress: UploadProgress): void;
 }
 
@@ -34,11 +38,10 @@ export async function receiveUpload(
   services: StorageServices,
   registry: UploadRegistry,
   upload: Upload,
-  { openBody, signal, reportProgress }: UploadAttempt,
+  { stageBody, reportProgress }: UploadAttempt,
 ): Promise<void> {
   const { staged, admission } = upload;
   if (!admission || registry.uploads.get(upload.key) !== upload) throw createUnknownUploadError();
-  const { content, getTrailer } = openBody();
 
   async function onChunksFlushed(confirmedOffset: number): Promise<void> {
     await admission?.authorize();
@@ -47,11 +50,7 @@ export async function receiveUpload(
   }
 
   try {
-    const stagedContent = await writeStagedFile(services, staged, content, {
-      signal,
-      onChunksFlushed,
-    });
-    const senderHash = getTrailer();
+    const { stagedContent, senderHash } = await stageBody(onChunksFlushed);
     if (!stagedContent || senderHash === null) return;
     if (stagedContent.contentHash !== senderHash) throw new TuckloftError('hash_mismatch');
     await admission.authorize();

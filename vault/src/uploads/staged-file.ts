@@ -2,7 +2,7 @@ import { createOffsetStage } from '@tuckloft/core/async/offset-stage';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
 import { getChunkStart } from '@tuckloft/core/rules/limits';
-import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
+import { streamBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { writeBehind } from '@tuckloft/core/streams/write-behind';
 import { toModifiedAt, type HashedContent } from '../catalog/new-entries';
 import type { Transaction } from '../catalog/transaction';
@@ -118,6 +118,20 @@ export function writeStagedFile(
       await Promise.allSettled([hashStage.waitForBacklog(0)]);
     }
   });
+}
+
+/** Like `writeStagedFile`, for all the content of a small file. */
+export async function writeSmallFile(
+  parts: StagingParts,
+  staged: StagedFile,
+  content: Uint8Array,
+): Promise<StagedContent | null> {
+  const { stageFile } = parts.disk;
+  if (!stageFile) return writeStagedFile(parts, staged, streamBytes(content));
+  staged.isStarted = true;
+  const modifiedAt = toModifiedAt(Date.parse(staged.modifiedAt));
+  const { contentHash, stat } = await stageFile(staged.path, content, Date.parse(modifiedAt));
+  return { path: staged.path, contentHash, stat, modifiedAt };
 }
 
 async function discardUnconfirmedBytes(staged: StagedFile, file: DiskFile): Promise<void> {

@@ -4,7 +4,7 @@ import { createCancelledError, subscribeToAbort } from '@tuckloft/core/async/can
 import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 import type { StagedFile } from './staged-file';
 
-export interface UploadBody {
+interface UploadBody {
   content: ByteStream;
   /** The sender's hash. Null until `content` has ended with a complete trailer. */
   getTrailer(): string | null;

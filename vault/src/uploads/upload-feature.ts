@@ -4,6 +4,7 @@ import { normalizePath, ROOT_PATH } from '@tuckloft/core/rules/paths';
 import type { Caller } from '../access/gate';
 import { authorizePeer } from '../access/peer-links';
 import type { StoredFile } from '../catalog/stored-file';
+import { toFileFailure } from '../file-failure';
 import type { StorageServices } from '../storage-services';
 import type {
   NewFile,
@@ -16,7 +17,7 @@ import { admitUpload, checkFileFits } from './admit-upload';
 import { commitUpload } from './commit-upload';
 import { createUnknownUploadError } from './receive-upload';
 import { stageContent } from './staged-file';
-import { createUploadReceiver, toUploadFailure } from './upload-receiver';
+import { createUploadReceiver } from './upload-receiver';
 import { createUploadRegistry, getUploadKey, stopAttempt } from './upload-registry';
 import { withStagingPath } from './with-staging-path';
 
@@ -78,7 +79,7 @@ export function createUploadFeature(
         for (const request of input.uploads) {
           results.push(
             await admitUpload(services, registry, batch, request).catch((error: unknown) =>
-              toUploadFailure(error, logger),
+              toFileFailure(error, logger),
             ),
           );
         }

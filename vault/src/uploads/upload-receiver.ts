@@ -1,36 +1,33 @@
 import { rejectOnAbort, subscribeToAbort } from '@tuckloft/core/async/cancellation';
-import { toErrorBody, type ErrorBody } from '@tuckloft/core/contract/errors';
 import type { UploadProgress } from '@tuckloft/core/contract/node/upload-routes';
 import type { NodeRequest } from '@tuckloft/core/link/node-connection';
-import type { Logger } from '@tuckloft/core/ports/logger';
-import { streamBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
+import type { ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { encodeJsonLine, encodeJsonLines } from '@tuckloft/core/streams/json-lines';
 import { splitBySize } from '@tuckloft/core/streams/split-by-size';
 import { Semaphore } from 'async-mutex';
 import { pushable } from 'it-pushable';
+import { toFileFailure } from '../file-failure';
 import type { StorageServices } from '../storage-services';
 import { createUnknownUploadError, receiveUpload, type UploadAttempt } from './receive-upload';
+import { writeSmallFile, writeStagedFile } from './staged-file';
 import { splitUploadBody } from './upload-body';
 import { getUploadKey, stopAttempt, type Upload, type UploadRegistry } from './upload-registry';
 
-/** Each holds its content and an open file until its commit. */
+/** Each holds its content and an open file until it is staged. */
 export const MAX_CONCURRENT_SMALL_FILES = 512;
+
+const NO_CONTENT = new Uint8Array();
+
+interface SmallFile {
+  content: Uint8Array;
+  contentHash: string;
+}
 
 /** Takes in the content of admitted uploads. Each method returns its request's response body. */
 export interface UploadReceiver {
   receiveStream(upload: Upload, request: NodeRequest<'PUT /uploads/:id'>): ByteStream;
   receiveBatch(request: NodeRequest<'PUT /uploads'>): ByteStream;
   isActive(): boolean;
-}
-
-export function toUploadFailure(
-  error: unknown,
-  logger: Logger,
-): { state: 'failed'; error: ErrorBody } {
-  const body = toErrorBody(error);
-  if (body.code === 'internal' || body.code === 'disk_error')
-    logger.error({ err: error }, 'upload failed');
-  return { state: 'failed', error: body };
 }
 
 export function createUploadReceiver(
@@ -47,7 +44,7 @@ export function createUploadReceiver(
     while (upload.attempt) await stopAttempt(upload);
     activeCount++;
     const finished = receiveUpload(services, registry, upload, attempt)
-      .catch((error: unknown) => attempt.reportProgress(toUploadFailure(error, logger)))
+      .catch((error: unknown) => attempt.reportProgress(toFileFailure(error, logger)))
       .then(() => {
         activeCount--;
         upload.attempt = null;
@@ -59,14 +56,20 @@ export function createUploadReceiver(
 
   async function receiveSmallFile(
     upload: Upload | undefined,
-    content: Uint8Array,
-    contentHash: string,
+    file: SmallFile,
   ): Promise<UploadProgress> {
-    if (upload?.staged.sizeBytes !== content.byteLength)
-      return toUploadFailure(createUnknownUploadError(), logger);
-    const openBody = () => ({ content: streamBytes(content), getTrailer: () => contentHash });
+    if (upload?.staged.sizeBytes !== file.content.byteLength)
+      return toFileFailure(createUnknownUploadError(), logger);
+    const stageBody = async () => {
+      const stagedContent = await writeSmallFile(services, upload.staged, file.content);
+      // The commit can take long, and no longer needs the content.
+      file.content = NO_CONTENT;
+      return { stagedContent, senderHash: file.contentHash };
+    };
     // The file is smaller than a chunk, so its first report is its last.
-    return new Promise((resolve) => void runAttempt(upload, { openBody, reportProgress: resolve }));
+    return new Promise(
+      (resolve) => void runAttempt(upload, { stageBody, reportProgress: resolve }),
+    );
   }
 
   return {
@@ -78,8 +81,13 @@ export function createUploadReceiver(
       const abort = () => controller.abort();
       const unsubscribe = subscribeToAbort(request.signal, abort);
       const attempt: UploadAttempt = {
-        signal,
-        openBody: () => splitUploadBody(request.body, request.input.offset, upload.staged, signal),
+        async stageBody(onChunksFlushed) {
+          const { staged } = upload;
+          const body = splitUploadBody(request.body, request.input.offset, staged, signal);
+          const options = { signal, onChunksFlushed };
+          const stagedContent = await writeStagedFile(services, staged, body.content, options);
+          return { stagedContent, senderHash: body.getTrailer() };
+        },
         reportProgress: (progress) => void progressLines.push(encodeJsonLine(progress)),
       };
       void runAttempt(upload, attempt, abort).then(() => {
@@ -93,9 +101,8 @@ export function createUploadReceiver(
       for await (const [{ uploadId, contentHash }, content] of splitBySize(body, input.uploads)) {
         await rejectOnAbort(smallFileSlots.waitForUnlock(), signal);
         const upload = registry.uploads.get(getUploadKey(peerPublicKey, uploadId));
-        results.push(
-          smallFileSlots.runExclusive(() => receiveSmallFile(upload, content, contentHash)),
-        );
+        const file = { content, contentHash };
+        results.push(smallFileSlots.runExclusive(() => receiveSmallFile(upload, file)));
       }
       yield encodeJsonLines(await Promise.all(results));
     },

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { MAX_BATCH_SIZE, SMALL_FILE_BYTES } from '../../rules/limits';
 import { idInput, noContent, type EndpointTable } from '../endpoint';
-import { errorBodySchema } from '../errors';
+import { fileFailureSchema } from '../errors';
 import { byteCountSchema, contentHashSchema, pathSchema, timestampSchema } from '../models/fields';
 import { fileEntrySchema, mediaFieldsSchema, takenAtSchema } from '../models/file-entry';
 
@@ -32,7 +32,6 @@ export type UploadRequest = z.output<typeof uploadRequestSchema>;
 export type UploadRequestInput = z.input<typeof uploadRequestSchema>;
 
 const storedSchema = z.object({ state: z.literal('stored'), file: fileEntrySchema });
-const failedSchema = z.object({ state: z.literal('failed'), error: errorBodySchema });
 
 const uploadAdmissionSchema = z.discriminatedUnion('state', [
   /** Quota is reserved. `offset` is the count of bytes confirmed so far. */
@@ -40,7 +39,7 @@ const uploadAdmissionSchema = z.discriminatedUnion('state', [
   /** A file of this name and size exists: ask again with `contentHash`. */
   z.object({ state: z.literal('hashRequired') }),
   storedSchema,
-  failedSchema,
+  fileFailureSchema,
 ]);
 export type UploadAdmission = z.infer<typeof uploadAdmissionSchema>;
 
@@ -49,12 +48,12 @@ export const uploadProgressSchema = z.discriminatedUnion('state', [
   /** Every byte before `offset` is flushed to the node's disk. */
   z.object({ state: z.literal('confirmed'), offset: byteCountSchema }),
   storedSchema,
-  failedSchema,
+  fileFailureSchema,
 ]);
 export type UploadProgress = z.infer<typeof uploadProgressSchema>;
 
 /** One JSON line of the response body of `PUT /uploads`. */
-export const uploadOutcomeSchema = z.discriminatedUnion('state', [storedSchema, failedSchema]);
+export const uploadOutcomeSchema = z.discriminatedUnion('state', [storedSchema, fileFailureSchema]);
 export type UploadOutcome = z.infer<typeof uploadOutcomeSchema>;
 
 /** Length of the trailer after the last content byte: the file's SHA-256 as ASCII hex. */
