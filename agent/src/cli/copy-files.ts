@@ -13,6 +13,9 @@ import { describeError } from '../disk/system-errors';
 import { startProgressBar } from './progress-bar';
 import { toTerminalText } from './terminal-text';
 
+/** Twice the app's window: a refill is one long turn of the event loop, but no screen waits here. */
+const MAX_RUNNING_TASKS = 2 * UPLOAD_WINDOW_SIZE;
+
 export interface CopyOutcome {
   /** Absent for a directory, which the summary does not count. */
   state?: 'copied' | 'skipped';
@@ -102,7 +105,7 @@ export async function copyFiles({ tasks, countTotalBytes }: CopyJob, clock: Cloc
     setDoneBytes(sizeBytes);
   }
 
-  await runConcurrently(tasks, UPLOAD_WINDOW_SIZE, runTask).finally(progressBar.stop);
+  await runConcurrently(tasks, MAX_RUNNING_TASKS, runTask).finally(progressBar.stop);
   for (const notice of notices) console.log(toTerminalText(notice));
   const skipped =
     counts.skipped > 0 ? `, skipped ${formatNumber(counts.skipped)} already there` : '';

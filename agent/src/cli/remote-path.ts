@@ -1,3 +1,4 @@
+import { deferRejection } from '@tuckloft/core/async/defer-rejection';
 import type { Account } from '@tuckloft/core/client/account';
 import type { SpaceLocation } from '@tuckloft/core/client/node-directory';
 import { isHubOutage, SLOW_RESPONSE_MS } from '@tuckloft/core/client/observed-hub-client';
@@ -49,9 +50,13 @@ export async function loadNodes({ nodes }: Account): Promise<StorageNode[]> {
 /** Phones type a curly apostrophe in a name such as `Ana’s laptop`, and terminals a straight one. */
 const toNameKey = (name: string) => foldCase(name).replace(/[‘’]/g, "'");
 
-function selectNode(account: Account, nodes: StorageNode[], reference: string): StorageNode {
-  const isMatch = ({ id, name }: { id: string; name: string }) =>
+function createNodeMatcher(reference: string) {
+  return ({ id, name }: { id: string; name: string }) =>
     [id, name].map(toNameKey).includes(toNameKey(reference));
+}
+
+function selectNode(account: Account, nodes: StorageNode[], reference: string): StorageNode {
+  const isMatch = createNodeMatcher(reference);
   const matches = nodes.filter(isMatch);
   if (matches.length > 1) {
     const ids = matches.map(({ id }) => id).join(', ');
@@ -77,6 +82,18 @@ export async function resolveRemotePath(account: Account, text: string): Promise
   if (!space)
     throw new TuckloftError('not_found', `You have no ${spaceKind} space on ${node.name}`);
   return { node, space, path };
+}
+
+/** Like `resolveRemotePath`, and opens the link. An offline node fails here, before any retry. */
+export async function connectToRemotePath(account: Account, text: string): Promise<RemotePath> {
+  const isMatch = createNodeMatcher(parseRemotePath(text).nodeReference);
+  const cachedNode = account.nodes.store.getState().nodes.find(isMatch);
+  // The name rarely means another node by now, so the link opens while the hub is asked.
+  const earlyDial = cachedNode && deferRejection(account.connections.connect(cachedNode.id));
+  const remotePath = await resolveRemotePath(account, text);
+  const nodeId = remotePath.node.id;
+  await (nodeId === cachedNode?.id ? earlyDial : account.connections.connect(nodeId));
+  return remotePath;
 }
 
 export function createMissingPathError(remotePath: RemotePath): TuckloftError {

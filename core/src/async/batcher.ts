@@ -51,7 +51,8 @@ export function createBatcher<Item, Result>(
     new Promise((resolve, reject) => {
       const group = groups.get(groupKey) ?? { pendingCalls: [], runningCount: 0 };
       groups.set(groupKey, group);
-      group.pendingCalls.push({ item, resolve, reject });
+      const pendingCount = group.pendingCalls.push({ item, resolve, reject });
+      if (pendingCount !== 1 && pendingCount !== maxBatchSize) return;
       // Deferred, so that calls made in one synchronous loop share the first batch.
       void Promise.resolve().then(() => startBatches(groupKey));
     });

@@ -82,5 +82,9 @@ export async function downloadFile(download: Download): Promise<string> {
     await sink.discard();
     throw new TuckloftError('hash_mismatch');
   }
+  return commitSink(sink, file);
+}
+
+export function commitSink(sink: FileSink, file: DownloadedFile): Promise<string> {
   return sink.commit({ modifiedAtMs: Date.parse(file.modifiedAt), mimeType: file.mimeType });
 }

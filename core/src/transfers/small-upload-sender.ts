@@ -1,8 +1,6 @@
 import { concat } from 'uint8arrays/concat';
-import { createBatcher } from '../async/batcher';
-import { createCancelledError, subscribeToAbort } from '../async/cancellation';
+import { createAbortableBatcher } from '../async/abortable-batcher';
 import { splitIntoBatches } from '../async/split-into-batches';
-import { toErrorBody } from '../contract/errors';
 import {
   MAX_SMALL_UPLOAD_COUNT,
   uploadOutcomeSchema,
@@ -53,36 +51,14 @@ async function sendRequest(
   return outcomes;
 }
 
-/** The request is cancelled once every upload in it is. */
-function sendBatch(connection: NodeConnection, uploads: SmallUpload[]): Promise<UploadOutcome[]> {
-  const controller = new AbortController();
-  const subscriptions = uploads.map(({ options }) =>
-    subscribeToAbort(options.signal, () => {
-      if (uploads.every(isAborted)) controller.abort();
-    }),
-  );
-  return sendRequest(connection, uploads, controller.signal).finally(() => {
-    for (const unsubscribe of subscriptions) unsubscribe();
-  });
-}
-
 /** Returns a function that sends one small file. Concurrent calls for a space share a request. */
 export function createSmallUploadSender(
   getConnection: (spaceId: string) => NodeConnection,
 ): (spaceId: string, upload: SmallUpload) => Promise<UploadOutcome> {
-  return createBatcher<SmallUpload, UploadOutcome>(
+  const sendUpload = createAbortableBatcher(
     MAX_SMALL_UPLOAD_COUNT,
-    async (spaceId, uploads) => {
-      const sentUploads = uploads.filter((upload) => !isAborted(upload));
-      const outcomes =
-        sentUploads.length > 0 ? await sendBatch(getConnection(spaceId), sentUploads) : [];
-      return uploads.map(
-        (upload) =>
-          outcomes[sentUploads.indexOf(upload)] ?? {
-            state: 'failed',
-            error: toErrorBody(createCancelledError()),
-          },
-      );
-    },
+    (spaceId, uploads: SmallUpload[], signal) =>
+      sendRequest(getConnection(spaceId), uploads, signal),
   );
+  return (spaceId, upload) => sendUpload(spaceId, upload, upload.options.signal);
 }

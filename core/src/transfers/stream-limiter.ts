@@ -1,10 +1,7 @@
 import { Semaphore } from 'async-mutex';
-import pLimit from 'p-limit';
 import { createCancelledError, subscribeToAbort, throwIfAborted } from '../async/cancellation';
 import { SMALL_FILE_BYTES } from '../rules/limits';
 
-/** Concurrent small files share their round trips and flushes. */
-const MAX_SMALL_STREAMS = 256;
 const MEBIBYTE = 1024 * 1024;
 
 /** A limit in bytes. A file counts with its size, within what one stream can hold in memory. */
@@ -14,6 +11,12 @@ interface ByteLimit {
   maxFileBytes: number;
 }
 
+/** Concurrent small files share their round trips and flushes. */
+const SMALL_FILE_LIMIT: ByteLimit = {
+  totalBytes: 32 * MEBIBYTE,
+  minFileBytes: MEBIBYTE / 16,
+  maxFileBytes: SMALL_FILE_BYTES,
+};
 /** Larger files are bound by bandwidth. */
 const BODY_LIMIT: ByteLimit = {
   totalBytes: 24 * MEBIBYTE,
@@ -50,12 +53,15 @@ export type StreamLimiter = <Result>(
 
 /** Bounds the file bodies in flight. Small files never wait behind large ones. */
 export function createStreamLimiter(): StreamLimiter {
-  const limitSmallStreams = pLimit(MAX_SMALL_STREAMS);
+  const acquireSmallFileSlot = createByteLimiter(SMALL_FILE_LIMIT);
   const acquireStreamSlot = createByteLimiter(STREAM_LIMIT);
   const acquireBodySlot = createByteLimiter(BODY_LIMIT);
 
   async function runInSlot<Result>(sizeBytes: number, task: StreamTask<Result>): Promise<Result> {
-    if (sizeBytes <= SMALL_FILE_BYTES) return limitSmallStreams(task, () => {});
+    if (sizeBytes <= SMALL_FILE_BYTES) {
+      const releaseSlot = await acquireSmallFileSlot(sizeBytes);
+      return task(() => {}).finally(releaseSlot);
+    }
     const releaseStreamSlot = await acquireStreamSlot(sizeBytes);
     const releaseBodySlot = await acquireBodySlot(sizeBytes);
     return task(releaseBodySlot).finally(releaseBodySlot).finally(releaseStreamSlot);

@@ -1,6 +1,7 @@
 import { fromString } from 'uint8arrays';
 import { v4 as formatUuid } from 'uuid';
 import { createBatcher } from '../async/batcher';
+import { createBurstLimiter } from '../async/burst-limiter';
 import { fromErrorBody, hasErrorCode, TuckloftError } from '../contract/errors';
 import type { FileEntry } from '../contract/models/file-entry';
 import {
@@ -16,7 +17,7 @@ import { MAX_BATCH_SIZE, SMALL_FILE_BYTES } from '../rules/limits';
 import { normalizePath } from '../rules/paths';
 import { hashBytes } from '../streams/byte-stream';
 import { decodeJsonLines } from '../streams/json-lines';
-import { rejectOnAbort, throwIfAborted } from '../async/cancellation';
+import { rejectOnAbort } from '../async/cancellation';
 import { createSmallUploadSender } from './small-upload-sender';
 import { createStreamLimiter } from './stream-limiter';
 import type { Upload, Uploader, UploadOptions, UploadResult } from './upload';
@@ -29,6 +30,8 @@ import {
 
 /** Keeps a batch of the longest possible paths below `MAX_REQUEST_BYTES`. */
 const ADMISSION_BATCH_SIZE = 128;
+/** Each holds an open file. */
+const MAX_SMALL_READS = 128;
 const MIME_TYPE_PATTERN = /^[\w.+-]{1,127}\/[\w.+-]{1,127}/;
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 
@@ -49,26 +52,31 @@ interface UploadAttempt {
 
 /** Validates each field here, because one invalid request would fail its whole admission batch. */
 async function buildRequest(
-  { spaceId, source, resumeKey, ...fields }: Upload,
+  upload: Upload,
   { sizeBytes, modifiedAtMs }: LocalFileStat,
   createHasher: CreateHasher,
 ): Promise<UploadRequestInput> {
-  const path = normalizePath(fields.path);
-  const identity = JSON.stringify([resumeKey, spaceId, path, fields.base, sizeBytes, modifiedAtMs]);
+  const { spaceId, resumeKey, base, contentHash, dedupeScope, gallery } = upload;
+  const path = normalizePath(upload.path);
+  const identity = JSON.stringify([resumeKey, spaceId, path, base, sizeBytes, modifiedAtMs]);
   const digest = await hashBytes(fromString(identity), createHasher);
   return {
-    ...fields,
     uploadId: formatUuid({ random: fromString(digest.slice(0, 32), 'base16') }),
     path,
     sizeBytes,
     modifiedAt: new Date(Math.min(Math.max(modifiedAtMs, 0), MAX_TIMESTAMP_MS)).toISOString(),
-    mimeType: fields.mimeType?.match(MIME_TYPE_PATTERN)?.[0],
+    mimeType: upload.mimeType?.match(MIME_TYPE_PATTERN)?.[0],
+    contentHash,
+    dedupeScope,
+    base,
+    gallery,
   };
 }
 
 export function createUploader(parts: UploaderParts): Uploader {
   const { getConnection, permit, createHasher, logger } = parts;
   const limitStreams = createStreamLimiter();
+  const limitSmallReads = createBurstLimiter(MAX_SMALL_READS);
   const sendSmallUpload = createSmallUploadSender(getConnection);
 
   const admitUpload = createBatcher<UploadRequestInput, UploadAdmission>(
@@ -93,11 +101,10 @@ export function createUploader(parts: UploaderParts): Uploader {
 
   async function sendSmallContent(attempt: UploadAttempt): Promise<FileEntry> {
     const { spaceId, request, pinned, options } = attempt;
-    const content = await loadPinnedSource(pinned);
+    const content = await limitSmallReads(() => loadPinnedSource(pinned));
     const contentHash = (pinned.contentHash ??= await hashBytes(content, createHasher));
     const upload = { uploadId: request.uploadId, content, contentHash, options };
     const result = await sendSmallUpload(spaceId, upload);
-    throwIfAborted(options.signal);
     if (result.state === 'failed') throw fromErrorBody(result.error);
     options.onProgress?.(request.sizeBytes);
     return result.file;

@@ -1,5 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { createBatcher } from '@tuckloft/core/async/batcher';
+import { createBurstLimiter } from '@tuckloft/core/async/burst-limiter';
 import { runConcurrently } from '@tuckloft/core/async/run-concurrently';
 import { createStreamLimiter } from '@tuckloft/core/transfers/stream-limiter';
 import { describe, expect, it } from 'vitest';
@@ -53,6 +54,24 @@ describe('createStreamLimiter', () => {
     controller.abort();
 
     await expect(task).rejects.toMatchObject({ code: 'connection_lost' });
+  });
+});
+
+describe('createBurstLimiter', () => {
+  it('starts waiting tasks together once half of the running ones have ended or failed', async () => {
+    const limitTasks = createBurstLimiter(4);
+    const failTasks: (() => void)[] = [];
+    const runTask = () => new Promise((_resolve, reject) => failTasks.push(reject));
+    void Promise.allSettled(Array.from({ length: 10 }, () => limitTasks(runTask)));
+    const startedCounts = [failTasks.length];
+
+    for (let index = 0; index < 4; index++) {
+      failTasks[index]?.();
+      await yieldToEventLoop();
+      startedCounts.push(failTasks.length);
+    }
+
+    expect(startedCounts).toEqual([4, 4, 6, 6, 8]);
   });
 });
 

@@ -1,14 +1,14 @@
 import { createStreamLimiter } from '@tuckloft/core/transfers/stream-limiter';
 import { expect, it } from 'vitest';
 
-/** Queues 500 tasks that never finish, and counts those that start. */
+/** Queues 1,000 tasks that never finish, and counts those that start. */
 async function countStartedTasks(
   sizeBytes: number,
   { endsBody }: { endsBody: boolean },
 ): Promise<number> {
   const limitStreams = createStreamLimiter();
   let startedCount = 0;
-  for (let index = 0; index < 500; index++) {
+  for (let index = 0; index < 1000; index++) {
     void limitStreams(sizeBytes, undefined, (onBodyEnd) => {
       startedCount += 1;
       if (endsBody) onBodyEnd();
@@ -20,6 +20,8 @@ async function countStartedTasks(
 }
 
 it.each([
+  { sizeBytes: 16_000, expectedCount: 512 },
+  { sizeBytes: 128 * 1024, expectedCount: 256 },
   { sizeBytes: 200_000, expectedCount: 48 },
   { sizeBytes: 3_000_000, expectedCount: 8 },
   { sizeBytes: 5_000_000_000, expectedCount: 8 },

@@ -82,6 +82,10 @@ export const NODE_ACCESS_ROWS: AccessRows<NodeRoutes> = {
     check: 'stat',
   })),
   'GET /files/:id/content': defineSpaceCases(readers, buildFileInput),
+  'POST /spaces/:id/contents': defineSpaceCases(readers, ({ spaceId, photo }) => ({
+    id: spaceId,
+    files: [photo],
+  })),
   'GET /files/:id/hash': defineSpaceCases(readers, buildFileInput),
   'POST /operations': [
     ...Object.entries(OPERATION_BUILDERS).flatMap(([type, buildOperation]) =>

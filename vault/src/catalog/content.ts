@@ -16,19 +16,25 @@ export function createMissingContentError(): TuckloftError {
   return new TuckloftError('not_found', 'The file is no longer on the storage device');
 }
 
+export interface LocatedFile {
+  file: StoredFile;
+  diskPath: string;
+}
+
 /** Returns `file` as it is on the disk now, after taking in any outside edit. */
 export async function refreshFile(
   services: StorageServices,
   file: StoredFile,
-): Promise<StoredFile> {
+): Promise<LocatedFile> {
   const { disk, index, writer } = services;
-  if (matchesDisk(file, await disk.stat(await index.getDiskPath(file)))) return file;
+  const diskPath = await index.getDiskPath(file);
+  if (matchesDisk(file, await disk.stat(diskPath))) return { file, diskPath };
   const refreshedFile = await writer.runTransaction(async (transaction) => {
     const indexedFile = await index.findFile(file.id);
     return indexedFile && planRefresh(transaction, indexedFile);
   });
   if (!refreshedFile) throw createMissingContentError();
-  return refreshedFile;
+  return { file: refreshedFile, diskPath: await index.getDiskPath(refreshedFile) };
 }
 
 /**
@@ -72,9 +78,9 @@ export async function* readLiveContent(
   file: StoredFile,
   range?: ByteRange,
 ): ByteStream {
-  const currentFile = await refreshFile(services, file);
+  const { file: currentFile, diskPath } = await refreshFile(services, file);
   if (currentFile.contentHash !== file.contentHash) throw new TuckloftError('source_changed');
-  yield* readVerifiedContent(services, currentFile, await services.index.getDiskPath(file), range);
+  yield* readVerifiedContent(services, currentFile, diskPath, range);
 }
 
 async function requireHash(

@@ -2,7 +2,7 @@ import type { NodeMethods } from '@tuckloft/core/contract/control/node-methods';
 import type { MethodHandlers } from '@tuckloft/core/control-channel/control-channel';
 import type { SessionHandlers } from '@tuckloft/core/link/link-server';
 import type { Catalog } from '../catalog/catalog';
-import { getFileHash } from '../catalog/catalog-handlers';
+import { getFileHash } from '../catalog/content-handlers';
 import { toFileEntry } from '../catalog/stored-file';
 import type { StorageServices } from '../storage-services';
 import type { HubSession } from './hub-session';

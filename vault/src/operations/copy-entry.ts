@@ -20,7 +20,7 @@ async function stageFileCopy(
   indexedFile: StoredFile,
   path: string,
 ): Promise<StoredFile> {
-  const file = await refreshFile(services, indexedFile);
+  const { file } = await refreshFile(services, indexedFile);
   const { sizeBytes, modifiedAt } = file;
   const copy = await stageContent(
     services,

@@ -7,7 +7,7 @@ import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
 import { copyFiles, type CopyTask } from '../copy-files';
 import { createFileSource, hashLocalFile } from '../local/file-source';
 import { walkSource, type SourceEntry } from '../local/walk-source';
-import { parseRemotePath, resolveRemotePath } from '../remote-path';
+import { connectToRemotePath, parseRemotePath } from '../remote-path';
 import { toTerminalText } from '../terminal-text';
 import { withAccount } from '../with-account';
 
@@ -92,9 +92,7 @@ export async function runPut(
   }
 
   await withAccount(async (account) => {
-    const { node, space } = await resolveRemotePath(account, destination);
-    // An offline node fails here at once, rather than after every retry.
-    await account.connections.connect(node.id);
+    const { space } = await connectToRemotePath(account, destination);
     const context = { account, spaceId: space.id, replacesFiles: options.replace ?? false };
     const countTotalBytes = async () =>
       sumSizeBytes(entries.filter((entry) => entry.kind === 'file'));

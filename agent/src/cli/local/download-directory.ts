@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { lstatSync, renameSync, utimesSync } from 'node:fs';
 import { lstat, mkdir, rm } from 'node:fs/promises';
-import { basename, dirname, join, resolve } from 'node:path';
+import { dirname, resolve, sep } from 'node:path';
 import { createBatcher } from '@tuckloft/core/async/batcher';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSink, LocalFiles } from '@tuckloft/core/ports/local-files';
@@ -18,17 +18,39 @@ import { flushDirectory } from '../../disk/flush-directory';
 import { hasSystemCode, ignoreMissingPath } from '../../disk/system-errors';
 import { writeContent } from './write-content';
 
-const NAME_RULES = process.platform === 'win32' ? 'windows' : 'posix';
+/** Where one file goes. It gets the first numbered form of its name that nothing uses. */
+export interface DownloadTarget {
+  /** Number 1 gives the name as it is. */
+  getNumberedPath(number: number): string;
+  openSink(transferId: string): FileSink;
+}
 
 /** `LocalFiles` on a computer: URIs are absolute paths, and no download leaves one directory. */
 export interface DownloadDirectory extends LocalFiles {
   /** Creates a subdirectory with its ancestors, and resolves to its absolute path. */
   createDirectory(relativePath: string): Promise<string>;
-  /** Creates the parent directories, and resolves to the path that the file gets if that is free. */
-  prepareFilePath(relativePath: string): Promise<string>;
+  /** Creates the parent directories. */
+  prepareFile(relativePath: string): Promise<DownloadTarget>;
 }
 
-const toLocalName = (name: string) => toDiskName(name, hash('sha256', name), NAME_RULES);
+function toLocalName(name: string): string {
+  return process.platform === 'win32' ? toDiskName(name, hash('sha256', name), 'windows') : name;
+}
+
+/** Unlike `join`, it does not parse `directory` again for each file. */
+function toChildPath(directory: string, name: string): string {
+  return directory.endsWith(sep) ? directory + name : directory + sep + name;
+}
+
+/** Synchronous, so that no other download takes the name between the check and the rename. */
+function renameToFreePath(partialPath: string, target: DownloadTarget): string {
+  for (let number = 1; ; number++) {
+    const path = target.getNumberedPath(number);
+    if (lstatSync(path, { throwIfNoEntry: false })) continue;
+    renameSync(partialPath, path);
+    return path;
+  }
+}
 
 export function createDownloadDirectory(rootDirectory: string): DownloadDirectory {
   const directories = new Map<string, Promise<string>>();
@@ -46,7 +68,7 @@ export function createDownloadDirectory(rootDirectory: string): DownloadDirector
 
   async function createSubdirectory(path: string): Promise<string> {
     const parentDirectory = await ensureDirectory(getParentPath(path));
-    const directory = join(parentDirectory, toLocalName(getBaseName(path)));
+    const directory = toChildPath(parentDirectory, toLocalName(getBaseName(path)));
     try {
       await mkdir(directory);
     } catch (error) {
@@ -66,32 +88,26 @@ export function createDownloadDirectory(rootDirectory: string): DownloadDirector
     return directory;
   }
 
-  async function prepareFilePath(relativePath: string): Promise<string> {
+  async function prepareFile(relativePath: string): Promise<DownloadTarget> {
     const path = normalizePath(`/${relativePath}`);
-    return join(await ensureDirectory(getParentPath(path)), toLocalName(getBaseName(path)));
+    const directory = await ensureDirectory(getParentPath(path));
+    const name = toLocalName(getBaseName(path));
+    const target: DownloadTarget = {
+      getNumberedPath: (number) => toChildPath(directory, getNumberedName(name, number)),
+      openSink: (transferId) => openSink(transferId, directory, target),
+    };
+    return target;
   }
 
-  /** Renames to the first numbered form of `preferredPath` that nothing uses. */
-  async function renameToFreePath(partialPath: string, preferredPath: string): Promise<string> {
-    for (let number = 1; ; number++) {
-      const path = join(dirname(preferredPath), getNumberedName(basename(preferredPath), number));
-      // Synchronous, so that no other download takes the name between the check and the rename.
-      if (lstatSync(path, { throwIfNoEntry: false })) continue;
-      renameSync(partialPath, path);
-      return flushParentDirectory(dirname(path), path);
-    }
-  }
-
-  async function openSink(transferId: string, relativePath: string): Promise<FileSink> {
-    const preferredPath = await prepareFilePath(relativePath);
-    const partialPath = join(dirname(preferredPath), `.tuckloft-${transferId}.part`);
+  function openSink(transferId: string, directory: string, target: DownloadTarget): FileSink {
+    const partialPath = toChildPath(directory, `.tuckloft-${transferId}.part`);
     return {
       getSize: async () => (await ignoreMissingPath(lstat(partialPath)))?.size ?? 0,
       read: () => readLocalFile(partialPath),
       write: (offset, content) => writeContent(partialPath, offset, content),
       async commit({ modifiedAtMs }) {
         utimesSync(partialPath, new Date(), new Date(modifiedAtMs));
-        return renameToFreePath(partialPath, preferredPath);
+        return flushParentDirectory(directory, renameToFreePath(partialPath, target));
       },
       discard: () => rm(partialPath, { force: true }),
     };
@@ -99,8 +115,9 @@ export function createDownloadDirectory(rootDirectory: string): DownloadDirector
 
   return {
     createDirectory: async (relativePath) => ensureDirectory(normalizePath(`/${relativePath}`)),
-    prepareFilePath,
-    openSink,
+    prepareFile,
+    openSink: async (transferId, relativePath) =>
+      (await prepareFile(relativePath)).openSink(transferId),
     openSource: async (path) => createFileSource(path),
     // A path holds no resource.
     releaseSource: async () => {},

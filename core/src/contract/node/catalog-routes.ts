@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { MAX_BATCH_SIZE } from '../../rules/limits';
+import { MAX_BATCH_SIZE, SMALL_FILE_BYTES } from '../../rules/limits';
 import { idInput, type EndpointTable } from '../endpoint';
+import { fileFailureSchema } from '../errors';
 import { byteCountSchema, contentHashSchema, pathSchema } from '../models/fields';
 import { fileEntrySchema, fileResultSchema } from '../models/file-entry';
 import { fileOperationSchema } from '../models/file-operation';
@@ -13,6 +14,15 @@ const hashLookupSchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('missing') }),
 ]);
 export type HashLookup = z.infer<typeof hashLookupSchema>;
+
+/** Largest file count of one `POST /spaces/:id/contents`. */
+export const MAX_SMALL_DOWNLOAD_COUNT = 32;
+
+const contentOutcomeSchema = z.discriminatedUnion('state', [
+  z.object({ state: z.literal('sent'), sizeBytes: byteCountSchema.max(SMALL_FILE_BYTES) }),
+  fileFailureSchema,
+]);
+export type ContentOutcome = z.infer<typeof contentOutcomeSchema>;
 
 export const catalogRoutes = {
   'GET /spaces/:id/files': { input: fileQuerySchema.extend(idInput.shape), output: filePageSchema },
@@ -38,6 +48,19 @@ export const catalogRoutes = {
       version: z.int().positive().optional(),
     }),
     output: fileResultSchema,
+  },
+  /**
+   * Reads whole small files. Results are in request order, and the response body is the content of
+   * those that are `sent`, one after another.
+   */
+  'POST /spaces/:id/contents': {
+    input: idInput.extend({
+      files: z
+        .array(fileEntrySchema.pick({ id: true, version: true }))
+        .min(1)
+        .max(MAX_SMALL_DOWNLOAD_COUNT),
+    }),
+    output: z.object({ results: z.array(contentOutcomeSchema).max(MAX_SMALL_DOWNLOAD_COUNT) }),
   },
   /** Hashes the bytes that are on the disk now. */
   'GET /files/:id/hash': { input: idInput, output: z.object({ contentHash: contentHashSchema }) },

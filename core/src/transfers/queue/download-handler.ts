@@ -1,8 +1,7 @@
 import type { NodeConnection } from '../../link/node-connection';
 import type { CreateHasher } from '../../ports/hashing';
 import type { LocalFiles } from '../../ports/local-files';
-import { downloadFile } from '../download-file';
-import { createStreamLimiter } from '../stream-limiter';
+import { createDownloader } from '../downloader';
 import type { DownloadJob, JobAttempt, JobHandler } from './transfer-job';
 
 export function createDownloadHandler(parts: {
@@ -11,17 +10,18 @@ export function createDownloadHandler(parts: {
   createHasher: CreateHasher;
 }): JobHandler<DownloadJob> {
   const { getSpaceConnection, localFiles, createHasher } = parts;
-  const limitStreams = createStreamLimiter();
+  const downloader = createDownloader({ getConnection: getSpaceConnection, createHasher });
 
   async function receiveFile(attempt: JobAttempt<DownloadJob>) {
     const { transfer, job, signal, updateTransfer } = attempt;
     let doneBytes = 0;
-    attempt.updateJob({ ...job, hasSink: true });
-    const localUri = await downloadFile({
-      connection: getSpaceConnection(transfer.spaceId),
+    const localUri = await downloader.downloadFile({
+      spaceId: transfer.spaceId,
       file: job.file,
-      sink: await localFiles.openSink(transfer.id, job.relativePath),
-      createHasher,
+      openSink() {
+        attempt.updateJob({ ...job, hasSink: true });
+        return localFiles.openSink(transfer.id, job.relativePath);
+      },
       signal,
       onStarted(mode, offset) {
         doneBytes = offset;
@@ -38,8 +38,7 @@ export function createDownloadHandler(parts: {
   }
 
   return {
-    runJob: (attempt) =>
-      limitStreams(attempt.job.file.sizeBytes, attempt.signal, () => receiveFile(attempt)),
+    runJob: receiveFile,
     async releaseJob({ transfer, job }) {
       if (transfer.state !== 'cancelled' || !job.hasSink) return;
       const sink = await localFiles.openSink(transfer.id, job.relativePath);

@@ -1,0 +1,60 @@
+import { createAbortableBatcher } from '../async/abortable-batcher';
+import { fromErrorBody, hasErrorCode } from '../contract/errors';
+import { MAX_SMALL_DOWNLOAD_COUNT, type ContentOutcome } from '../contract/node/catalog-routes';
+import type { LinkMode, NodeConnection } from '../link/node-connection';
+import { splitBySize } from '../streams/split-by-size';
+import type { DownloadedFile } from './download-file';
+
+export interface SmallContent {
+  content: Uint8Array;
+  mode: LinkMode;
+}
+
+/** Resolves to null when the node is too old to send files together. */
+export type SmallDownloadFetcher = (
+  spaceId: string,
+  file: DownloadedFile,
+  signal?: AbortSignal,
+) => Promise<SmallContent | null>;
+
+async function fetchBatch(
+  connection: NodeConnection,
+  spaceId: string,
+  files: DownloadedFile[],
+  signal: AbortSignal,
+) {
+  const { output, body, mode } = await connection.openStream(
+    'POST /spaces/:id/contents',
+    { id: spaceId, files: files.map(({ id, version }) => ({ id, version })) },
+    { signal },
+  );
+  const parts = output.results.map((outcome) => ({
+    outcome,
+    sizeBytes: outcome.state === 'sent' ? outcome.sizeBytes : 0,
+  }));
+  const results: (SmallContent & { outcome: ContentOutcome })[] = [];
+  for await (const [{ outcome }, content] of splitBySize(body, parts))
+    results.push({ outcome, content, mode });
+  return results;
+}
+
+/** Fetches files of at most `SMALL_FILE_BYTES` into memory. Concurrent calls for a space share a request. */
+export function createSmallDownloadFetcher(
+  getConnection: (spaceId: string) => NodeConnection,
+): SmallDownloadFetcher {
+  const fetchFile = createAbortableBatcher(
+    MAX_SMALL_DOWNLOAD_COUNT,
+    (spaceId, files: DownloadedFile[], signal) =>
+      fetchBatch(getConnection(spaceId), spaceId, files, signal),
+  );
+  return async (spaceId, file, signal) => {
+    try {
+      const result = await fetchFile(spaceId, file, signal);
+      if (result.outcome.state === 'failed') throw fromErrorBody(result.outcome.error);
+      return result;
+    } catch (error) {
+      if (hasErrorCode(error, 'unsupported')) return null;
+      throw error;
+    }
+  };
+}
