@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { createMemoryDisk } from '@tuckloft/dev/stand-ins/memory-disk';
 import { createMemoryDirectory } from '@tuckloft/dev/stand-ins/memory-tree';
+import { ROW_PAGE_SIZE } from '@tuckloft/vault/catalog/query-pages';
 import { removeTree, withOpenFile } from '@tuckloft/vault/disk/disk-files';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
@@ -41,6 +42,17 @@ describe('watching a real disk', () => {
 
     await expect.poll(shared.listPaths).toEqual(['/New']);
   });
+});
+
+it('finds deletions at the edges of each page of a large folder', async () => {
+  const { shared, disk, scanDisk } = await startTestFileStore(cleanup);
+  const paths = Array.from({ length: ROW_PAGE_SIZE + 3 }, (_, index) => `/${1000 + index}`);
+  await Promise.all(paths.map((path) => shared.uploadFile(path, path)));
+
+  for (const path of paths.splice(ROW_PAGE_SIZE - 1, 2)) await disk.remove(`/Shared${path}`);
+  await scanDisk();
+
+  expect(await shared.listPaths()).toEqual(paths);
 });
 
 describe('a file that another program has not flushed', () => {

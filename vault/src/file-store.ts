@@ -19,7 +19,7 @@ export function createFileStore(
   const catalog = createCatalog(services);
   const uploads = createUploadFeature(services, getPermits);
   const history = createHistoryFeature(services);
-  const scanner = createScanner(services);
+  const scanner = createScanner(services, uploads.isActive);
   return {
     services,
     catalog,

@@ -4,7 +4,7 @@ import { join, resolve, sep } from 'node:path';
 import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import { foldCase, getParentPath, ROOT_PATH } from '@tuckloft/core/rules/paths';
-import type { Disk, DiskEntry } from '@tuckloft/vault/disk/disk';
+import type { Disk, DiskEntry, DiskStat } from '@tuckloft/vault/disk/disk';
 import { SHARED_DIRECTORY } from '@tuckloft/vault/storage/layout';
 import { flushDirectory } from './flush-directory';
 import { ignoreMissingPath } from './system-errors';
@@ -19,13 +19,18 @@ const MAX_BLOCKING_MS = 10;
 /** Virus scanners and search indexers briefly lock a new file. */
 const BUSY_RETRY_DELAYS_MS = [20, 100, 500];
 
+/** A literal takes less memory than a spread, which counts in a directory of 50,000 files. */
+function toDiskEntry(name: string, { kind, sizeBytes, modifiedAtMs, inode }: DiskStat): DiskEntry {
+  return { name, kind, sizeBytes, modifiedAtMs, inode };
+}
+
 async function listDirectory(systemPath: string): Promise<DiskEntry[]> {
   refuseLink(systemPath);
   const entries: DiskEntry[] = [];
   let yieldAtMs = performance.now() + MAX_BLOCKING_MS;
   for (const name of await readdir(systemPath)) {
     const stat = statPath(systemPath + sep + name);
-    if (stat) entries.push({ name, ...stat });
+    if (stat) entries.push(toDiskEntry(name, stat));
     if (performance.now() < yieldAtMs) continue;
     await yieldToEventLoop();
     yieldAtMs = performance.now() + MAX_BLOCKING_MS;

@@ -1,5 +1,7 @@
 import { hasErrorCode } from '@tuckloft/core/contract/errors';
+import type { SqlDatabase, SqlValue } from '@tuckloft/core/ports/sql-database';
 import { foldCase, ROOT_PATH } from '@tuckloft/core/rules/paths';
+import { ROW_PAGE_SIZE } from '../catalog/query-pages';
 import type { Folder } from '../catalog/transaction';
 import type { DiskEntry } from '../disk/disk';
 import type { StorageServices } from '../storage-services';
@@ -29,11 +31,16 @@ export interface FolderDiff {
 
 interface ChildRow {
   id: string;
+  sortKey: string;
   diskName: string;
   isFolder: number;
   sizeBytes: number;
   diskModifiedAtMs: number;
 }
+
+const CHILD_PAGE_SQL = `SELECT id, sortKey, diskName, isFolder, sizeBytes, diskModifiedAtMs FROM files
+  WHERE spaceId = ? AND parentId IS ? AND (isFolder, sortKey, id) > (?, ?, ?)
+  ORDER BY isFolder, sortKey, id LIMIT ${ROW_PAGE_SIZE}`;
 
 export function getFolderKey({ spaceId, id }: FolderReference): string {
   return id ?? spaceId;
@@ -54,6 +61,20 @@ function isSameKind(child: ChildRow, entry: DiskEntry): boolean {
   return entry.kind === (child.isFolder ? 'directory' : 'file');
 }
 
+/** Page by page, because the heap grows to several times whatever a scan holds at once. */
+async function* queryChildPages(
+  database: SqlDatabase,
+  { spaceId, id }: FolderReference,
+): AsyncGenerator<ChildRow[]> {
+  for (let position: SqlValue[] = [-1, '', '']; ;) {
+    const rows = await database.queryRows<ChildRow>(CHILD_PAGE_SQL, [spaceId, id, ...position]);
+    yield rows;
+    const lastRow = rows[ROW_PAGE_SIZE - 1];
+    if (!lastRow) return;
+    position = [lastRow.isFolder, lastRow.sortKey, lastRow.id];
+  }
+}
+
 /** Compares one directory with the index. Returns null when it is gone, which its parent's diff shows. */
 export async function diffFolder(
   { disk, database, logger }: StorageServices,
@@ -69,31 +90,31 @@ export async function diffFolder(
       'directory not listed',
     );
   }
-  const children = await database.queryRows<ChildRow>(
-    'SELECT id, diskName, isFolder, sizeBytes, diskModifiedAtMs FROM files WHERE spaceId = ? AND parentId IS ?',
-    [folder.spaceId, folder.id],
-  );
-  return { folder, isReadable: entries !== null, ...compareEntries(children, entries ?? []) };
+  const differences = await compareEntries(queryChildPages(database, folder), entries ?? []);
+  return { folder, isReadable: entries !== null, ...differences };
 }
 
-function compareEntries(
-  children: ChildRow[],
+async function compareEntries(
+  childPages: AsyncIterable<ChildRow[]>,
   entries: DiskEntry[],
-): Omit<FolderDiff, 'folder' | 'isReadable'> {
+): Promise<Omit<FolderDiff, 'folder' | 'isReadable'>> {
   const subfolderIds: string[] = [];
   const changedFiles: DiskChange[] = [];
-  const unmatchedChildren = new Map(children.map((child) => [child.diskName, child]));
-  const unmatchedEntries: DiskEntry[] = [];
-  for (const entry of entries) {
-    const child = unmatchedChildren.get(entry.name);
-    if (!child || !isSameKind(child, entry)) {
-      unmatchedEntries.push(entry);
-      continue;
-    }
-    unmatchedChildren.delete(entry.name);
-    if (child.isFolder) subfolderIds.push(child.id);
-    else if (child.sizeBytes !== entry.sizeBytes || child.diskModifiedAtMs !== entry.modifiedAtMs) {
-      changedFiles.push({ entry, fileId: child.id });
+  const unmatchedChildren = new Map<string, ChildRow>();
+  const unmatchedEntries = new Map<string, DiskEntry>();
+  for (const entry of entries) unmatchedEntries.set(entry.name, entry);
+  for await (const children of childPages) {
+    for (const child of children) {
+      const entry = unmatchedEntries.get(child.diskName);
+      if (!entry || !isSameKind(child, entry)) {
+        unmatchedChildren.set(child.diskName, child);
+        continue;
+      }
+      unmatchedEntries.delete(entry.name);
+      const isEdited =
+        child.sizeBytes !== entry.sizeBytes || child.diskModifiedAtMs !== entry.modifiedAtMs;
+      if (child.isFolder) subfolderIds.push(child.id);
+      else if (isEdited) changedFiles.push({ entry, fileId: child.id });
     }
   }
 
@@ -102,7 +123,7 @@ function compareEntries(
   const childrenByFoldedName = new Map(
     [...unmatchedChildren.values()].map((child) => [foldCase(child.diskName), child]),
   );
-  for (const entry of unmatchedEntries) {
+  for (const entry of unmatchedEntries.values()) {
     const child = childrenByFoldedName.get(foldCase(entry.name));
     if (child && isSameKind(child, entry) && unmatchedChildren.delete(child.diskName)) {
       equivalentNameEntries.push({ entry, fileId: child.id });

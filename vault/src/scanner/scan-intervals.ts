@@ -8,9 +8,14 @@ const FULL_SCAN_INTERVAL_MS = HOUR_MS;
 export const MIN_UNWATCHED_INTERVAL_MS = 30_000;
 
 /** The node's own writes raise events too, so a large busy folder is listed less often. */
-export function getPartialScanDelayMs(walkDurationMs: number, msSinceCommit: number): number {
+export function getPartialScanDelayMs(
+  walkDurationMs: number,
+  msSinceCommit: number,
+  isUploading: boolean,
+): number {
+  const minDelayMs = isUploading ? MAX_SCAN_DELAY_MS : MIN_SCAN_DELAY_MS;
   const maxDelayMs = msSinceCommit < BUSY_INTERVAL_MS ? MAX_BUSY_SCAN_DELAY_MS : MAX_SCAN_DELAY_MS;
-  return Math.min(maxDelayMs, Math.max(MIN_SCAN_DELAY_MS, walkDurationMs * 20));
+  return Math.min(maxDelayMs, Math.max(minDelayMs, walkDurationMs * 20));
 }
 
 export function getFullScanIntervalMs(

@@ -35,7 +35,7 @@ export interface Scanner extends StorageFeature<'POST /storage/missing-files'> {
 }
 
 /** Keeps the index consistent with the changes that other programs make on disk. */
-export function createScanner(services: StorageServices): Scanner {
+export function createScanner(services: StorageServices, isUploading: () => boolean): Scanner {
   const { storage, access, outbox, gate, clock } = services;
   const store = createStore<ScannerState>(() => ({
     indexing: null,
@@ -71,7 +71,8 @@ export function createScanner(services: StorageServices): Scanner {
 
   function queueFolder(folder: FolderReference, isRecursive = false): void {
     pendingTargets.addTarget(folder, isRecursive);
-    partialScan.schedule(getPartialScanDelayMs(walkDurationMs, clock.now() - lastCommitAtMs));
+    const msSinceCommit = clock.now() - lastCommitAtMs;
+    partialScan.schedule(getPartialScanDelayMs(walkDurationMs, msSinceCommit, isUploading()));
   }
 
   function handleCommit(changes: FileChange[]): void {
