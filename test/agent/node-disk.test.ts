@@ -49,6 +49,19 @@ describe('symbolic links', () => {
     });
   });
 
+  it('does not follow a link that replaced a directory which it has used', async () => {
+    const directory = await createTemporaryDirectory(cleanup);
+    await mkdir(join(directory, 'album/day'), { recursive: true });
+    await symlink('moved', join(directory, 'link'));
+    const disk = createNodeDisk(directory);
+    await disk.stat('/album/day/a');
+
+    await disk.rename('/album', '/moved');
+    await disk.rename('/link', '/album');
+
+    await expect(disk.stat('/album/day/a')).rejects.toMatchObject({ code: 'invalid_path' });
+  });
+
   it('accepts a storage directory that is itself a link', async () => {
     const directory = await createTemporaryDirectory(cleanup);
     await mkdir(join(directory, 'target'));

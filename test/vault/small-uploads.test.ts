@@ -30,6 +30,20 @@ it('stores each file of a batch, and answers in request order', async () => {
   );
 });
 
+it('publishes the entries of a batch once each, and a folder before its content', async () => {
+  const { shared, getInstance } = await startTestFileStore(cleanup);
+  const publishedPaths: string[] = [];
+  getInstance().catalog.subscribe((changes) =>
+    publishedPaths.push(...changes.map(({ payload }) => payload.file.path)),
+  );
+  const folders = Array.from({ length: MAX_SMALL_UPLOAD_COUNT }, (_, index) => `/${index}`);
+  const uploads = folders.map((folder) => admitSmallUpload(shared, `${folder}/a.txt`, 'hello'));
+
+  await sendSmallUploads(shared, await Promise.all(uploads));
+
+  expect(publishedPaths).toEqual(folders.flatMap((folder) => [folder, `${folder}/a.txt`]));
+});
+
 it('keeps a confirmed batch through a power cut', async () => {
   const crashDisk = createCrashDisk();
   const { shared } = await startTestFileStore(cleanup, crashDisk);

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { runConcurrently } from '@tuckloft/core/async/run-concurrently';
 import { hasErrorCode } from '@tuckloft/core/contract/errors';
 import { formatBytes } from '@tuckloft/core/format/format-bytes';
@@ -13,8 +14,9 @@ import { describeError } from '../disk/system-errors';
 import { startProgressBar } from './progress-bar';
 import { toTerminalText } from './terminal-text';
 
-/** Twice the app's window: a refill is one long turn of the event loop, but no screen waits here. */
+/** Half of these are refilled at a time, which keeps a whole window in flight. */
 const MAX_RUNNING_TASKS = 2 * UPLOAD_WINDOW_SIZE;
+const TASKS_PER_TURN = 64;
 
 export interface CopyOutcome {
   /** Absent for a directory, which the summary does not count. */
@@ -56,6 +58,15 @@ function isFatalError(error: unknown): boolean {
       'disk_missing',
     )
   );
+}
+
+/** The link sends between turns, so the node works on the first tasks while later ones start. */
+async function* spreadOverTurns(tasks: CopyJob['tasks']): AsyncGenerator<CopyTask> {
+  let taskCount = 0;
+  for await (const task of tasks) {
+    yield task;
+    if (++taskCount % TASKS_PER_TURN === 0) await yieldToEventLoop();
+  }
 }
 
 /** One line per distinct cause. */
@@ -105,7 +116,9 @@ export async function copyFiles({ tasks, countTotalBytes }: CopyJob, clock: Cloc
     setDoneBytes(sizeBytes);
   }
 
-  await runConcurrently(tasks, MAX_RUNNING_TASKS, runTask).finally(progressBar.stop);
+  await runConcurrently(spreadOverTurns(tasks), MAX_RUNNING_TASKS, runTask).finally(
+    progressBar.stop,
+  );
   for (const notice of notices) console.log(toTerminalText(notice));
   const skipped =
     counts.skipped > 0 ? `, skipped ${formatNumber(counts.skipped)} already there` : '';

@@ -187,11 +187,11 @@ export function createUploader(parts: UploaderParts): Uploader {
       const request = await buildRequest(upload, stat, createHasher);
       const pinned = { source, stat, contentHash, createHasher, signal: options.signal };
       try {
-        const result = await runAttempt({ spaceId, request, pinned, options });
-        if (pinned.contentHash && pinned.contentHash !== result.file.contentHash) {
+        const { file, isDuplicate } = await runAttempt({ spaceId, request, pinned, options });
+        if (pinned.contentHash && pinned.contentHash !== file.contentHash) {
           throw new TuckloftError('hash_mismatch');
         }
-        return { ...result, sourceStat: stat };
+        return { file, isDuplicate, sourceStat: stat };
       } catch (error) {
         // The next attempt gets a new id, so this one's staged bytes and quota are released.
         if (hasErrorCode(error, 'source_changed'))

@@ -99,7 +99,7 @@ export function createUploadReceiver(
     async *receiveBatch({ input, body, peerPublicKey, signal }) {
       const results: Promise<UploadProgress>[] = [];
       for await (const [{ uploadId, contentHash }, content] of splitBySize(body, input.uploads)) {
-        await rejectOnAbort(smallFileSlots.waitForUnlock(), signal);
+        if (smallFileSlots.isLocked()) await rejectOnAbort(smallFileSlots.waitForUnlock(), signal);
         const upload = registry.uploads.get(getUploadKey(peerPublicKey, uploadId));
         const file = { content, contentHash };
         results.push(smallFileSlots.runExclusive(() => receiveSmallFile(upload, file)));

@@ -37,22 +37,28 @@ function throwUnreadable(cause: unknown): never {
   throw new TuckloftError('file_unreadable', describeError(cause), { cause });
 }
 
+// Declared once: a generator function made for each file gives each its own hidden class.
+async function* readSource(path: string, offset: number, expectedBytes: number): ByteStream {
+  const blocks = readLocalFile(path, offset);
+  try {
+    yield* expectedBytes > DISK_BLOCK_BYTES ? readAhead(blocks) : blocks;
+  } catch (error) {
+    throwUnreadable(error);
+  }
+}
+
 export function createFileSource(path: string): FileSource {
+  let knownBytes = Infinity;
   return {
     async stat() {
       try {
         const { size, mtimeMs } = statSync(path);
+        knownBytes = size;
         return { sizeBytes: size, modifiedAtMs: Math.round(mtimeMs) };
       } catch (error) {
         throwUnreadable(error);
       }
     },
-    async *read(offset) {
-      try {
-        yield* readAhead(readLocalFile(path, offset));
-      } catch (error) {
-        throwUnreadable(error);
-      }
-    },
+    read: (offset) => readSource(path, offset, knownBytes),
   };
 }
