@@ -1,4 +1,4 @@
-import { createAbortableBatcher } from '../async/abortable-batcher';
+import { createStreamingBatcher } from '../async/streaming-batcher';
 import { fromErrorBody, hasErrorCode } from '../contract/errors';
 import { MAX_SMALL_DOWNLOAD_COUNT, type ContentOutcome } from '../contract/node/catalog-routes';
 import type { LinkMode, NodeConnection } from '../link/node-connection';
@@ -17,12 +17,12 @@ export type SmallDownloadFetcher = (
   signal?: AbortSignal,
 ) => Promise<SmallContent | null>;
 
-async function fetchBatch(
+async function* fetchBatch(
   connection: NodeConnection,
   spaceId: string,
   files: DownloadedFile[],
   signal: AbortSignal,
-) {
+): AsyncGenerator<SmallContent & { outcome: ContentOutcome }> {
   const { output, body, mode } = await connection.openStream(
     'POST /spaces/:id/contents',
     { id: spaceId, files: files.map(({ id, version }) => ({ id, version })) },
@@ -32,17 +32,15 @@ async function fetchBatch(
     outcome,
     sizeBytes: outcome.state === 'sent' ? outcome.sizeBytes : 0,
   }));
-  const results: (SmallContent & { outcome: ContentOutcome })[] = [];
   for await (const [{ outcome }, content] of splitBySize(body, parts))
-    results.push({ outcome, content, mode });
-  return results;
+    yield { outcome, content, mode };
 }
 
 /** Fetches files of at most `SMALL_FILE_BYTES` into memory. Concurrent calls for a space share a request. */
 export function createSmallDownloadFetcher(
   getConnection: (spaceId: string) => NodeConnection,
 ): SmallDownloadFetcher {
-  const fetchFile = createAbortableBatcher(
+  const fetchFile = createStreamingBatcher(
     MAX_SMALL_DOWNLOAD_COUNT,
     (spaceId, files: DownloadedFile[], signal) =>
       fetchBatch(getConnection(spaceId), spaceId, files, signal),

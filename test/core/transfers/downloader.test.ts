@@ -7,7 +7,7 @@ import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import type { NodeRouteName } from '@tuckloft/core/contract/node-routes';
 import type { NodeConnection } from '@tuckloft/core/link/node-connection';
 import { SMALL_FILE_BYTES } from '@tuckloft/core/rules/limits';
-import { collectBytes } from '@tuckloft/core/streams/byte-stream';
+import { collectBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { createDownloader } from '@tuckloft/core/transfers/downloader';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../../support/cleanup-stack';
@@ -20,7 +20,10 @@ const BATCH_ROUTE = 'POST /spaces/:id/contents';
 const cleanup = createCleanupStack();
 afterEach(cleanup.runAll);
 
-async function prepareDownloads(onRequest?: (name: NodeRouteName) => void) {
+async function prepareDownloads(
+  onRequest?: (name: NodeRouteName) => void,
+  alterBody = (body: ByteStream) => body,
+) {
   const store = await startTestFileStore(cleanup);
   const outputDirectory = await createTemporaryDirectory(cleanup);
   const localFiles = createDownloadDirectory(outputDirectory);
@@ -28,7 +31,8 @@ async function prepareDownloads(onRequest?: (name: NodeRouteName) => void) {
     ...store.shared.connection,
     async openStream(name, ...request) {
       onRequest?.(name);
-      return store.shared.connection.openStream(name, ...request);
+      const stream = await store.shared.connection.openStream(name, ...request);
+      return { ...stream, body: alterBody(stream.body) };
     },
   };
   const downloader = createDownloader({
@@ -101,6 +105,16 @@ it('saves the rest of a batch when one file is paused during the request', async
 
   expect(await Promise.all(results)).toEqual(['connection_lost', 'two']);
   expect(await listOutput()).toEqual(['kept']);
+});
+
+it('keeps the files of a batch that arrived before the link was lost', async () => {
+  const { shared, downloadTexts } = await prepareDownloads(undefined, async function* (body) {
+    yield (await collectBytes(body, Infinity)).subarray(0, 4);
+    throw new TuckloftError('connection_lost');
+  });
+  const files = [await shared.uploadFile('/a', 'one'), await shared.uploadFile('/b', 'two')];
+
+  expect(await downloadTexts(files)).toEqual(['one', 'connection_lost']);
 });
 
 it('fetches files one by one from a node without the batch route', async () => {

@@ -40,7 +40,7 @@ export async function receiveUpload(
   upload: Upload,
   { stageBody, reportProgress }: UploadAttempt,
 ): Promise<void> {
-  const { staged, admission } = upload;
+  const { admission } = upload;
   if (!admission || registry.uploads.get(upload.key) !== upload) throw createUnknownUploadError();
 
   async function onChunksFlushed(confirmedOffset: number): Promise<void> {
