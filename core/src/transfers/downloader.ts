@@ -5,7 +5,7 @@ import type { NodeConnection } from '../link/node-connection';
 import type { CreateHasher } from '../ports/hashing';
 import type { FileSink } from '../ports/local-files';
 import { SMALL_FILE_BYTES } from '../rules/limits';
-import { hashBytes, streamBytes } from '../streams/byte-stream';
+import { hashBytes, type ByteStream } from '../streams/byte-stream';
 import { commitSink, downloadFile, type Download } from './download-file';
 import { createSmallDownloadFetcher, type SmallContent } from './small-download-fetcher';
 import { createStreamLimiter } from './stream-limiter';
@@ -32,6 +32,11 @@ export interface DownloaderParts {
   createHasher: CreateHasher;
 }
 
+/** Like a link's body, it hands a sink's native writer no empty buffer. */
+async function* streamContent(content: Uint8Array): ByteStream {
+  if (content.byteLength > 0) yield content;
+}
+
 export function createDownloader({ getConnection, createHasher }: DownloaderParts): Downloader {
   const limitStreams = createStreamLimiter();
   const limitSmallWrites = createBurstLimiter(MAX_SMALL_WRITES);
@@ -45,7 +50,7 @@ export function createDownloader({ getConnection, createHasher }: DownloaderPart
     const sink = await limitSmallWrites(async () => {
       throwIfAborted(signal);
       const openedSink = await request.openSink();
-      await openedSink.write(0, streamBytes(content));
+      await openedSink.write(0, streamContent(content));
       return openedSink;
     });
     request.onProgress?.(file.sizeBytes);
