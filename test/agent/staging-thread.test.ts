@@ -84,7 +84,7 @@ it('fails only the files that it cannot create, and writes through no link', asy
 
   const results = await Promise.allSettled(
     ['/missing/a', '/link', '/retried'].map(async (path) =>
-      disk.stageFile?.(path, Buffer.from('hello'), 0),
+      disk.stageFile?.(path, [Buffer.from('he'), Buffer.from('llo')], 0),
     ),
   );
 
@@ -100,11 +100,11 @@ it('starts a new thread after an idle one has ended', async () => {
   vi.useFakeTimers({ toFake: ['setTimeout'] });
   const stageOnOwnThread = createStagingThread(pathToFileURL(workerPath));
   const path = join(scratchDirectory, 'idle');
-  await stageOnOwnThread(path, Buffer.from('first'), 0);
+  await stageOnOwnThread(path, [Buffer.from('first')], 0);
 
   vi.runAllTimers();
 
-  const { contentHash } = await stageOnOwnThread(path, Buffer.from('second'), 0);
+  const { contentHash } = await stageOnOwnThread(path, [Buffer.from('second')], 0);
   expect(contentHash).toBe(hashContent('second'));
 });
 

@@ -101,8 +101,8 @@ export function createNodeDisk(storageDirectory: string, stageFile?: StageSystem
     openFile: (path, mode) => withDiskErrors(() => openNodeFile(toSystemPath(path), mode)),
     stageFile:
       stageFile &&
-      ((path, content, modifiedAtMs) =>
-        withDiskErrors(() => stageFile(toSystemPath(path), content, modifiedAtMs))),
+      ((path, buffers, modifiedAtMs) =>
+        withDiskErrors(() => stageFile(toSystemPath(path), buffers, modifiedAtMs))),
     rename: (fromPath, toPath) =>
       withDiskErrors(() =>
         retryWhileBusy(() => renameWithoutReplacing(toVacatedPath(fromPath), toSystemPath(toPath))),

@@ -2,6 +2,7 @@ import { extname } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
 import type { ReadBack } from '@tuckloft/vault/disk/disk';
+import { consumeTransient } from '../memory/transient-buffers';
 import type { StagingJob, StagingRequest, StagingResult } from './staging-protocol';
 
 /** The worker's entry is in the directory of this module, in the source tree and in the bundle alike. */
@@ -9,11 +10,13 @@ const WORKER_URL = new URL(`./staging-worker${extname(import.meta.url)}`, import
 const MAX_JOBS_PER_MESSAGE = 64;
 /** The thread ends after this time without work, which returns its memory. */
 const IDLE_TIMEOUT_MS = 30_000;
+/** The thread holds a few megabytes, and V8 lets a heap with a low limit grow far less. */
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 128 };
 
 /** `Disk.stageFile`, for a path of this system. */
 export type StageSystemFile = (
   systemPath: string,
-  content: Uint8Array,
+  buffers: Uint8Array[],
   modifiedAtMs: number,
 ) => Promise<ReadBack>;
 
@@ -39,7 +42,7 @@ export function createStagingThread(workerUrl = WORKER_URL): StageSystemFile {
 
   /** The thread catches every failure of a file, so an error of its own ends the process. */
   function startThread() {
-    const worker = new Worker(workerUrl, { resourceLimits: { maxYoungGenerationSizeMb: 4 } });
+    const worker = new Worker(workerUrl, { resourceLimits: HEAP_LIMITS });
     const idleTimer = setTimeout(() => {
       if (waiters.size > 0) return;
       thread = null;
@@ -61,6 +64,7 @@ export function createStagingThread(workerUrl = WORKER_URL): StageSystemFile {
     for (const bytes of unsentContents.splice(0)) {
       content.set(bytes, offset);
       offset += bytes.byteLength;
+      consumeTransient(bytes);
     }
     const { worker } = (thread ??= startThread());
     const request: StagingRequest = { jobs: unsentJobs.splice(0), content };
@@ -68,13 +72,14 @@ export function createStagingThread(workerUrl = WORKER_URL): StageSystemFile {
     worker.ref();
   }
 
-  return (systemPath, content, modifiedAtMs) => {
+  return (systemPath, buffers, modifiedAtMs) => {
     const jobId = nextJobId++;
     const readBack = new Promise<ReadBack>((resolve, reject) =>
       waiters.set(jobId, { resolve, reject }),
     );
-    unsentJobs.push({ jobId, systemPath, sizeBytes: content.byteLength, modifiedAtMs });
-    unsentContents.push(content);
+    const sizeBytes = buffers.reduce((total, buffer) => total + buffer.byteLength, 0);
+    unsentJobs.push({ jobId, systemPath, sizeBytes, modifiedAtMs });
+    for (const buffer of buffers) unsentContents.push(buffer);
     if (unsentJobs.length === 1) setImmediate(sendJobs);
     if (unsentJobs.length === MAX_JOBS_PER_MESSAGE) sendJobs();
     return readBack;

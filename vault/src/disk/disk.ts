@@ -64,9 +64,9 @@ export interface Disk {
   openFile(path: string, mode: 'read' | 'write'): Promise<DiskFile>;
   /**
    * Sets a small file's content and time, flushes it, then reads it back and hashes it. Present where
-   * that costs less than the same steps through `openFile`.
+   * that costs less than the same steps through `openFile`. It may free `buffers`.
    */
-  stageFile?: (path: string, content: Uint8Array, modifiedAtMs: number) => Promise<ReadBack>;
+  stageFile?: (path: string, buffers: Uint8Array[], modifiedAtMs: number) => Promise<ReadBack>;
   /** Moves a file or directory atomically. Fails with `conflict` when another is at `toPath`. */
   rename(fromPath: string, toPath: string): Promise<void>;
   /** Moves a file over the file at `toPath`, if there is one. */

@@ -4,6 +4,7 @@ import type { CreateHasher, Sha256Hasher } from '@tuckloft/core/ports/hashing';
 import { getChunkStart } from '@tuckloft/core/rules/limits';
 import { streamBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { writeBehind } from '@tuckloft/core/streams/write-behind';
+import { concat } from 'uint8arrays/concat';
 import { toModifiedAt, type HashedContent } from '../catalog/new-entries';
 import type { Transaction } from '../catalog/transaction';
 import type { Disk, DiskFile } from '../disk/disk';
@@ -124,13 +125,13 @@ export function writeStagedFile(
 export async function writeSmallFile(
   parts: StagingParts,
   staged: StagedFile,
-  content: Uint8Array,
+  buffers: Uint8Array[],
 ): Promise<StagedContent | null> {
   const { stageFile } = parts.disk;
-  if (!stageFile) return writeStagedFile(parts, staged, streamBytes(content));
+  if (!stageFile) return writeStagedFile(parts, staged, streamBytes(concat(buffers)));
   staged.isStarted = true;
   const modifiedAt = toModifiedAt(Date.parse(staged.modifiedAt));
-  const { contentHash, stat } = await stageFile(staged.path, content, Date.parse(modifiedAt));
+  const { contentHash, stat } = await stageFile(staged.path, buffers, Date.parse(modifiedAt));
   return { path: staged.path, contentHash, stat, modifiedAt };
 }
 

@@ -16,10 +16,9 @@ import { getUploadKey, stopAttempt, type Upload, type UploadRegistry } from './u
 /** Each holds its content and an open file until it is staged. */
 export const MAX_CONCURRENT_SMALL_FILES = 512;
 
-const NO_CONTENT = new Uint8Array();
-
 interface SmallFile {
-  content: Uint8Array;
+  buffers: Uint8Array[];
+  sizeBytes: number;
   contentHash: string;
 }
 
@@ -58,12 +57,11 @@ export function createUploadReceiver(
     upload: Upload | undefined,
     file: SmallFile,
   ): Promise<UploadProgress> {
-    if (upload?.staged.sizeBytes !== file.content.byteLength)
+    if (upload?.staged.sizeBytes !== file.sizeBytes)
       return toFileFailure(createUnknownUploadError(), logger);
     const stageBody = async () => {
-      const stagedContent = await writeSmallFile(services, upload.staged, file.content);
-      // The commit can take long, and no longer needs the content.
-      file.content = NO_CONTENT;
+      // The buffers are taken out, so that they are not held during the commit.
+      const stagedContent = await writeSmallFile(services, upload.staged, file.buffers.splice(0));
       return { stagedContent, senderHash: file.contentHash };
     };
     // The file is smaller than a chunk, so its first report is its last.
@@ -98,10 +96,13 @@ export function createUploadReceiver(
     },
     async *receiveBatch({ input, body, peerPublicKey, signal }) {
       const results: Promise<UploadProgress>[] = [];
-      for await (const [{ uploadId, contentHash }, content] of splitBySize(body, input.uploads)) {
+      for await (const [{ uploadId, sizeBytes, contentHash }, content] of splitBySize(
+        body,
+        input.uploads,
+      )) {
         if (smallFileSlots.isLocked()) await rejectOnAbort(smallFileSlots.waitForUnlock(), signal);
         const upload = registry.uploads.get(getUploadKey(peerPublicKey, uploadId));
-        const file = { content, contentHash };
+        const file = { buffers: [content], sizeBytes, contentHash };
         results.push(smallFileSlots.runExclusive(() => receiveSmallFile(upload, file)));
       }
       yield encodeJsonLines(await Promise.all(results));
