@@ -4,6 +4,7 @@ import { createTreeWatcher } from '@tuckloft/agent/disk/directory-watcher';
 import { toDiskError } from '@tuckloft/agent/disk/disk-errors';
 import { createNodeDisk } from '@tuckloft/agent/disk/node-disk';
 import { FAT_MAX_FILE_BYTES, LINUX_FILE_SYSTEMS, toDiskVolume } from '@tuckloft/agent/disk/volume';
+import { allocateTransient } from '@tuckloft/agent/memory/transient-buffers';
 import { getNodePlatform } from '@tuckloft/agent/serve/node-platform';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createCleanupStack } from '../support/cleanup-stack';
@@ -36,6 +37,15 @@ describe('two renames at once', () => {
 
     expect(await readDiskTree(disk, '')).toEqual({ '/b': 'b', '/c': 'a' });
   });
+});
+
+it('frees the blocks that it has joined, and keeps their bytes', async () => {
+  const blocks = ['a', 'b'].map((letter) => allocateTransient(16_000).fill(letter));
+
+  const joinedBlock = createNodeDisk('.').joinBlocks?.(blocks);
+
+  await expect.poll(() => blocks.map(({ byteLength }) => byteLength)).toEqual([0, 0]);
+  expect(String(joinedBlock)).toBe('a'.repeat(16_000) + 'b'.repeat(16_000));
 });
 
 describe('symbolic links', () => {

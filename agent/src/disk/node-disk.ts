@@ -6,6 +6,7 @@ import { hasErrorCode, TuckloftError } from '@tuckloft/core/contract/errors';
 import { foldCase, getParentPath, ROOT_PATH } from '@tuckloft/core/rules/paths';
 import type { Disk, DiskEntry, DiskStat } from '@tuckloft/vault/disk/disk';
 import { SHARED_DIRECTORY } from '@tuckloft/vault/storage/layout';
+import { consumeTransient, markTransient } from '../memory/transient-buffers';
 import { flushDirectory } from './flush-directory';
 import { ignoreMissingPath } from './system-errors';
 import { createTreeWatcher, watchSingleDirectory } from './directory-watcher';
@@ -82,6 +83,12 @@ async function removePath(systemPath: string): Promise<void> {
     await ignoreMissingPath(stat.kind === 'directory' ? rmdir(systemPath) : unlink(systemPath));
 }
 
+function joinBlocks(blocks: Uint8Array[]): Uint8Array {
+  const joinedBlock = markTransient(Buffer.concat(blocks));
+  for (const block of blocks) consumeTransient(block);
+  return joinedBlock;
+}
+
 /** A storage directory on a computer. `storageDirectory` itself may be a link or a mount point. */
 export function createNodeDisk(storageDirectory: string, stageFile?: StageSystemFile): Disk {
   // The trailing separator makes lstat follow a root that is a link.
@@ -103,6 +110,7 @@ export function createNodeDisk(storageDirectory: string, stageFile?: StageSystem
       stageFile &&
       ((path, buffers, modifiedAtMs) =>
         withDiskErrors(() => stageFile(toSystemPath(path), buffers, modifiedAtMs))),
+    joinBlocks,
     rename: (fromPath, toPath) =>
       withDiskErrors(() =>
         retryWhileBusy(() => renameWithoutReplacing(toVacatedPath(fromPath), toSystemPath(toPath))),

@@ -3,7 +3,7 @@ import type { Disk, DiskFile } from '@tuckloft/vault/disk/disk';
 export interface DiskCall {
   name: Exclude<
     keyof Disk | keyof DiskFile,
-    'isDurable' | 'watchDirectory' | 'allocateBlock' | 'stageFile'
+    'isDurable' | 'watchDirectory' | 'allocateBlock' | 'stageFile' | 'joinBlocks'
   >;
   path: string;
   /** The destination of `rename` and `replaceFile`. */
@@ -37,6 +37,7 @@ export function interceptDisk(disk: Disk, intercept: DiskInterceptor): Disk {
   return {
     isDurable: disk.isDurable,
     watchDirectory: disk.watchDirectory,
+    joinBlocks: disk.joinBlocks,
     getVolume: () => intercept({ name: 'getVolume', path: '/' }, () => disk.getVolume()),
     stat: (path) => intercept({ name: 'stat', path }, () => disk.stat(path)),
     listDirectory: (path) =>

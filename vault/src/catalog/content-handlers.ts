@@ -81,6 +81,7 @@ export function createContentHandlers(
   services: StorageServices,
 ): NodeHandlers<'GET /files/:id/content' | 'POST /spaces/:id/contents' | 'GET /files/:id/hash'> {
   const { gate, logger } = services;
+  const { joinBlocks = concat } = services.disk;
   const limitSmallReads = createBurstLimiter(MAX_SMALL_READS);
 
   async function* authorizeEachBlock(
@@ -134,7 +135,7 @@ export function createContentHandlers(
           limitSmallReads(() => readSmallFile(caller, input.id, file, signal)),
         ),
       );
-      const content = streamBytes(concat(reads.flatMap(({ blocks }) => blocks)));
+      const content = streamBytes(joinBlocks(reads.flatMap(({ blocks }) => blocks)));
       return {
         output: { results: reads.map(({ outcome }) => outcome) },
         body: authorizeEachBlock(content, caller, input.id),

@@ -67,6 +67,8 @@ export interface Disk {
    * that costs less than the same steps through `openFile`. It may free `buffers`.
    */
   stageFile?: (path: string, buffers: Uint8Array[], modifiedAtMs: number) => Promise<ReadBack>;
+  /** Copies blocks that were read into one, and frees them. Present beside `allocateBlock`. */
+  joinBlocks?: (blocks: Uint8Array[]) => Uint8Array;
   /** Moves a file or directory atomically. Fails with `conflict` when another is at `toPath`. */
   rename(fromPath: string, toPath: string): Promise<void>;
   /** Moves a file over the file at `toPath`, if there is one. */
