@@ -6,7 +6,7 @@ import type { ByteStream } from './byte-stream';
 export async function* splitBySize<Item extends { sizeBytes: number }>(
   stream: ByteStream,
   items: Item[],
-): AsyncGenerator<[Item, Uint8Array]> {
+): AsyncGenerator<[Item, Uint8ArrayList]> {
   const iterator = stream[Symbol.asyncIterator]();
   const pending = new Uint8ArrayList();
 
@@ -23,7 +23,7 @@ export async function* splitBySize<Item extends { sizeBytes: number }>(
     if (!(await readAtLeast(item.sizeBytes))) {
       throw new TuckloftError('invalid_request', 'The content is shorter than its declared size');
     }
-    const bytes = pending.subarray(0, item.sizeBytes);
+    const bytes = pending.sublist(0, item.sizeBytes);
     pending.consume(item.sizeBytes);
     yield [item, bytes];
   }

@@ -33,7 +33,7 @@ async function* fetchBatch(
     sizeBytes: outcome.state === 'sent' ? outcome.sizeBytes : 0,
   }));
   for await (const [{ outcome }, content] of splitBySize(body, parts))
-    yield { outcome, content, mode };
+    yield { outcome, content: content.subarray(), mode };
 }
 
 /** Fetches files of at most `SMALL_FILE_BYTES` into memory. Concurrent calls for a space share a request. */

@@ -102,7 +102,7 @@ export function createUploadReceiver(
       )) {
         if (smallFileSlots.isLocked()) await rejectOnAbort(smallFileSlots.waitForUnlock(), signal);
         const upload = registry.uploads.get(getUploadKey(peerPublicKey, uploadId));
-        const file = { buffers: [content], sizeBytes, contentHash };
+        const file = { buffers: [...content], sizeBytes, contentHash };
         results.push(smallFileSlots.runExclusive(() => receiveSmallFile(upload, file)));
       }
       yield encodeJsonLines(await Promise.all(results));
