@@ -7,7 +7,7 @@ import type { FileSink } from '../ports/local-files';
 import { SMALL_FILE_BYTES } from '../rules/limits';
 import { hashBytes, type ByteStream } from '../streams/byte-stream';
 import { commitSink, downloadFile, type Download } from './download-file';
-import { createSmallDownloadFetcher, type SmallContent } from './small-download-fetcher';
+import { createSmallDownloadFetcher } from './small-download-fetcher';
 import { createStreamLimiter } from './stream-limiter';
 
 /** Each holds an open file. */
@@ -42,8 +42,9 @@ export function createDownloader({ getConnection, createHasher }: DownloaderPart
   const limitSmallWrites = createBurstLimiter(MAX_SMALL_WRITES);
   const fetchSmallContent = createSmallDownloadFetcher(getConnection);
 
-  async function saveSmallContent(request: DownloadRequest, { content, mode }: SmallContent) {
-    const { file, signal } = request;
+  async function receiveSmallFile(request: DownloadRequest): Promise<string> {
+    const { spaceId, file, signal } = request;
+    const { content, mode } = await fetchSmallContent(spaceId, file, signal);
     request.onStarted?.(mode, 0);
     if ((await hashBytes(content, createHasher)) !== file.contentHash)
       throw new TuckloftError('hash_mismatch');
@@ -58,10 +59,8 @@ export function createDownloader({ getConnection, createHasher }: DownloaderPart
   }
 
   async function receiveFile(request: DownloadRequest, onBodyEnd: () => void): Promise<string> {
-    const { spaceId, file, signal } = request;
-    const smallContent =
-      file.sizeBytes <= SMALL_FILE_BYTES && (await fetchSmallContent(spaceId, file, signal));
-    if (smallContent) return saveSmallContent(request, smallContent);
+    const { spaceId, file } = request;
+    if (file.sizeBytes <= SMALL_FILE_BYTES) return receiveSmallFile(request);
     return downloadFile({
       ...request,
       connection: getConnection(spaceId),

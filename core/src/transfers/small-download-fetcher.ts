@@ -1,21 +1,20 @@
 import { createStreamingBatcher } from '../async/streaming-batcher';
-import { fromErrorBody, hasErrorCode } from '../contract/errors';
+import { fromErrorBody } from '../contract/errors';
 import { MAX_SMALL_DOWNLOAD_COUNT, type ContentOutcome } from '../contract/node/catalog-routes';
 import type { LinkMode, NodeConnection } from '../link/node-connection';
 import { splitBySize } from '../streams/split-by-size';
 import type { DownloadedFile } from './download-file';
 
-export interface SmallContent {
+interface SmallContent {
   content: Uint8Array;
   mode: LinkMode;
 }
 
-/** Resolves to null when the node is too old to send files together. */
-export type SmallDownloadFetcher = (
+type SmallDownloadFetcher = (
   spaceId: string,
   file: DownloadedFile,
   signal?: AbortSignal,
-) => Promise<SmallContent | null>;
+) => Promise<SmallContent>;
 
 async function* fetchBatch(
   connection: NodeConnection,
@@ -46,13 +45,8 @@ export function createSmallDownloadFetcher(
       fetchBatch(getConnection(spaceId), spaceId, files, signal),
   );
   return async (spaceId, file, signal) => {
-    try {
-      const result = await fetchFile(spaceId, file, signal);
-      if (result.outcome.state === 'failed') throw fromErrorBody(result.outcome.error);
-      return result;
-    } catch (error) {
-      if (hasErrorCode(error, 'unsupported')) return null;
-      throw error;
-    }
+    const result = await fetchFile(spaceId, file, signal);
+    if (result.outcome.state === 'failed') throw fromErrorBody(result.outcome.error);
+    return result;
   };
 }

@@ -9,6 +9,7 @@ import type { NodeConnection } from '@tuckloft/core/link/node-connection';
 import { SMALL_FILE_BYTES } from '@tuckloft/core/rules/limits';
 import { collectBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
 import { createDownloader } from '@tuckloft/core/transfers/downloader';
+import { MAX_UNSENT_BATCHES } from '@tuckloft/vault/catalog/content-handlers';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createCleanupStack } from '../../support/cleanup-stack';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
@@ -117,14 +118,6 @@ it('keeps the files of a batch that arrived before the link was lost', async () 
   expect(await downloadTexts(files)).toEqual(['one', 'connection_lost']);
 });
 
-it('fetches files one by one from a node without the batch route', async () => {
-  const { shared, downloadText } = await prepareDownloads((name) => {
-    if (name === BATCH_ROUTE) throw new TuckloftError('unsupported');
-  });
-
-  expect(await downloadText(await shared.uploadFile('/a.txt', 'hello'))).toBe('hello');
-});
-
 describe('the node', () => {
   it("gives no byte of another member's file, or of one that is too large for a batch", async () => {
     const { shared, openSpace } = await startTestFileStore(cleanup);
@@ -142,6 +135,23 @@ describe('the node', () => {
       { state: 'sent', sizeBytes: 5 },
     ]);
     expect(Buffer.from(await collectBytes(response.body, Infinity)).toString()).toBe('hello');
+  });
+
+  it('reads no further batch for a peer until it takes or cancels an earlier one', async () => {
+    const { shared, openSpace } = await startTestFileStore(cleanup);
+    const input = { id: shared.spaceId, files: [await shared.uploadFile('/a.txt', 'hello')] };
+    const controller = new AbortController();
+    await shared.connection.call(BATCH_ROUTE, input, { signal: controller.signal });
+    for (let count = 1; count < MAX_UNSENT_BATCHES; count++)
+      await shared.connection.call(BATCH_ROUTE, input);
+    let isAnswered = false;
+
+    const lastRequest = shared.connection.call(BATCH_ROUTE, input).then(() => (isAnswered = true));
+    await openSpace(WRITER, input.id).connection.call(BATCH_ROUTE, input);
+    expect(isAnswered).toBe(false);
+
+    controller.abort();
+    expect(await lastRequest).toBe(true);
   });
 
   it('keeps back a batch that it has read when the caller loses access', async () => {

@@ -1,10 +1,11 @@
 import { createBurstLimiter } from '@tuckloft/core/async/burst-limiter';
-import { throwIfAborted } from '@tuckloft/core/async/cancellation';
+import { subscribeToAbort, throwIfAborted } from '@tuckloft/core/async/cancellation';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { ContentOutcome } from '@tuckloft/core/contract/node/catalog-routes';
 import type { NodeHandlers } from '@tuckloft/core/link/node-connection';
 import { SMALL_FILE_BYTES } from '@tuckloft/core/rules/limits';
 import { streamBytes, type ByteStream } from '@tuckloft/core/streams/byte-stream';
+import { Semaphore } from 'async-mutex';
 import { concat } from 'uint8arrays/concat';
 import type { Caller } from '../access/gate';
 import { toFileFailure } from '../file-failure';
@@ -22,6 +23,8 @@ import { toFileEntry, type StoredFile } from './stored-file';
 
 /** Each holds an open file. */
 const MAX_SMALL_READS = 128;
+/** For each peer. A batch stays in memory until the link has taken it. */
+export const MAX_UNSENT_BATCHES = 16;
 
 async function authorizeContent(
   { gate }: StorageServices,
@@ -77,12 +80,30 @@ async function locateContent(
   return { file: { ...file, damagedHash: null }, diskPath };
 }
 
+async function* releaseAfterStream(content: ByteStream, releaseSlot: () => void): ByteStream {
+  try {
+    yield* content;
+  } finally {
+    releaseSlot();
+  }
+}
+
 export function createContentHandlers(
   services: StorageServices,
 ): NodeHandlers<'GET /files/:id/content' | 'POST /spaces/:id/contents' | 'GET /files/:id/hash'> {
   const { gate, logger } = services;
   const { joinBlocks = concat } = services.disk;
   const limitSmallReads = createBurstLimiter(MAX_SMALL_READS);
+  const batchSlotsByPeer = new Map<string, Semaphore>();
+
+  /** Resolves to the function that releases the slot. Aborting `signal` releases it too. */
+  async function acquireBatchSlot(peerPublicKey: string, signal: AbortSignal) {
+    const slots = batchSlotsByPeer.get(peerPublicKey) ?? new Semaphore(MAX_UNSENT_BATCHES);
+    batchSlotsByPeer.set(peerPublicKey, slots);
+    const [, releaseSlot] = await slots.acquire();
+    subscribeToAbort(signal, releaseSlot);
+    return releaseSlot;
+  }
 
   async function* authorizeEachBlock(
     content: ByteStream,
@@ -130,6 +151,7 @@ export function createContentHandlers(
     async 'POST /spaces/:id/contents'({ input, peerPublicKey, signal }) {
       const caller = gate.identifyPeer(peerPublicKey);
       gate.authorizeSpace(caller, input.id, 'read');
+      const releaseSlot = await acquireBatchSlot(peerPublicKey, signal);
       const reads = await Promise.all(
         input.files.map((file) =>
           limitSmallReads(() => readSmallFile(caller, input.id, file, signal)),
@@ -138,7 +160,7 @@ export function createContentHandlers(
       const content = streamBytes(joinBlocks(reads.flatMap(({ blocks }) => blocks)));
       return {
         output: { results: reads.map(({ outcome }) => outcome) },
-        body: authorizeEachBlock(content, caller, input.id),
+        body: releaseAfterStream(authorizeEachBlock(content, caller, input.id), releaseSlot),
       };
     },
     async 'GET /files/:id/hash'({ input, peerPublicKey, signal }) {
