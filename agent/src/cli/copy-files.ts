@@ -61,7 +61,7 @@ function isFatalError(error: unknown): boolean {
 }
 
 /** The link sends between turns, so the node works on the first tasks while later ones start. */
-async function* spreadOverTurns(tasks: CopyJob['tasks']): AsyncGenerator<CopyTask> {
+async function* throttleTasks(tasks: CopyJob['tasks']): AsyncGenerator<CopyTask> {
   let taskCount = 0;
   for await (const task of tasks) {
     yield task;
@@ -116,9 +116,7 @@ export async function copyFiles({ tasks, countTotalBytes }: CopyJob, clock: Cloc
     setDoneBytes(sizeBytes);
   }
 
-  await runConcurrently(spreadOverTurns(tasks), MAX_RUNNING_TASKS, runTask).finally(
-    progressBar.stop,
-  );
+  await runConcurrently(throttleTasks(tasks), MAX_RUNNING_TASKS, runTask).finally(progressBar.stop);
   for (const notice of notices) console.log(toTerminalText(notice));
   const skipped =
     counts.skipped > 0 ? `, skipped ${formatNumber(counts.skipped)} already there` : '';

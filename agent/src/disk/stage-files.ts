@@ -54,7 +54,11 @@ export function createFileStager(): (request: StagingRequest) => Promise<Staging
   return ({ jobs, content }) => {
     let offset = 0;
     return Promise.all(
-      jobs.map((job) => runJob(job, content.subarray(offset, (offset += job.sizeBytes)))),
+      jobs.map((job) => {
+        const jobContent = content.subarray(offset, offset + job.sizeBytes);
+        offset += job.sizeBytes;
+        return runJob(job, jobContent);
+      }),
     );
   };
 }

@@ -29,20 +29,15 @@ const SEARCH_MIGRATIONS: Migration[] = [
   ],
 ];
 
-function buildConflictClause(columns: readonly string[]): string {
+export function buildConflictClause(columns: readonly string[]): string {
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
   return `ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`;
 }
 
-/** The statement takes one parameter for each of `columns`. */
-export function buildUpsertSql(columns: readonly string[]): string {
-  return `INSERT INTO files (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
-    ${buildConflictClause(columns)}`;
-}
-
-const UPSERT_SQL = buildUpsertSql(FILE_COLUMNS);
+const UPSERT_SQL = `INSERT INTO files (${FILE_COLUMNS.join(', ')})
+  VALUES (${FILE_COLUMNS.map(() => '?').join(', ')}) ${buildConflictClause(FILE_COLUMNS)}`;
 
 /** Parses each entry once. On text, every `->>` would look for its parse in a cache. */
 function buildBulkUpsertSql(orderClause = ''): string {

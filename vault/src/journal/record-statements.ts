@@ -1,4 +1,8 @@
-import { buildDescendantPathsStatement, toRowValues } from '@tuckloft/core/file-index/file-table';
+import {
+  buildConflictClause,
+  buildDescendantPathsStatement,
+  toRowValues,
+} from '@tuckloft/core/file-index/file-table';
 import type { SqlStatement, SqlValue } from '@tuckloft/core/ports/sql-database';
 import { v4 as createUuid } from 'uuid';
 import { buildSubtreeCondition } from '../catalog/file-index';
@@ -15,11 +19,9 @@ const ROW_JSON_SQL = `json_object(${STORED_FILE_COLUMNS.map((column) => `'${colu
 const RESTORE_ROWS_SQL = `INSERT OR IGNORE INTO files (${STORED_FILE_COLUMNS.join(', ')})
   SELECT ${STORED_FILE_COLUMNS.map((column) => `rowJson ->> '${column}'`).join(', ')}
   FROM trash WHERE rootId = ?`;
-const UPDATED_COLUMNS = STORED_FILE_COLUMNS.filter((column) => column !== 'id');
 const ROW_VALUES_SQL = `(${STORED_FILE_COLUMNS.map(() => '?').join()})`;
 const INSERT_SQL = `INSERT INTO files (${STORED_FILE_COLUMNS.join(', ')}) VALUES`;
-const REPLACE_CLAUSE = `ON CONFLICT (id) DO UPDATE
-  SET (${UPDATED_COLUMNS.join(', ')}) = (excluded.${UPDATED_COLUMNS.join(', excluded.')})`;
+const REPLACE_CLAUSE = buildConflictClause(STORED_FILE_COLUMNS);
 const OUTBOX_SQL = `INSERT INTO outbox (batchId, op, at, previousPath, rowJson)
   SELECT ?, ?, ?, ?, ${ROW_JSON_SQL}`;
 const PUBLISH_SQL = `${OUTBOX_SQL} FROM files`;

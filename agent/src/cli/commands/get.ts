@@ -1,11 +1,8 @@
 import { lstatSync } from 'node:fs';
 import { basename } from 'node:path';
-import { deferRejection } from '@tuckloft/core/async/defer-rejection';
-import type { Account } from '@tuckloft/core/client/account';
 import type { FileEntry } from '@tuckloft/core/contract/models/file-entry';
 import { splitPath } from '@tuckloft/core/rules/paths';
 import { createDownloader, type Downloader } from '@tuckloft/core/transfers/downloader';
-import { runWithRetries } from '@tuckloft/core/transfers/retries';
 import { createStreamLimiter, type StreamLimiter } from '@tuckloft/core/transfers/stream-limiter';
 import { copyFiles, type CopyHooks, type CopyOutcome, type CopyTask } from '../copy-files';
 import {
@@ -14,7 +11,8 @@ import {
   type DownloadTarget,
 } from '../local/download-directory';
 import { hashLocalFile } from '../local/file-source';
-import { connectToRemotePath, getRemoteEntry, type RemotePath } from '../remote-path';
+import { connectToRemotePath } from '../remote-path';
+import { iterateTree } from '../remote-tree';
 import { withAccount } from '../with-account';
 
 interface GetContext {
@@ -74,32 +72,6 @@ function createTask(context: GetContext, file: FileEntry): CopyTask {
   };
 }
 
-/** Each page is requested before the entries ahead of it are yielded. */
-async function* iterateTree(account: Account, remotePath: RemotePath): AsyncGenerator<FileEntry> {
-  const { space, path } = remotePath;
-  const connection = account.getSpaceConnection(space.id);
-  const fetchPage = (cursor?: string) =>
-    connection.call('GET /spaces/:id/tree', { id: space.id, path, cursor });
-
-  /** Only a page that is taken gets retries, so one that is not leaves no timer running. */
-  function prefetchPage(cursor?: string) {
-    const attempts = [deferRejection(fetchPage(cursor))];
-    return () =>
-      runWithRetries(() => attempts.pop() ?? fetchPage(cursor), { clock: account.clock });
-  }
-
-  let takePage = prefetchPage();
-  const rootEntry = await getRemoteEntry(account, remotePath);
-  if (rootEntry) yield rootEntry;
-  if (rootEntry && !rootEntry.isFolder) return;
-  for (;;) {
-    const { files, nextCursor } = await takePage();
-    if (nextCursor) takePage = prefetchPage(nextCursor);
-    yield* files;
-    if (!nextCursor) return;
-  }
-}
-
 export function runGet(source: string, outputDirectory: string): Promise<void> {
   return withAccount(async (account) => {
     const remotePath = await connectToRemotePath(account, source);
@@ -114,7 +86,12 @@ export function runGet(source: string, outputDirectory: string): Promise<void> {
     };
 
     async function* iterateTasks(): AsyncGenerator<CopyTask> {
-      for await (const file of iterateTree(account, remotePath)) yield createTask(context, file);
+      const files = iterateTree(account, remotePath);
+      // A mistyped path fails here, before the output directory is created.
+      const firstFile = await files.next();
+      await context.directory.createDirectory('');
+      if (!firstFile.done) yield createTask(context, firstFile.value);
+      for await (const file of files) yield createTask(context, file);
     }
 
     async function countTotalBytes(): Promise<number> {
@@ -123,7 +100,6 @@ export function runGet(source: string, outputDirectory: string): Promise<void> {
       return totalBytes;
     }
 
-    await context.directory.createDirectory('');
     await copyFiles({ tasks: iterateTasks(), countTotalBytes }, account.clock);
   });
 }

@@ -4,6 +4,7 @@ import type { Account } from '@tuckloft/core/client/account';
 import { TuckloftError } from '@tuckloft/core/contract/errors';
 import { foldCase, normalizePath, ROOT_PATH } from '@tuckloft/core/rules/paths';
 import { sumSizeBytes } from '@tuckloft/core/rules/total-size';
+import { createStreamLimiter, type StreamLimiter } from '@tuckloft/core/transfers/stream-limiter';
 import { copyFiles, type CopyTask } from '../copy-files';
 import { createFileSource, hashLocalFile } from '../local/file-source';
 import { walkSource, type SourceEntry } from '../local/walk-source';
@@ -15,6 +16,8 @@ interface PutContext {
   account: Account;
   spaceId: string;
   replacesFiles: boolean;
+  /** Bounds the local files that are being hashed. */
+  limitReads: StreamLimiter;
 }
 
 async function findRemoteFile({ account, spaceId }: PutContext, path: string) {
@@ -27,7 +30,7 @@ function createTask(
   context: PutContext,
   entry: Exclude<SourceEntry, { kind: 'special' }>,
 ): CopyTask {
-  const { account, spaceId } = context;
+  const { account, spaceId, limitReads } = context;
   return {
     label: entry.localPath,
     sizeBytes: entry.kind === 'file' ? entry.sizeBytes : 0,
@@ -45,7 +48,8 @@ function createTask(
       const replacedFile = context.replacesFiles ? await findRemoteFile(context, path) : null;
       const isUnchanged =
         replacedFile?.sizeBytes === entry.sizeBytes &&
-        replacedFile.contentHash === (await hashLocalFile(entry.localPath));
+        replacedFile.contentHash ===
+          (await limitReads(entry.sizeBytes, undefined, () => hashLocalFile(entry.localPath)));
       const { file, isDuplicate } = await account.uploader.uploadFile(
         {
           spaceId,
@@ -93,7 +97,12 @@ export async function runPut(
 
   await withAccount(async (account) => {
     const { space } = await connectToRemotePath(account, destination);
-    const context = { account, spaceId: space.id, replacesFiles: options.replace ?? false };
+    const context = {
+      account,
+      spaceId: space.id,
+      replacesFiles: options.replace ?? false,
+      limitReads: createStreamLimiter(),
+    };
     const countTotalBytes = async () =>
       sumSizeBytes(entries.filter((entry) => entry.kind === 'file'));
     await copyFiles({ tasks: iterateTasks(context, entries), countTotalBytes }, account.clock);
