@@ -1,5 +1,5 @@
 import type { PickedItems } from '@tuckloft/app/src/features/files/picked-items';
-import type { PickedFileStore } from './picked-file-store';
+import type { ChosenFile, PickedFileStore } from './picked-file-store';
 
 /** Resolves to no files when the user cancels. */
 function showFileChooser(kind: 'files' | 'folder'): Promise<File[]> {
@@ -22,10 +22,11 @@ export async function pickItems(
   kind: 'files' | 'folder',
 ): Promise<PickedItems> {
   const files = await showFileChooser(kind);
-  return {
-    files: files.map((file) => store.retainFile(file, file.webkitRelativePath || file.name)),
-    emptyFolderPaths: [],
-  };
+  const chosenFiles = files.map((file) => ({
+    file,
+    relativePath: file.webkitRelativePath || file.name,
+  }));
+  return { files: await store.retainFiles(chosenFiles), emptyFolderPaths: [] };
 }
 
 function isDirectoryEntry(entry: FileSystemEntry | null): entry is FileSystemDirectoryEntry {
@@ -58,7 +59,7 @@ export async function readDroppedItems(
     entry: item.webkitGetAsEntry(),
     file: item.getAsFile(),
   }));
-  const files: { file: File; relativePath: string }[] = [];
+  const files: ChosenFile[] = [];
   const emptyFolderPaths: string[] = [];
 
   async function collectEntry(entry: FileSystemEntry, relativePath: string) {
@@ -76,8 +77,5 @@ export async function readDroppedItems(
     if (isDirectoryEntry(entry)) await collectEntry(entry, entry.name);
     else if (file) files.push({ file, relativePath: file.name });
   }
-  return {
-    files: files.map(({ file, relativePath }) => store.retainFile(file, relativePath)),
-    emptyFolderPaths,
-  };
+  return { files: await store.retainFiles(files), emptyFolderPaths };
 }

@@ -5,23 +5,13 @@ import type { NetworkParts } from '@tuckloft/core/link/network-parts';
 import { createWebRtcPipe, getPeerConfiguration } from '@tuckloft/core/link/web/peer-connection';
 import { createWebPipe, openWebTextSocket } from '@tuckloft/core/link/web/websocket';
 import sodium from 'libsodium-wrappers';
+import { createTaskQueue } from '../task-queue';
 import { createBrowserCipher } from './cipher';
 
 const sodiumBase64: Base64Codec = {
   encodeBase64: (bytes) => sodium.to_base64(bytes, sodium.base64_variants.ORIGINAL),
   decodeBase64: (text) => sodium.from_base64(text, sodium.base64_variants.ORIGINAL),
 };
-
-/** Messages, unlike timers, have no minimum delay and are not throttled in a background tab. */
-function createTaskQueue(): NetworkParts['deferTask'] {
-  const tasks: (() => void)[] = [];
-  const { port1, port2 } = new MessageChannel();
-  port1.onmessage = () => tasks.shift()?.();
-  return (task) => {
-    tasks.push(task);
-    port2.postMessage(null);
-  };
-}
 
 function isMixedContent(url: string): boolean {
   return location.protocol === 'https:' && !/^(wss:|ws:\/\/127\.)/.test(url);
