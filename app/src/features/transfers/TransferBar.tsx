@@ -11,8 +11,6 @@ import { filterByState } from './transfer-sections';
 import { useTransferState } from './use-transfer-state';
 
 function summarizeQueue({ transfers, summary }: TransferQueueState) {
-  const failedTransfers = filterByState(transfers, ['failed']);
-  const lastFailure = failedTransfers.at(-1);
   const current =
     transfers.find(({ state }) => state === 'running') ??
     transfers.find(({ state }) => state === 'queued');
@@ -24,6 +22,8 @@ function summarizeQueue({ transfers, summary }: TransferQueueState) {
       detail: isOnlyTransfer || current.waitReason ? describeStatus(current) : current.name,
     } as const;
   }
+  const failedTransfers = filterByState(transfers, ['failed']);
+  const lastFailure = failedTransfers.at(-1);
   if (!lastFailure) return null;
   const title =
     failedTransfers.length === 1

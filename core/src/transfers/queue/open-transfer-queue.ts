@@ -173,8 +173,12 @@ export function openTransferQueue(parts: TransferQueueParts): OpenTransferQueue 
       await records.close();
       if (!discardsTransfers) return;
       const unfinishedRecords = records.listRecords().filter((record) => !isFinished(record));
-      for (const { transfer, job } of unfinishedRecords) {
-        await releaseRecord({ transfer: { ...transfer, state: 'cancelled' }, job });
+      for (const page of splitIntoBatches(unfinishedRecords, SAVE_PAGE_SIZE)) {
+        await Promise.all(
+          page.map(({ transfer, job }) =>
+            releaseRecord({ transfer: { ...transfer, state: 'cancelled' }, job }),
+          ),
+        );
       }
     },
   };

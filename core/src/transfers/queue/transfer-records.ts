@@ -6,9 +6,10 @@ import type { Clock } from '../../ports/clock';
 import type { Logger } from '../../ports/logger';
 import type { SqlDatabase } from '../../ports/sql-database';
 import { createSpeedMeter, type SpeedMeter } from '../speed-meter';
-import { summarizeTransfers, type Transfer } from '../transfer';
+import type { Transfer } from '../transfer';
 import type { TransferQueueState } from '../transfer-queue';
 import type { TransferJob, TransferRecord } from './transfer-job';
+import { createTransferSnapshots } from './transfer-snapshots';
 import { buildDeleteStatement, buildSaveStatement, loadTransferRecords } from './transfer-table';
 
 const FLUSH_INTERVAL_MS = 250;
@@ -25,11 +26,13 @@ export function createTransferRecords(parts: {
 }) {
   const { database, clock, logger } = parts;
   const records = new Map<string, TransferRecord>();
+  const snapshots = createTransferSnapshots(records);
   const unsavedIds = new Set<string>();
   const afterSaveTasks: (() => Promise<void>)[] = [];
   const queueMeter = createSpeedMeter(clock);
   const transferMeters = new Map<TransferRecord, SpeedMeter>();
   const runExclusive = pLimit(1);
+  const runTasksInOrder = pLimit(1);
   const store = createStore<TransferQueueState>(buildState);
   const delayedFlush = createDelayedCall(clock, FLUSH_INTERVAL_MS, () => {
     flushUpdates().catch((err: unknown) =>
@@ -40,9 +43,18 @@ export function createTransferRecords(parts: {
 
   const findRecords = (transferIds: string[]) => transferIds.flatMap((id) => records.get(id) ?? []);
 
+  function addRecord(record: TransferRecord): void {
+    records.set(record.transfer.id, record);
+    snapshots.markChanged(record);
+  }
+
+  function changeTransfer(record: TransferRecord, changes: Partial<Transfer>): void {
+    record.transfer = { ...record.transfer, ...changes };
+    snapshots.markChanged(record);
+  }
+
   function buildState(): TransferQueueState {
-    const transfers = Array.from(records.values(), ({ transfer }) => transfer);
-    const totals = summarizeTransfers(transfers);
+    const { transfers, totals } = snapshots.takeSnapshot();
     const bytesPerSecond = totals.remainingBytes > 0 ? queueMeter.getBytesPerSecond() : 0;
     return { transfers, summary: { ...totals, bytesPerSecond } };
   }
@@ -51,7 +63,7 @@ export function createTransferRecords(parts: {
     for (const [record, meter] of transferMeters) {
       const isRunning = record.transfer.state === 'running';
       const bytesPerSecond = isRunning ? meter.getBytesPerSecond() : 0;
-      record.transfer = { ...record.transfer, bytesPerSecond };
+      changeTransfer(record, { bytesPerSecond });
       if (bytesPerSecond === 0) transferMeters.delete(record);
     }
     store.setState(buildState());
@@ -59,14 +71,16 @@ export function createTransferRecords(parts: {
     if (transferMeters.size > 0) scheduleFlush();
   }
 
-  async function writeUnsavedRecords(): Promise<void> {
+  /** Resolves to the tasks that waited for these records. */
+  async function writeUnsavedRecords() {
     const ids = [...unsavedIds];
     const tasks = afterSaveTasks.splice(0);
-    if (ids.length === 0 && tasks.length === 0) return;
+    if (ids.length === 0) return tasks;
     unsavedIds.clear();
+    const removedIds = ids.filter((id) => !records.has(id));
     try {
       await database.runBatch([
-        buildDeleteStatement(ids.filter((id) => !records.has(id))),
+        ...splitIntoBatches(removedIds, SAVE_PAGE_SIZE).map(buildDeleteStatement),
         ...splitIntoBatches(findRecords(ids), SAVE_PAGE_SIZE).map(buildSaveStatement),
       ]);
     } catch (error) {
@@ -74,10 +88,14 @@ export function createTransferRecords(parts: {
       for (const task of tasks) afterSaveTasks.push(task);
       throw error;
     }
-    await Promise.all(tasks.map((task) => task()));
+    return tasks;
   }
 
-  const saveUpdates = () => runExclusive(writeUnsavedRecords);
+  async function saveUpdates(): Promise<void> {
+    const tasks = await runExclusive(writeUnsavedRecords);
+    // A slow task, such as deleting a browser's copy of a file, must not hold up the next save.
+    await runTasksInOrder(() => Promise.all(tasks.map((task) => task())));
+  }
 
   function flushUpdates(): Promise<void> {
     delayedFlush.cancel();
@@ -101,13 +119,12 @@ export function createTransferRecords(parts: {
     listRecords: () => [...records.values()],
     findRecords,
     async loadRecords(): Promise<void> {
-      for (const record of await loadTransferRecords(database))
-        records.set(record.transfer.id, record);
+      for (const record of await loadTransferRecords(database)) addRecord(record);
     },
     /** Rejects without adding anything when the records cannot be saved. */
     async addRecords(newRecords: TransferRecord[]): Promise<void> {
       await runExclusive(() => database.runBatch([buildSaveStatement(newRecords)]));
-      for (const record of newRecords) records.set(record.transfer.id, record);
+      newRecords.forEach(addRecord);
       scheduleFlush();
     },
     /** Runs `task`, which must not reject, once the updates made so far are durable. */
@@ -117,12 +134,13 @@ export function createTransferRecords(parts: {
     },
     removeRecord({ transfer }: TransferRecord): void {
       records.delete(transfer.id);
+      snapshots.markRemoval();
       markUnsaved(transfer.id);
     },
     updateTransfer(record: TransferRecord, changes: Partial<Transfer>): void {
       const fields = Object.keys(changes) as (keyof Transfer)[];
       if (fields.every((field) => changes[field] === record.transfer[field])) return;
-      record.transfer = { ...record.transfer, ...changes };
+      changeTransfer(record, changes);
       markUnsaved(record.transfer.id);
     },
     updateJob(record: TransferRecord, job: TransferJob): void {
@@ -132,7 +150,7 @@ export function createTransferRecords(parts: {
     /** The wait reason is not saved, so an outage rewrites no row. */
     setWaitReason(record: TransferRecord, waitReason: Transfer['waitReason']): void {
       if (record.transfer.waitReason === waitReason) return;
-      record.transfer = { ...record.transfer, waitReason };
+      changeTransfer(record, { waitReason });
       scheduleFlush();
     },
     countBytes(record: TransferRecord, byteCount: number): void {

@@ -88,8 +88,8 @@ export function createTransferScheduler(parts: SchedulerParts) {
       const completion = runRecord(channel, record, controller.signal).then(() => {
         channel.runs.delete(record);
         parts.onRunEnded(record);
-        // Refilling half of the window at once lets the new runs share batched requests.
-        if (channel.runs.size <= channel.windowSize / 2) startRuns(channel);
+        // Refilling a quarter of the window at once lets the new runs share batched requests.
+        if (channel.runs.size <= channel.windowSize * 0.75) startRuns(channel);
       });
       channel.runs.set(record, { controller, completion });
     }
