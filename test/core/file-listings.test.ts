@@ -45,6 +45,7 @@ it.each<[FileQueryInput, string[]]>([
 
 it.each<[FileQueryInput, string]>([
   [{ sort: 'modifiedAt', order: 'desc' }, 'files_by_parent'],
+  [{ path: '/Trips' }, 'files_by_parent'],
   [{ search: 'trip', category: 'image', sort: 'sizeBytes' }, 'files_by_name'],
 ])('scans only an index for %j', async (query, indexName) => {
   const querySpy = vi.spyOn(database, 'queryRows');
@@ -55,4 +56,10 @@ it.each<[FileQueryInput, string]>([
   const steps = await database.queryRows<{ detail: string }>(`EXPLAIN QUERY PLAN ${sql}`, params);
 
   expect(steps.map(({ detail }) => detail).join()).toContain(`COVERING INDEX ${indexName}`);
+});
+
+it('tells an empty folder from a path that is no folder', async () => {
+  expect(await listNames({ path: '/work' })).toEqual([]);
+  for (const query of [{ path: '/Missing' }, { path: '/a.txt' }, { path: '/Missing', search: 'a' }])
+    await expect(listNames(query)).rejects.toMatchObject({ code: 'not_found' });
 });

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { findFocusedRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Mark } from '../artwork/Mark';
 import { DeviceSwitcher } from '../features/spaces/DeviceSwitcher';
@@ -12,10 +13,20 @@ import { CountBadge } from './CountBadge';
 import { useTabItems, type TabItem } from './use-tab-items';
 
 export function Sidebar(props: BottomTabBarProps) {
-  const colors = useColors();
   const items = useTabItems(props);
   const screenParams: { nodeId?: string } | undefined = findFocusedRoute(props.state)?.params;
-  const { top, bottom, left } = props.insets;
+  return <SidebarPanel items={items} screenNodeId={screenParams?.nodeId} {...props.insets} />;
+}
+
+type SidebarPanelProps = BottomTabBarProps['insets'] & {
+  items: TabItem[];
+  screenNodeId: string | undefined;
+};
+
+/** Memoized, because the navigator renders its tab bar again for every screen that opens. */
+const SidebarPanel = memo(function SidebarPanel(props: SidebarPanelProps) {
+  const { items, screenNodeId, top, bottom, left } = props;
+  const colors = useColors();
   return (
     <View
       role="navigation"
@@ -37,12 +48,12 @@ export function Sidebar(props: BottomTabBarProps) {
         </View>
         <DeviceSwitcher
           currentTab={items.find((item) => item.isSelected)?.name}
-          screenNodeId={screenParams?.nodeId}
+          screenNodeId={screenNodeId}
         />
       </ScrollView>
     </View>
   );
-}
+});
 
 function SidebarRow({ label, accessibleLabel, icon, badge, isSelected, onPress }: TabItem) {
   const colors = useColors();

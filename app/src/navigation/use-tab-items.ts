@@ -1,4 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '../account/use-account';
@@ -19,29 +21,35 @@ export interface TabItem extends TabDefinition {
 /** The items of the tab bar and of the sidebar. */
 export function useTabItems({ state, navigation }: BottomTabBarProps): TabItem[] {
   const transfersBadge = useTransfersBadge();
-  return tabs.map((tab, index) => {
-    const isSelected = state.index === index;
-    const badge = tab.name === 'TransfersTab' ? transfersBadge : null;
-    return {
-      ...tab,
-      isSelected,
-      badge,
-      accessibleLabel: badge ? `${tab.label}, ${badge.count} ${badge.state}` : tab.label,
-      onPress() {
-        // The selected tab's stack handles this event by returning to its first screen.
-        const target = state.routes[index]?.key;
-        const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-        if (!isSelected && !event.defaultPrevented) navigation.navigate(tab.name);
-      },
-    };
+  const pressTab = useLatestCallback((tab: TabDefinition, index: number) => {
+    // The selected tab's stack handles this event by returning to its first screen.
+    const target = state.routes[index]?.key;
+    const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (index !== state.index && !event.defaultPrevented) navigation.navigate(tab.name);
   });
+  return useMemo(
+    () =>
+      tabs.map((tab, index) => {
+        const badge = tab.name === 'TransfersTab' ? transfersBadge : null;
+        return {
+          ...tab,
+          isSelected: state.index === index,
+          badge,
+          accessibleLabel: badge ? `${tab.label}, ${badge.count} ${badge.state}` : tab.label,
+          onPress: () => pressTab(tab, index),
+        };
+      }),
+    [state.index, transfersBadge, pressTab],
+  );
 }
 
 function useTransfersBadge(): TabBadge | null {
-  const { queued, running, failed } = useStore(
+  return useStore(
     useAccount().transfers.store,
-    useShallow((state) => state.summary.countByState),
+    useShallow(({ summary }): TabBadge | null => {
+      const { queued, running, failed } = summary.countByState;
+      if (queued + running > 0) return { count: queued + running, state: 'active' };
+      return failed > 0 ? { count: failed, state: 'failed' } : null;
+    }),
   );
-  if (queued + running > 0) return { count: queued + running, state: 'active' };
-  return failed > 0 ? { count: failed, state: 'failed' } : null;
 }

@@ -15,7 +15,6 @@ const SORT_COLUMNS = { name: 'sortKey', modifiedAt: 'modifiedAt', sizeBytes: 'si
 
 interface Listing {
   spaceId: string;
-  parent: FileEntry | null;
   query: FileQuery;
   cursor: ListingCursor | null;
 }
@@ -49,7 +48,6 @@ export async function listFiles(
   const listing = {
     spaceId,
     query,
-    parent: await findFolder(database, spaceId, query.path),
     cursor: query.cursor ? decodeListingCursor(query.cursor) : null,
   };
   const sections = [buildSectionQuery(listing, false)];
@@ -61,6 +59,8 @@ export async function listFiles(
      ORDER BY isFolder DESC, ${getOrderTerms(query)} LIMIT ?`,
     [...collectParams(sections), query.limit + 1],
   );
+  // Only an empty page can mean that the folder is missing, so other pages take one query.
+  if (rows.length === 0) await findFolder(database, spaceId, query.path);
   const files = rows.slice(0, query.limit).map(fromFileRow);
   const lastFile = rows.length > query.limit ? files.at(-1) : undefined;
   return { files, nextCursor: lastFile ? encodeListingCursor(lastFile, query.sort) : null };
@@ -127,16 +127,20 @@ function buildSectionQuery(listing: Listing, isFolder: boolean): SqlStatement {
   };
 }
 
-function buildScopeCondition({ parent, query }: Listing, isFolder: boolean): SqlStatement {
-  if (!query.recursive && !query.category && !query.search)
+function buildScopeCondition({ spaceId, query }: Listing, isFolder: boolean): SqlStatement {
+  const isShallow = !query.recursive && !query.category && !query.search;
+  if (query.path === ROOT_PATH) {
+    const sql = isShallow ? 'isFolder = ? AND parentId IS NULL' : 'isFolder = ?';
+    return { sql, params: [Number(isFolder)] };
+  }
+  const pathKey = foldCase(query.path);
+  if (isShallow)
     return {
-      sql: 'isFolder = ? AND parentId IS ?',
-      params: [Number(isFolder), parent?.id ?? null],
+      sql: 'isFolder = ? AND parentId = (SELECT id FROM files WHERE spaceId = ? AND pathKey = ?)',
+      params: [Number(isFolder), spaceId, pathKey],
     };
-  if (!parent) return { sql: 'isFolder = ?', params: [Number(isFolder)] };
   // "0" is the character after "/", so this range holds exactly the descendants. The unary plus
   // keeps SQLite from scanning the whole space by name instead.
-  const pathKey = foldCase(parent.path);
   return {
     sql: '+isFolder = ? AND pathKey > ? AND pathKey < ?',
     params: [Number(isFolder), `${pathKey}/`, `${pathKey}0`],

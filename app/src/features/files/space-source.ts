@@ -15,6 +15,7 @@ import type { FilePlatform } from './file-platform';
 import type { PickedFile } from './picked-items';
 
 const ACTION_CONCURRENCY = 8;
+const FIRST_PAGE_SIZE = 100;
 
 type SourceSpace = Pick<Space, 'id' | 'nodeId' | 'kind' | 'access'>;
 
@@ -118,7 +119,10 @@ export function createSpaceSource(
     capabilities: { canQuery: true, hasTrash: true },
     // A small first page appears sooner, and large later pages keep ahead of fast scrolling.
     listEntries: (query) =>
-      account.files.listFiles(space.id, query.cursor ? { ...query, limit: MAX_PAGE_SIZE } : query),
+      account.files.listFiles(space.id, {
+        ...query,
+        limit: query.cursor ? MAX_PAGE_SIZE : FIRST_PAGE_SIZE,
+      }),
     getSpaceFile: (file) => file,
     openContent: (file) => openFileContent(account, file),
     async queueDownloads(files) {

@@ -1,4 +1,5 @@
 import { categorySchema, type Category } from '@tuckloft/core/contract/models/file-entry';
+import { memo } from 'react';
 import { Chip } from '../../../kit/Chip';
 import { HorizontalStrip } from './HorizontalStrip';
 
@@ -15,7 +16,10 @@ interface CategoryChipsProps {
   onChange(category: Category | undefined): void;
 }
 
-export function CategoryChips({ category, onChange }: CategoryChipsProps) {
+export const CategoryChips = memo(function CategoryChips({
+  category,
+  onChange,
+}: CategoryChipsProps) {
   return (
     <HorizontalStrip role="radiogroup" aria-label="Kind of file">
       {[undefined, ...categorySchema.options].map((option) => (
@@ -28,4 +32,4 @@ export function CategoryChips({ category, onChange }: CategoryChipsProps) {
       ))}
     </HorizontalStrip>
   );
-}
+});

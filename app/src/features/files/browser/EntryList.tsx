@@ -58,9 +58,9 @@ export function EntryList<Entry extends BrowserEntry>(props: EntryListProps<Entr
 
   const footer = (
     <View style={styles.footer}>
-      {listing.hasMore ? (
-        <Spinner />
-      ) : (
+      {/* A spinner costs frames even while it is out of view. */}
+      {listing.isLoadingMore && <Spinner />}
+      {!listing.hasMore && (
         <Text variant="caption" color="muted">
           {formatCount(listing.entries.length, 'item')}
         </Text>

@@ -111,7 +111,8 @@ export function useBrowserController<Entry extends BrowserEntry>(
       selection.stopSelecting();
       // A search covers the whole space, so the current folder can be one of its results.
       if (entry.path === path) view.setSearchText(null);
-      else if (entry.isFolder) onNavigate(entry.path);
+      else if (entry.isFolder)
+        void listing.preloadFolder(entry.path).then(() => onNavigate(entry.path));
       else if (!onOpenFile?.(entry)) openFile(entry, listing.entries);
     },
     openEntryMenu(entry, anchor) {
