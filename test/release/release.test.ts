@@ -47,7 +47,7 @@ async function uploadPhoto(app: AppDriver, buffer: Buffer): Promise<void> {
 
 function getThumbnailWidth({ page }: AppDriver): Promise<number> {
   return page
-    .locator('img[src^="blob:"]')
+    .locator('img[src^="data:image/jpeg"], img[src^="blob:"]')
     .first()
     .evaluate(async (image: HTMLImageElement) => {
       await image.decode();

@@ -29,6 +29,8 @@ export function FileThumbnail({
           source={{ uri }}
           recyclingKey={uri}
           cachePolicy="memory"
+          // Lists mount only the thumbnails near the screen, so the browser need not defer them.
+          loading="eager"
           draggable={false}
           style={StyleSheet.absoluteFill}
         />

@@ -9,6 +9,7 @@ import type { TimelineDay } from '@tuckloft/core/timeline/timeline-queries';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { useScreenInsets } from '../../../kit/use-screen-insets';
 import { VirtualList } from '../../../kit/VirtualList';
 import { sizes, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/use-layout';
@@ -42,11 +43,14 @@ const getRowType = (row: TimelineRow) => row.type;
 export function TimelineGrid(props: TimelineGridProps) {
   const { spaceId, days, selection, isMonthSheetOpen, onMonthSheetClose, onOpen } = props;
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const { contentWidth, hasSidebar } = useLayout();
+  const insets = useScreenInsets();
+  // Starting from the expected width saves a frame before the first tiles.
+  const [size, setSize] = useState({ width: contentWidth - insets.left - insets.right, height: 0 });
   const [isAtTop, setIsAtTop] = useState(true);
   const [scrolledMonth, showScrolledMonth] = useTransientValue<string>(MONTH_LABEL_MS);
   const scrollFraction = useSharedValue(0);
-  const padding = useLayout().hasSidebar ? DESKTOP_PADDING : PHONE_PADDING;
+  const padding = hasSidebar ? DESKTOP_PADDING : PHONE_PADDING;
   const { columnCount, tileSize } = getGridMetrics(
     size.width - padding.paddingLeft - padding.paddingRight,
   );
@@ -100,22 +104,20 @@ export function TimelineGrid(props: TimelineGridProps) {
       // A hidden tab measures 0, and must keep its layout and scroll position.
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
     >
-      {size.width > 0 && (
-        <VirtualList
-          ref={listRef}
-          data={layout.rows}
-          renderItem={renderRow}
-          keyExtractor={getRowKey}
-          getItemType={getRowType}
-          // The first row is a low heading, from which a larger batch would overestimate the rows in view.
-          overrideProps={{ initialDrawBatchSize: 2 }}
-          contentContainerStyle={padding}
-          // At the top, new photos come into view. Further down, they do not move what is shown.
-          maintainVisibleContentPosition={{ disabled: isAtTop }}
-          showsVerticalScrollIndicator={false}
-          onScroll={handleScroll}
-        />
-      )}
+      <VirtualList
+        ref={listRef}
+        data={layout.rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        // The first row is a low heading, from which a larger batch would overestimate the rows in view.
+        overrideProps={{ initialDrawBatchSize: 4 }}
+        contentContainerStyle={padding}
+        // At the top, new photos come into view. Further down, they do not move what is shown.
+        maintainVisibleContentPosition={{ disabled: isAtTop }}
+        showsVerticalScrollIndicator={false}
+        onScroll={handleScroll}
+      />
       {layout.months.length > 1 && layout.rows.length >= MIN_ROWS_FOR_SCRUBBER && (
         <Scrubber
           layout={layout}

@@ -1,16 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { SqlDatabase } from '@tuckloft/core/ports/sql-database';
 import { DAY_PAGE_SIZE, type ItemPosition } from '@tuckloft/core/timeline/timeline-layout';
 import {
   listTimelineDays,
   listTimelineItems,
+  type TimelineDay,
   type TimelineItem,
   type TimelineScope,
 } from '@tuckloft/core/timeline/timeline-queries';
 import dayjs from 'dayjs';
 import { useAccount } from '../../../account/use-account';
 import { getSpaceQueryKey } from '../../files/space-source';
+
+const FIRST_SCREEN = { dayCount: 8, itemCount: 24 };
+/** Keeps a prefetched page until its rows mount. */
+const UNUSED_PAGE_MS = 1_000;
 
 export interface DayPage {
   day: string;
@@ -38,12 +43,40 @@ export function loadPeriod(database: SqlDatabase, spaceId: string, period: strin
   return listTimelineItems(database, getScope(spaceId), range);
 }
 
+function getDayPageQuery(database: SqlDatabase, spaceId: string, page: DayPage) {
+  return queryOptions({
+    queryKey: [...getSpaceQueryKey(spaceId), 'timeline-page', page],
+    queryFn: () => loadDayPage(database, spaceId, page),
+    staleTime: Infinity,
+    gcTime: UNUSED_PAGE_MS,
+  });
+}
+
+function listFirstPages(days: TimelineDay[]): DayPage[] {
+  const pages: DayPage[] = [];
+  let listedCount = 0;
+  for (const { day, itemCount } of days.slice(0, FIRST_SCREEN.dayCount)) {
+    if (listedCount < FIRST_SCREEN.itemCount) pages.push({ day, offset: 0 });
+    listedCount += itemCount;
+  }
+  return pages;
+}
+
 export function useTimelineDays(spaceId: string) {
   const isFocused = useIsFocused();
   const { database } = useAccount();
   return useQuery({
     queryKey: [...getSpaceQueryKey(spaceId), 'timeline-days'],
-    queryFn: () => listTimelineDays(database, getScope(spaceId)),
+    async queryFn({ client }) {
+      const days = await listTimelineDays(database, getScope(spaceId));
+      // The first rows then mount with their tiles, and ask for their thumbnails at once.
+      await Promise.all(
+        listFirstPages(days).map((page) =>
+          client.prefetchQuery(getDayPageQuery(database, spaceId, page)),
+        ),
+      );
+      return days;
+    },
     // It scans the whole index, so it does not follow changes while another screen is shown.
     subscribed: isFocused,
   });
@@ -57,12 +90,7 @@ export function useRowItems(
 ): TimelineItem[] {
   const { database } = useAccount();
   const page = getDayPage(position);
-  const { data = [] } = useQuery({
-    queryKey: [...getSpaceQueryKey(spaceId), 'timeline-page', page],
-    queryFn: () => loadDayPage(database, spaceId, page),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const { data = [] } = useQuery(getDayPageQuery(database, spaceId, page));
   const startIndex = position.dayOffset - page.offset;
   return data.slice(startIndex, startIndex + itemCount);
 }
