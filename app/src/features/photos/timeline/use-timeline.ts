@@ -14,12 +14,15 @@ import { useAccount } from '../../../account/use-account';
 import { getSpaceQueryKey } from '../../files/space-source';
 
 const FIRST_SCREEN = { dayCount: 8, itemCount: 24 };
+/** A long day's first rows do not wait for a whole page. */
+const OPENING_PAGE_SIZE = 60;
 /** Keeps a prefetched page until its rows mount. */
 const UNUSED_PAGE_MS = 1_000;
 
 export interface DayPage {
   day: string;
   offset: number;
+  limit: number;
 }
 
 function getScope(spaceId: string): TimelineScope {
@@ -27,12 +30,14 @@ function getScope(spaceId: string): TimelineScope {
 }
 
 export function getDayPage({ day, dayOffset }: ItemPosition): DayPage {
-  return { day, offset: dayOffset - (dayOffset % DAY_PAGE_SIZE) };
+  return { day, offset: dayOffset - (dayOffset % DAY_PAGE_SIZE), limit: DAY_PAGE_SIZE };
 }
 
-export function loadDayPage(database: SqlDatabase, spaceId: string, { day, offset }: DayPage) {
+const getOpeningPage = (day: string): DayPage => ({ day, offset: 0, limit: OPENING_PAGE_SIZE });
+
+export function loadDayPage(database: SqlDatabase, spaceId: string, { day, ...page }: DayPage) {
   const range = { oldestDay: day, newestDay: day };
-  return listTimelineItems(database, getScope(spaceId), range, { offset, limit: DAY_PAGE_SIZE });
+  return listTimelineItems(database, getScope(spaceId), range, page);
 }
 
 /** `period` is a month, `YYYY-MM`, or a day, `YYYY-MM-DD`. */
@@ -56,7 +61,7 @@ function listFirstPages(days: TimelineDay[]): DayPage[] {
   const pages: DayPage[] = [];
   let listedCount = 0;
   for (const { day, itemCount } of days.slice(0, FIRST_SCREEN.dayCount)) {
-    if (listedCount < FIRST_SCREEN.itemCount) pages.push({ day, offset: 0 });
+    if (listedCount < FIRST_SCREEN.itemCount) pages.push(getOpeningPage(day));
     listedCount += itemCount;
   }
   return pages;
@@ -89,7 +94,8 @@ export function useRowItems(
   itemCount: number,
 ): TimelineItem[] {
   const { database } = useAccount();
-  const page = getDayPage(position);
+  const isOpeningRow = position.dayOffset + itemCount <= OPENING_PAGE_SIZE;
+  const page = isOpeningRow ? getOpeningPage(position.day) : getDayPage(position);
   const { data = [] } = useQuery(getDayPageQuery(database, spaceId, page));
   const startIndex = position.dayOffset - page.offset;
   return data.slice(startIndex, startIndex + itemCount);
