@@ -18,6 +18,8 @@ interface ListRowProps extends Omit<TouchableProps, 'style' | 'feedback'> {
   /** Buttons beside the row. They are siblings of its pressable area, not nested in it. */
   actions?: ReactNode;
   isSelected?: boolean;
+  /** Names the whole row, with its actions. */
+  id?: string;
   /** Further lines under the detail, such as a progress bar. */
   children?: ReactNode;
 }
@@ -31,6 +33,7 @@ export function ListRow({
   trailing,
   actions,
   isSelected,
+  id,
   children,
   ...touchableProps
 }: ListRowProps) {
@@ -54,7 +57,7 @@ export function ListRow({
     </>
   );
   return (
-    <View style={[styles.row, isSelected && { backgroundColor: colors.selected }]}>
+    <View id={id} style={[styles.row, isSelected && { backgroundColor: colors.selected }]}>
       {touchableProps.onPress ? (
         <Touchable
           style={[styles.content, Boolean(actions) && styles.besideActions]}

@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import type { ColorRole } from '../theme/colors';
+import { darkColors, lightColors, type ColorRole, type Colors } from '../theme/colors';
 import { textStyles, type TextVariant } from '../theme/typography';
-import { useColors } from '../theme/use-colors';
+import { useIsDark } from '../theme/use-colors';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,13 +19,13 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
-  const colors = useColors();
+  const colorStyles = useIsDark() ? darkStyles : lightStyles;
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       style={[
         textStyles[variant],
-        { color: colors[color] },
+        colorStyles[color],
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
@@ -35,6 +35,15 @@ export function Text({
   );
 }
 
+/** In a browser, an inline style is compiled again on every render. */
+function createColorStyles(colors: Colors) {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+  );
+}
+
+const lightStyles = createColorStyles(lightColors);
+const darkStyles = createColorStyles(darkColors);
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },

@@ -59,22 +59,21 @@ export function EntryRow({ hasColumns, ...cell }: EntryRowProps) {
   );
 
   return (
-    <View id={cell.viewId}>
-      <ListRow
-        title={entry.name}
-        detail={hasColumns ? (note ?? undefined) : narrowDetail}
-        leading={<EntryPicture entry={entry} file={cell.file} size={ROW_PICTURE_SIZE} />}
-        trailing={
-          <>
-            {columns}
-            {mark}
-          </>
-        }
-        actions={menuButton}
-        isSelected={isSelected || cell.isDropTarget}
-        {...getPressableProps(cell)}
-      />
-    </View>
+    <ListRow
+      id={cell.viewId}
+      title={entry.name}
+      detail={hasColumns ? (note ?? undefined) : narrowDetail}
+      leading={<EntryPicture entry={entry} file={cell.file} size={ROW_PICTURE_SIZE} />}
+      trailing={
+        <>
+          {columns}
+          {mark}
+        </>
+      }
+      actions={menuButton}
+      isSelected={isSelected || cell.isDropTarget}
+      {...getPressableProps(cell)}
+    />
   );
 }
 
