@@ -26,7 +26,7 @@ async function openRecords() {
 it('publishes each change in a new list, with totals that match it', async () => {
   const records = await openRecords();
   const [first, second, third] = [buildRecord('a'), buildRecord('b'), buildRecord('c')];
-  const steps = [
+  const steps: (() => unknown)[] = [
     () => records.addRecords([first, second]),
     () => records.updateTransfer(second, { state: 'running', doneBytes: 30 }),
     () => records.updateTransfer(first, { state: 'done', doneBytes: 100 }),
