@@ -16,6 +16,8 @@ import type { BrowserEntry, BrowserQuery, BrowserSource } from './browser-source
 import { filterEntries } from './filter-entries';
 
 const MAX_PRELOAD_WAIT_MS = 50;
+/** Keeps a preloaded page from being read again when its screen mounts. */
+const PRELOAD_FRESH_MS = 500;
 
 export interface Listing<Entry> {
   entries: Entry[];
@@ -67,6 +69,7 @@ export function useListing<Entry extends BrowserEntry>(
   const result = useInfiniteQuery({
     ...getListingQuery(source, sourceQuery),
     placeholderData: keepPreviousData,
+    staleTime: canQuery ? PRELOAD_FRESH_MS : 0,
     // Folders lower in the stack refetch when the user returns to them.
     subscribed: useIsFocused(),
     // Comparing tens of thousands of entries costs more than rendering the visible ones again.
@@ -90,6 +93,15 @@ export function useListing<Entry extends BrowserEntry>(
     if (!canQuery && hasNextPage && !isFetching && !error) void fetchNextPage();
   }, [canQuery, data, hasNextPage, isFetching, error, fetchNextPage]);
 
+  async function loadMore(): Promise<void> {
+    if (!hasNextPage) return;
+    const pageCount = data?.pages.length ?? 0;
+    // During a refetch the call only joins it, and the list does not ask again.
+    const latest = await fetchNextPage({ cancelRefetch: false });
+    if (latest.isSuccess && latest.hasNextPage && latest.data.pages.length <= pageCount)
+      await fetchNextPage({ cancelRefetch: false });
+  }
+
   async function loadAll(): Promise<Entry[]> {
     if (!hasNextPage) return entries;
     const allEntries = (await fetchAllPages(fetchNextPage)).flatMap((page) => page.files);
@@ -112,7 +124,7 @@ export function useListing<Entry extends BrowserEntry>(
     hasMore: hasNextPage,
     isLoadingMore: result.isFetchingNextPage,
     error,
-    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    loadMore: () => void loadMore(),
     loadAll,
     refetch,
     preloadFolder,
