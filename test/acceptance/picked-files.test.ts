@@ -58,6 +58,16 @@ function countSavedRecords({ page }: AppDriver): Promise<number> {
   });
 }
 
+/** Waits for the database first, because opening it would create it without its store. */
+async function waitForSavedRecords(app: AppDriver, recordCount: number): Promise<void> {
+  await expect
+    .poll(() =>
+      app.page.evaluate(async () => (await indexedDB.databases()).map(({ name }) => name)),
+    )
+    .toContain('tuckloft-picked-files');
+  await expect.poll(() => countSavedRecords(app)).toBe(recordCount);
+}
+
 it('uploads small and large files after reloads, and then deletes their copies', async () => {
   const smallSizes = Array.from({ length: 100 }, (_, index) => index * 7);
   const { app, sources } = await queueFiles([
@@ -65,13 +75,8 @@ it('uploads small and large files after reloads, and then deletes their copies',
     SMALL_FILE_BYTES + 1,
     SMALL_FILE_BYTES,
   ]);
-  await expect
-    .poll(() =>
-      app.page.evaluate(async () => (await indexedDB.databases()).map(({ name }) => name)),
-    )
-    .toContain('tuckloft-picked-files');
   // Two packs, and the large file.
-  await expect.poll(() => countSavedRecords(app)).toBe(3);
+  await waitForSavedRecords(app, 3);
   await app.openTab('Transfers');
   await app.getButton('Pause 1.bin').click();
   await app.getButton('Resume 1.bin').waitFor();
@@ -86,6 +91,22 @@ it('uploads small and large files after reloads, and then deletes their copies',
   await expect.poll(() => countSavedRecords(app)).toBe(0);
   for (const { storedPath, content } of sources)
     expect(content.equals(await readFile(storedPath))).toBe(true);
+});
+
+it('deletes at sign-out a copy that no transfer refers to', async () => {
+  const { app } = await queueFiles([10, 20]);
+  await waitForSavedRecords(app, 1);
+  await app.page.evaluate(async () => {
+    const opening = indexedDB.open('tuckloft-picked-files');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    opening.result.transaction('files', 'readwrite').objectStore('files').put('text', 'picked:1');
+    opening.result.close();
+  });
+  await waitForSavedRecords(app, 2);
+
+  await app.page.evaluate(() => window.tuckloftDev?.client.signOut());
+
+  await expect.poll(() => countSavedRecords(app)).toBe(0);
 });
 
 it('fails only the small file that changed before it was read', async () => {

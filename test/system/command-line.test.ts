@@ -176,6 +176,19 @@ describe('a failure prints one line and exits with 1', () => {
     });
   });
 
+  it('before get creates its output directory', async () => {
+    const parentDirectory = await createTemporaryDirectory(cleanup);
+
+    const result = await commandLine.run(
+      'get',
+      'attic:private/absent',
+      join(parentDirectory, 'new'),
+    );
+
+    expect(result.exitCode).toBe(1);
+    expect(await readdir(parentDirectory)).toEqual([]);
+  });
+
   it('after logout', async () => {
     const otherCommandLine = await createCommandLine(cleanup, programs);
     await otherCommandLine.signIn(hub, generateEmail());

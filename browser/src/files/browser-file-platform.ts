@@ -23,6 +23,7 @@ export function createBrowserFilePlatform({ logger }: { logger: Logger }): FileP
     localFiles: {
       openSource: pickedFiles.openSource,
       releaseSource: pickedFiles.releaseSource,
+      releaseAllSources: pickedFiles.releaseAllSources,
       openSink: async (transferId, relativePath) =>
         createStagedDownload({ partStore, downloadManager }, transferId, getBaseName(relativePath)),
     },

@@ -1,6 +1,6 @@
 import { createBatcher } from '@tuckloft/core/async/batcher';
 import type { Logger } from '@tuckloft/core/ports/logger';
-import { delMany, get, setMany, type UseStore } from 'idb-keyval';
+import { clear, delMany, get, setMany, type UseStore } from 'idb-keyval';
 import pLimit from 'p-limit';
 
 /** Something that the page holds, and loses on reload. `load` must not reject. */
@@ -80,6 +80,10 @@ export function createCopyStore(savedCopies: UseStore, logger: Logger) {
     async remove(key: string): Promise<void> {
       unsavedOriginals.delete(key);
       await deleteCopy('', key);
+    },
+    removeAll(): Promise<void> {
+      unsavedOriginals.clear();
+      return runExclusive(() => clear(savedCopies));
     },
   };
 }

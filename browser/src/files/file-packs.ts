@@ -1,4 +1,5 @@
 import { createBatcher } from '@tuckloft/core/async/batcher';
+import { TuckloftError } from '@tuckloft/core/contract/errors';
 import type { FileSource } from '@tuckloft/core/ports/local-files';
 import { streamBytes } from '@tuckloft/core/streams/byte-stream';
 import { del, get, set, type UseStore } from 'idb-keyval';
@@ -23,9 +24,13 @@ function parseUri(localUri: string) {
 
 const getFileCount = (packKey: string) => Number(packKey.split('/')[1]);
 
-async function readPack(files: File[]): Promise<Pack> {
+const sumFileSizes = (files: File[]) => files.reduce((sum, { size }) => sum + size, 0);
+
+export async function readPack(files: File[]): Promise<Pack> {
   try {
     const buffer = await new Blob(files).arrayBuffer();
+    // A browser that reads a resized file would shift every file after it.
+    if (buffer.byteLength !== sumFileSizes(files)) throw new TuckloftError('source_changed');
     let offset = 0;
     return files.map(({ size, lastModified }) => {
       const bytes = new Uint8Array(buffer, offset, size);
@@ -82,9 +87,8 @@ export function createFilePacks(copies: CopyStore, releaseStore: UseStore) {
     /** Returns the URI of each file. */
     addPack(files: File[]): string[] {
       const packKey = `${PACK_SCHEME}${crypto.randomUUID()}/${files.length}`;
-      const sizeBytes = files.reduce((sum, { size }) => sum + size, 0);
       originals.set(packKey, files);
-      copies.add(packKey, { sizeBytes, load: () => readPack(files) });
+      copies.add(packKey, { sizeBytes: sumFileSizes(files), load: () => readPack(files) });
       return files.map((_, index) => `${packKey}#${index}`);
     },
     async findSource(localUri: string): Promise<FileSource | undefined> {
@@ -105,6 +109,10 @@ export function createFilePacks(copies: CopyStore, releaseStore: UseStore) {
     async releaseSource(localUri: string): Promise<void> {
       const { packKey, index } = parseUri(localUri);
       await releaseFile(packKey, index);
+    },
+    forgetPacks(): void {
+      originals.clear();
+      cachedPacks.clear();
     },
   };
 }

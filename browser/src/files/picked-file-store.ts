@@ -17,6 +17,7 @@ export interface ChosenFile {
 
 export interface PickedFileStore extends Pick<LocalFiles, 'openSource' | 'releaseSource'> {
   retainFiles(chosenFiles: ChosenFile[]): Promise<PickedFile[]>;
+  releaseAllSources(): Promise<void>;
 }
 
 /**
@@ -29,7 +30,7 @@ export function createPickedFileStore(logger: Logger): PickedFileStore {
   const packs = createFilePacks(copies, savedFiles);
   const deferTask = createTaskQueue();
 
-  function retainAlone(file: File): string {
+  function retainSingleFile(file: File): string {
     const localUri = `picked:${crypto.randomUUID()}`;
     copies.add(localUri, { sizeBytes: file.size, load: async () => file });
     return localUri;
@@ -39,7 +40,7 @@ export function createPickedFileStore(logger: Logger): PickedFileStore {
     const smallFiles = batch.map(({ file }) => file).filter(({ size }) => size <= SMALL_FILE_BYTES);
     const packedUris = smallFiles.length > 1 ? packs.addPack(smallFiles) : [];
     return batch.map(({ file, relativePath }) => ({
-      localUri: packedUris[smallFiles.indexOf(file)] ?? retainAlone(file),
+      localUri: packedUris[smallFiles.indexOf(file)] ?? retainSingleFile(file),
       relativePath,
       sizeBytes: file.size,
       mimeType: file.type || undefined,
@@ -70,5 +71,9 @@ export function createPickedFileStore(logger: Logger): PickedFileStore {
     },
     releaseSource: (localUri) =>
       isPackedUri(localUri) ? packs.releaseSource(localUri) : copies.remove(localUri),
+    releaseAllSources() {
+      packs.forgetPacks();
+      return copies.removeAll();
+    },
   };
 }

@@ -55,6 +55,7 @@ export async function openFileServices(parts: FileServiceParts) {
     ownWrites.close();
     await syncLoop;
     await synchronizer.waitUntilIdle();
+    if (reason === 'signOut') await parts.localFiles.releaseAllSources?.();
   }
 
   return { getSpaceConnection, files, sync: synchronizer, uploader, transfers, closeServices };

@@ -31,6 +31,8 @@ export interface LocalFiles {
   openSource(localUri: string): Promise<FileSource>;
   /** Frees whatever the platform retained for `localUri`. It never deletes the user's own file. */
   releaseSource(localUri: string): Promise<void>;
+  /** Called at sign-out. Also frees what a restart kept from being released. */
+  releaseAllSources?(): Promise<void>;
   /** Opens or reopens the partial download `transferId`, whose destination is `relativePath`. */
   openSink(transferId: string, relativePath: string): Promise<FileSink>;
 }

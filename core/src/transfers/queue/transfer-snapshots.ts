@@ -19,7 +19,7 @@ export function createTransferSnapshots(records: ReadonlyMap<string, TransferRec
   let totals = summarizeTransfers([]);
   let hasRemovals = false;
 
-  function startOver(): void {
+  function resetSnapshot(): void {
     hasRemovals = false;
     positions.clear();
     changedRecords.clear();
@@ -37,7 +37,7 @@ export function createTransferSnapshots(records: ReadonlyMap<string, TransferRec
       hasRemovals = true;
     },
     takeSnapshot(): { transfers: readonly Transfer[]; totals: Totals } {
-      if (hasRemovals) startOver();
+      if (hasRemovals) resetSnapshot();
       const added: Transfer[] = [];
       const replaced: Transfer[] = [];
       transfers = transfers.slice();

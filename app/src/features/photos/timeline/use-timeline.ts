@@ -15,7 +15,7 @@ import { getSpaceQueryKey } from '../../files/space-source';
 
 const FIRST_SCREEN = { dayCount: 8, itemCount: 24 };
 /** A long day's first rows do not wait for a whole page. */
-const OPENING_PAGE_SIZE = 60;
+const INITIAL_PAGE_SIZE = 60;
 /** Keeps a prefetched page until its rows mount. */
 const UNUSED_PAGE_MS = 1_000;
 
@@ -33,7 +33,7 @@ export function getDayPage({ day, dayOffset }: ItemPosition): DayPage {
   return { day, offset: dayOffset - (dayOffset % DAY_PAGE_SIZE), limit: DAY_PAGE_SIZE };
 }
 
-const getOpeningPage = (day: string): DayPage => ({ day, offset: 0, limit: OPENING_PAGE_SIZE });
+const getInitialPage = (day: string): DayPage => ({ day, offset: 0, limit: INITIAL_PAGE_SIZE });
 
 export function loadDayPage(database: SqlDatabase, spaceId: string, { day, ...page }: DayPage) {
   const range = { oldestDay: day, newestDay: day };
@@ -61,7 +61,7 @@ function listFirstPages(days: TimelineDay[]): DayPage[] {
   const pages: DayPage[] = [];
   let listedCount = 0;
   for (const { day, itemCount } of days.slice(0, FIRST_SCREEN.dayCount)) {
-    if (listedCount < FIRST_SCREEN.itemCount) pages.push(getOpeningPage(day));
+    if (listedCount < FIRST_SCREEN.itemCount) pages.push(getInitialPage(day));
     listedCount += itemCount;
   }
   return pages;
@@ -94,8 +94,8 @@ export function useRowItems(
   itemCount: number,
 ): TimelineItem[] {
   const { database } = useAccount();
-  const isOpeningRow = position.dayOffset + itemCount <= OPENING_PAGE_SIZE;
-  const page = isOpeningRow ? getOpeningPage(position.day) : getDayPage(position);
+  const isInitialRow = position.dayOffset + itemCount <= INITIAL_PAGE_SIZE;
+  const page = isInitialRow ? getInitialPage(position.day) : getDayPage(position);
   const { data = [] } = useQuery(getDayPageQuery(database, spaceId, page));
   const startIndex = position.dayOffset - page.offset;
   return data.slice(startIndex, startIndex + itemCount);
