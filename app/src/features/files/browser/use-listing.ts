@@ -6,13 +6,13 @@ import {
   useInfiniteQuery,
   useQueryClient,
   type InfiniteData,
-  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { hasErrorCode } from '@tuckloft/core/contract/errors';
 import { sleep } from '@tuckloft/core/ports/clock';
 import { useEffect, useMemo } from 'react';
 import { useAccount } from '../../../account/use-account';
 import type { BrowserEntry, BrowserQuery, BrowserSource } from './browser-source';
+import { fetchAllPages, fetchOneMorePage } from './fetch-pages';
 import { filterEntries } from './filter-entries';
 
 const MAX_PRELOAD_WAIT_MS = 50;
@@ -31,15 +31,6 @@ export interface Listing<Entry> {
   refetch(): Promise<unknown>;
   /** Waits briefly for another folder's first page, so that its screen opens with its rows. */
   preloadFolder(path: string): Promise<void>;
-}
-
-export async function fetchAllPages<Page>(
-  fetchNextPage: UseInfiniteQueryResult<InfiniteData<Page>>['fetchNextPage'],
-): Promise<Page[]> {
-  for (;;) {
-    const { data, hasNextPage } = await fetchNextPage({ cancelRefetch: false, throwOnError: true });
-    if (!hasNextPage) return data?.pages ?? [];
-  }
 }
 
 function getListingQuery<Entry extends BrowserEntry>(
@@ -93,15 +84,6 @@ export function useListing<Entry extends BrowserEntry>(
     if (!canQuery && hasNextPage && !isFetching && !error) void fetchNextPage();
   }, [canQuery, data, hasNextPage, isFetching, error, fetchNextPage]);
 
-  async function loadMore(): Promise<void> {
-    if (!hasNextPage) return;
-    const pageCount = data?.pages.length ?? 0;
-    // During a refetch the call only joins it, and the list does not ask again.
-    const latest = await fetchNextPage({ cancelRefetch: false });
-    if (latest.isSuccess && latest.hasNextPage && latest.data.pages.length <= pageCount)
-      await fetchNextPage({ cancelRefetch: false });
-  }
-
   async function loadAll(): Promise<Entry[]> {
     if (!hasNextPage) return entries;
     const allEntries = (await fetchAllPages(fetchNextPage)).flatMap((page) => page.files);
@@ -124,7 +106,7 @@ export function useListing<Entry extends BrowserEntry>(
     hasMore: hasNextPage,
     isLoadingMore: result.isFetchingNextPage,
     error,
-    loadMore: () => void loadMore(),
+    loadMore: () => void (hasNextPage && fetchOneMorePage(fetchNextPage, data?.pages.length ?? 0)),
     loadAll,
     refetch,
     preloadFolder,

@@ -8,7 +8,7 @@ import { useAccount } from '../../../account/use-account';
 import { useDialogs } from '../../../kit/dialogs/use-dialogs';
 import { useToast } from '../../../kit/toast/use-toast';
 import { useRunChange } from '../actions/use-run-change';
-import { fetchAllPages } from '../browser/use-listing';
+import { fetchAllPages } from '../browser/fetch-pages';
 import { describeSubject } from '../entries/describe-entry';
 import { getSpaceQueryKey, restoreFiles } from '../space-source';
 import { useSpaceChanges } from '../use-space-changes';
